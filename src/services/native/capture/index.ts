@@ -1,0 +1,8 @@
+import type { CaptureServices } from '@/services/capture'
+import type { CoreServices } from '@/services/types'
+
+export function createNativeCaptureServices(
+  _core: CoreServices,
+): CaptureServices {
+  return {}
+}

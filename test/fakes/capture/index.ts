@@ -1,0 +1,3 @@
+export function createFakeCaptureServices(_core) {
+  return {}
+}

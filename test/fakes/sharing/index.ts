@@ -1,0 +1,3 @@
+export function createFakeSharingServices(_core) {
+  return {}
+}

@@ -1,0 +1,3 @@
+export function createFakeSpeechServices(_core) {
+  return {}
+}
