@@ -1,0 +1,75 @@
+package changes
+
+import (
+	"cmp"
+	"time"
+)
+
+const maxClockSkew = 5 * time.Minute
+
+// resolution is what a push does to an account.
+type resolution struct {
+	// winners take new versions even when they are the stored records, so that
+	// the device that lost pulls them again.
+	winners []Record
+	// storedAsSent is true when the device has nothing to learn from winners.
+	storedAsSent bool
+	growthBytes  int64
+}
+
+// resolveConflicts picks a winner for each pushed record. stored must hold the
+// account's records for the pushed keys and for their songs.
+func resolveConflicts(pushed []Record, stored map[Key]Record, now time.Time) resolution {
+	result := resolution{storedAsSent: true}
+	winners := make(map[Key]Record, len(pushed))
+	var order []Key
+	findCurrent := func(key Key) (Record, bool) {
+		if record, found := winners[key]; found {
+			return record, true
+		}
+		record, found := stored[key]
+		return record, found
+	}
+
+	for _, record := range pushed {
+		current, exists := findCurrent(record.Key)
+		if record.UpdatedAt.After(now.Add(maxClockSkew)) {
+			record.UpdatedAt = clampTimestamp(now, current)
+			result.storedAsSent = false
+		}
+		if song, _ := findCurrent(Key{Song, record.SongID}); song.Deleted {
+			record, result.storedAsSent = song, false
+		} else if exists && !replaces(record, current) {
+			record, result.storedAsSent = current, false
+		}
+		if _, seen := winners[record.Key]; !seen {
+			order = append(order, record.Key)
+		}
+		winners[record.Key] = record
+	}
+
+	for _, key := range order {
+		result.winners = append(result.winners, winners[key])
+		result.growthBytes += winners[key].SizeBytes()
+		if previous, exists := stored[key]; exists {
+			result.growthBytes -= previous.SizeBytes()
+		}
+	}
+	return result
+}
+
+func replaces(pushed, current Record) bool {
+	if pushed.isSongTombstone() != current.isSongTombstone() {
+		return pushed.isSongTombstone()
+	}
+	return cmp.Or(pushed.UpdatedAt.Compare(current.UpdatedAt), cmp.Compare(pushed.DeviceID, current.DeviceID)) > 0
+}
+
+// clampTimestamp replaces a time from a fast clock with the server's. The edit
+// stays later than current, which may itself be a few minutes ahead.
+func clampTimestamp(now time.Time, current Record) time.Time {
+	if current.UpdatedAt.Before(now) {
+		return now
+	}
+	return current.UpdatedAt.Add(time.Millisecond)
+}
