@@ -6,13 +6,21 @@ import { groupByBar } from './groupByBar'
 /** Tells Earsheet's importer that every line is exactly what it appears to be. */
 const GENERATOR_DIRECTIVE = '{x_earsheet: 1}'
 
-function toSingleLine(text: string): string {
-  return text.replace(/[\r\n\v\f\u0085\u2028\u2029]/g, ' ')
+/**
+ * Brackets, braces, a backslash that would begin an escape or continue the
+ * line, the start of a markup tag, and characters that break a line or are
+ * invisible.
+ */
+const SYNTAX_PATTERN =
+  /[[\]{}\u200B\u2028\u2029\u2060\uFEFF]|\\(?=u|$)|<(?=[a-z/]|$)|(?!\t)\p{Cc}/giu
+
+/** ChordPro's only escape is the code point. */
+function escapeCharacter(character: string): string {
+  return `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
 }
 
-/** Escapes chords, directives and markup tags, and the escape character itself. */
 function escapeText(text: string): string {
-  return toSingleLine(text).replace(/[\\[\]{}<]/g, '\\$&')
+  return text.replace(SYNTAX_PATTERN, escapeCharacter)
 }
 
 function writeDirective(name: string, value: string | number): string {
@@ -41,7 +49,9 @@ function writeLyricLine({ words, chords }: DraftLine): string {
   return words
     .map((word, index) => writeWord(word.text, chordsByWord[index]))
     .join(' ')
-    .replace(/^((?:\[[^\]]*\])*)([#|])/, '$1\\$2')
+    .replace(/^(?:\[[^\]]*\])*[#|]/, (start) =>
+      start.replace(/.$/, escapeCharacter),
+    )
 }
 
 function writeChordLine({ chords }: DraftLine): string {
@@ -59,9 +69,9 @@ function getEnvironment(sectionLabel: string): string {
 
 function writeLine(line: DraftLine): string {
   const text = line.text ?? ''
-  if (line.kind === 'comment') return writeDirective('comment', text)
+  if (line.kind === 'comment') return writeDirective('comment_italic', text)
   if (line.kind === 'tablature') {
-    return toSingleLine(text).replace(/^\s*[{#\\]/, '\\$&')
+    return escapeText(text).replace(/^#/, escapeCharacter)
   }
   return line.words.length > 0 ? writeLyricLine(line) : writeChordLine(line)
 }
@@ -86,7 +96,9 @@ function writeBody(lines: DraftLine[]): string[] {
       const label = line.text ?? ''
       const environment = getEnvironment(label)
       switchEnvironment(environment)
-      rows.push(writeDirective(`start_of_${environment}`, label))
+      // `name="value"` would be read as an attribute.
+      const directive = writeDirective(`start_of_${environment}`, label)
+      rows.push(directive.replace(/=/g, escapeCharacter))
       continue
     }
     const isTablature = line.kind === 'tablature'
