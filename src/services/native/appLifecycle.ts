@@ -1,0 +1,14 @@
+import { AppState, Linking } from 'react-native'
+import BootSplash from 'react-native-bootsplash'
+import type { AppLifecycle } from '@/services/appLifecycle'
+
+export const appLifecycle: AppLifecycle = {
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener()
+    })
+    return () => subscription.remove()
+  },
+  hideSplashScreen: () => BootSplash.hide({ fade: true }),
+  openSystemSettings: () => Linking.openSettings(),
+}

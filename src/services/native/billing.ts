@@ -1,0 +1,53 @@
+import { z } from 'zod'
+import type { AppLifecycle } from '@/services/appLifecycle'
+import type { Billing } from '@/services/billing'
+import type { Spec as BillingModule } from './specs/NativeBilling'
+
+/** The non-consumable product in App Store Connect and in the Play Console. */
+const UNLOCK_PRODUCT_ID = 'app.earsheet.unlock'
+
+const purchaseResultSchema = z.enum(['purchased', 'pending', 'cancelled'])
+
+export function createBilling(
+  module: BillingModule,
+  appLifecycle: Pick<AppLifecycle, 'subscribeToForeground'>,
+): Billing {
+  module.startObserving()
+
+  const isUnlocked = () => module.isOwned(UNLOCK_PRODUCT_ID)
+
+  return {
+    isUnlocked,
+    getPrice: () => module.getPrice(UNLOCK_PRODUCT_ID),
+    async purchase() {
+      return purchaseResultSchema.parse(
+        await module.purchase(UNLOCK_PRODUCT_ID),
+      )
+    },
+    async restore() {
+      await module.syncPurchases()
+      return isUnlocked()
+    },
+    subscribe(listener) {
+      let latestQueryId = 0
+
+      async function reportOwnership() {
+        const queryId = ++latestQueryId
+        // A failed query says nothing about ownership, so it must not lock the
+        // app. The next foreground queries again.
+        const isOwned = await isUnlocked().catch(() => null)
+        if (isOwned !== null && queryId === latestQueryId) listener(isOwned)
+      }
+
+      const subscription = module.onPurchasesChanged(reportOwnership)
+      // Play reports neither refunds nor purchases made while the app was away.
+      const unsubscribeFromForeground =
+        appLifecycle.subscribeToForeground(reportOwnership)
+      return () => {
+        latestQueryId++
+        subscription.remove()
+        unsubscribeFromForeground()
+      }
+    },
+  }
+}

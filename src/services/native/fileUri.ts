@@ -1,0 +1,8 @@
+/** Percent-encodes the path, so that a name with `#`, `?` or a space survives. */
+export function convertPathToFileUri(path: string): string {
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`
+}
+
+export function convertFileUriToPath(uri: string): string {
+  return decodeURIComponent(uri.replace(/^file:\/\//, ''))
+}
