@@ -4,6 +4,7 @@ package postgres
 import (
 	"context"
 	"database/sql"
+	"errors"
 	"fmt"
 	"time"
 
@@ -48,8 +49,7 @@ func Open(ctx context.Context, databaseURL string) (*Database, error) {
 
 	database := &Database{orm: orm, pool: pool}
 	if err := database.migrate(ctx); err != nil {
-		pool.Close()
-		return nil, err
+		return nil, errors.Join(err, pool.Close())
 	}
 	return database, nil
 }
