@@ -4,6 +4,13 @@ export type DrawingColor =
 
 export type DrawingPalette = Record<DrawingColor, string>
 
+/** The same in every theme. A pressed key contrasts with both kinds of key, in grey too. */
+export const KEYBOARD_COLORS = {
+  whiteKey: '#FFFFFF',
+  blackKey: '#12162A',
+  pressedKey: '#6B7DF5',
+}
+
 export interface DrawingPath {
   /** SVG path data. */
   data: string

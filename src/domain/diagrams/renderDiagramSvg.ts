@@ -1,6 +1,11 @@
 import type { Instrument } from '../music/instrument'
 import { getDefaultVoicing } from '../music/voicings/voicings'
-import type { DrawingLabel, DrawingPalette, DrawingPath } from './drawing'
+import {
+  type DrawingLabel,
+  type DrawingPalette,
+  type DrawingPath,
+  KEYBOARD_COLORS,
+} from './drawing'
 import { drawVoicing, getDiagramSize, getViewBox } from './layout'
 
 export interface DiagramSvgOptions {
@@ -11,14 +16,11 @@ export interface DiagramSvgOptions {
   width?: number
 }
 
-/** Pressed keys stay distinct from both kinds of key on a monochrome printer. */
 const PRINT_PALETTE: DrawingPalette = {
   ink: '#12162A',
   onInk: '#FFFFFF',
   grid: '#596078',
-  whiteKey: '#FFFFFF',
-  blackKey: '#12162A',
-  pressedKey: '#7F8FFA',
+  ...KEYBOARD_COLORS,
 }
 
 function renderPath({ data, fill, stroke, strokeWidth }: DrawingPath): string {
