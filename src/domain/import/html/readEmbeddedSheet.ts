@@ -1,0 +1,68 @@
+import { readCapo, readTempo } from '../rows/fields'
+import { readText } from '../text/readText'
+import type { SheetSource } from '../types'
+import { getTextContent, type HtmlDocument } from './parseHtml'
+
+const MARKUP_TAG = '[ch]'
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1))
+  } catch {
+    // An attribute or a script need not hold JSON.
+    return null
+  }
+}
+
+/** Every scalar with its property name, shallowest first, outside arrays of other songs. */
+function listProperties(json: unknown): [string, string][] {
+  const properties: [string, string][] = []
+  const queue = [json]
+  for (let index = 0; index < queue.length; index += 1) {
+    const node = queue[index]
+    if (typeof node !== 'object' || node === null) continue
+    if (Array.isArray(node) && node.length > 1) continue
+    for (const [name, value] of Object.entries(node)) {
+      if (typeof value === 'object') queue.push(value)
+      else if (value !== '') properties.push([name, String(value)])
+    }
+  }
+  return properties
+}
+
+/** Reads the sheet of a page that draws itself from JSON with `[ch]` markup. */
+export function readEmbeddedSheet({
+  elements,
+}: HtmlDocument): SheetSource | null {
+  const candidates = elements.flatMap((element) =>
+    element.tag === 'script'
+      ? getTextContent(element)
+      : Object.values(element.attributes),
+  )
+  for (const candidate of candidates.filter((text) =>
+    text.includes(MARKUP_TAG),
+  )) {
+    const properties = listProperties(parseJson(candidate))
+    const content = properties.find(([, value]) =>
+      value.includes(MARKUP_TAG),
+    )?.[1]
+    if (!content) continue
+    const findValue = (...names: string[]): string | undefined =>
+      names
+        .map((name) => properties.find(([key]) => key === name)?.[1])
+        .find(Boolean)
+    return {
+      rows: readText(content)[0].rows,
+      metadata: {
+        title: findValue('song_name', 'songName', 'title'),
+        artist: findValue('artist_name', 'artistName', 'artist'),
+      },
+      fallbackMetadata: {
+        key: findValue('tonality', 'tonality_name', 'key'),
+        capo: readCapo(findValue('capo') ?? ''),
+        tempo: readTempo(findValue('bpm', 'tempo') ?? ''),
+      },
+    }
+  }
+  return null
+}

@@ -1,0 +1,233 @@
+import { ENGLISH_NOTATION } from '../chords/notation'
+import { classifyRows } from '../rows/classifyRows'
+import { readFieldRow } from '../rows/fields'
+import { cleanArtist, cleanTitle, splitTitle } from '../rows/header'
+import { readSectionName } from '../rows/labels'
+import { readTaggedRow, readText } from '../text/readText'
+import type { Row, SheetMetadata, SheetSource } from '../types'
+import {
+  getAncestry,
+  getTextContent,
+  type HtmlDocument,
+  type HtmlElement,
+  parseHtml,
+} from './parseHtml'
+import { readEmbeddedSheet } from './readEmbeddedSheet'
+import { type HtmlLine, renderLines } from './renderLines'
+
+const PART_OF_SHEET_TAG_PATTERN = /^(?:p|span|table|tbody|tr|td|li)$/
+const PART_OF_SHEET_NAME_PATTERN =
+  /line|row|verse|chorus|bridge|paragraph|stanza|section/
+const LABEL_NAME_PATTERN = /label|comment|section-?(?:name|title)|heading/
+const MAX_HEADER_LINE_COUNT = 40
+
+function toRow({ text, block }: HtmlLine): Row {
+  const isHeading = /^h[2-6]$/.test(block.tag)
+  const row = readTaggedRow(text)
+  if (
+    !isHeading &&
+    !(LABEL_NAME_PATTERN.test(block.names) && block.children.length === 1)
+  )
+    return row
+  if (readFieldRow(row.text.trim(), ENGLISH_NOTATION)) return row
+  const sectionName = readSectionName(row.text.trim())
+  return {
+    text: sectionName ?? row.text,
+    kind: isHeading || sectionName ? 'section' : 'comment',
+  }
+}
+
+/** The lines that hold chords together with lyrics, or failing that, several chords. */
+function findSheetLines(lines: HtmlLine[]): HtmlLine[] {
+  const filledLines = lines.filter(
+    ({ text, block }) => text.trim() !== '' && block.tag !== 'li',
+  )
+  const { rows, sourceIndexes } = classifyRows(filledLines.map(toRow))
+  const pairedLines = rows.flatMap((row, index) => {
+    if (row.kind === 'inline' && row.chords.length > 0)
+      return filledLines[sourceIndexes[index]]
+    const isPaired =
+      row.kind === 'chords' &&
+      row.canPair &&
+      rows[index + 1]?.kind === 'text' &&
+      (/\s\s/.test(row.row.text) ||
+        filledLines[sourceIndexes[index]].block ===
+          filledLines[sourceIndexes[index + 1]].block)
+    return isPaired
+      ? [
+          filledLines[sourceIndexes[index]],
+          filledLines[sourceIndexes[index + 1]],
+        ]
+      : []
+  })
+  if (pairedLines.length > 0) return pairedLines
+  return rows.flatMap((row, index) =>
+    row.kind === 'chords' &&
+    row.chords.length > 1 &&
+    row.row.text.trim().length < 200 &&
+    (row.row.isTagged || isInPre(filledLines[sourceIndexes[index]]))
+      ? filledLines[sourceIndexes[index]]
+      : [],
+  )
+}
+
+function isInPre({ block }: HtmlLine): boolean {
+  return getAncestry(block).some(({ tag }) => tag === 'pre')
+}
+
+/** The smallest element around `sheetLines` that is more than one verse or line. */
+function findContainer(sheetLines: HtmlLine[]): HtmlElement {
+  const first = getAncestry(sheetLines[0].block)
+  const last = getAncestry(sheetLines[sheetLines.length - 1].block)
+  const shared = first.filter((element, depth) => element === last[depth])
+  const isPartOfSheet = ({ tag, names }: HtmlElement, depth: number): boolean =>
+    tag !== 'pre' &&
+    shared[depth - 1]?.tag !== 'body' &&
+    (PART_OF_SHEET_TAG_PATTERN.test(tag) ||
+      PART_OF_SHEET_NAME_PATTERN.test(names))
+  let depth = shared.length - 1
+  while (depth > 0 && isPartOfSheet(shared[depth], depth)) depth -= 1
+  return shared[depth]
+}
+
+/** The index range of the sheet within the page's lines. */
+function findSheetRange(
+  lines: HtmlLine[],
+  sheetLines: HtmlLine[],
+): [number, number] {
+  const preformattedLines = sheetLines.filter(isInPre)
+  const anchors =
+    preformattedLines.length * 2 > sheetLines.length
+      ? preformattedLines
+      : sheetLines
+  const container = findContainer(anchors)
+  const isInside = lines.map(
+    (line) =>
+      getAncestry(line.block).includes(container) &&
+      (anchors === sheetLines || isInPre(line)),
+  )
+  const start = isInside.indexOf(true)
+  const firstAnchorIndex = lines.indexOf(anchors[0])
+  // The title and artist may share the container with the sheet.
+  const headerEnd = lines.reduce(
+    (end, line, index) =>
+      index >= start &&
+      index < firstAnchorIndex &&
+      isNameLine(line, lines[index - 1])
+        ? index + 1
+        : end,
+    start,
+  )
+  const isLabelAbove =
+    headerEnd > 0 && readSectionName(lines[headerEnd - 1].text.trim()) !== null
+  return [
+    isLabelAbove ? headerEnd - 1 : headerEnd,
+    isInside.lastIndexOf(true) + 1,
+  ]
+}
+
+function isTitleLine({ block }: HtmlLine): boolean {
+  return (
+    block.tag === 'h1' ||
+    /(?:^|\s)(?:song[-_]?)?title(?:\s|$)/.test(block.names)
+  )
+}
+
+function isArtistLine(
+  { text, block }: HtmlLine,
+  previous: HtmlLine | undefined,
+): boolean {
+  if (/artist|subtitle/.test(block.names)) return true
+  const isByline = /^h[23]$/.test(block.tag) || /^\s*by\s/i.test(text)
+  return (
+    previous !== undefined &&
+    isTitleLine(previous) &&
+    isByline &&
+    !readSectionName(text.trim())
+  )
+}
+
+function isNameLine(line: HtmlLine, previous: HtmlLine | undefined): boolean {
+  return (
+    line.text.trim() !== '' &&
+    (isTitleLine(line) || isArtistLine(line, previous))
+  )
+}
+
+function collapseSpaces(text: string): string {
+  return text.replace(/\s+/g, ' ').trim().slice(0, 500)
+}
+
+/** Reads the headings and fields above the sheet; the nearest of each wins. */
+function readPageHeader(headerLines: HtmlLine[]): SheetMetadata {
+  let metadata: SheetMetadata = {}
+  headerLines.forEach((line, index) => {
+    const text = collapseSpaces(readTaggedRow(line.text).text)
+    const nextText = collapseSpaces(headerLines[index + 1]?.text ?? '')
+    const fields = readFieldRow(
+      text.endsWith(':') ? `${text} ${nextText}` : text,
+      ENGLISH_NOTATION,
+    )
+    if (isTitleLine(line)) {
+      const hasArtistBelow =
+        index + 1 < headerLines.length &&
+        isArtistLine(headerLines[index + 1], line)
+      metadata = {
+        ...metadata,
+        ...(hasArtistBelow ? { title: cleanTitle(text) } : splitTitle(text)),
+      }
+    } else if (fields) metadata = { ...metadata, ...fields.metadata }
+    else if (isArtistLine(line, headerLines[index - 1]))
+      metadata.artist = cleanArtist(text)
+  })
+  return metadata
+}
+
+/** Reads "Title Chords by Artist | Site" or "Title - Artist - Site". */
+function readDocumentTitle({ elements }: HtmlDocument): SheetMetadata {
+  const element = elements.find(({ tag }) => tag === 'title')
+  const [text] = collapseSpaces(getTextContent(element ?? '')).split(/ [|@] /)
+  return text ? splitTitle(text.split(' - ').slice(0, 2).join(' - ')) : {}
+}
+
+function readLayout(
+  document: HtmlDocument,
+  keepsLineBreaks: boolean,
+): SheetSource | null {
+  const lines = renderLines(document, keepsLineBreaks)
+  const sheetLines = findSheetLines(lines)
+  if (sheetLines.length === 0) return null
+  const [start, end] = findSheetRange(lines, sheetLines)
+  const header = readPageHeader(
+    lines
+      .slice(0, start)
+      .filter(({ text }) => text.trim() !== '')
+      .slice(-MAX_HEADER_LINE_COUNT),
+  )
+  const sheetText = lines
+    .slice(start, end)
+    .map(({ text }) => text)
+    .join('\n')
+  const isChordPro = /^ ?\{\w+[:}]/m.test(sheetText)
+  const source = isChordPro
+    ? readText(sheetText)[0]
+    : { rows: lines.slice(start, end).map(toRow), metadata: {} }
+  return {
+    rows: source.rows,
+    metadata: { title: header.title, ...source.metadata },
+    fallbackMetadata: { ...readDocumentTitle(document), ...header },
+  }
+}
+
+/** Finds the chord sheet among a page's navigation, adverts and comments. */
+export function readHtml(html: string): SheetSource {
+  const document = parseHtml(html)
+  return (
+    readEmbeddedSheet(document) ??
+    readLayout(document, false) ??
+    readLayout(document, true) ?? {
+      rows: renderLines(document, false).map(toRow),
+      metadata: readDocumentTitle(document),
+    }
+  )
+}

@@ -1,0 +1,57 @@
+import type { SongSource } from '../sheet/model'
+import { buildSheets } from './buildSheet'
+import { detectFileFormat, isHtml } from './detectFormat'
+import { readHtml } from './html/readHtml'
+import { ImportError } from './importError'
+import {
+  importPdf,
+  importRecognizedWords,
+  type PdfOptions,
+} from './importPages'
+import { importText } from './importText'
+import { assertWithinLimit, LIMITS } from './limits'
+import type { RecognizedWord } from './ocr/recognizedWord'
+import { decodeText } from './text/decodeText'
+import type { ImportedSheet } from './types'
+
+export interface ImportResult {
+  source: SongSource
+  sheets: ImportedSheet[]
+}
+
+export interface ImportOptions extends PdfOptions {
+  /** Runs OCR on the file, when it is an image. */
+  recognizeImage?: () => Promise<RecognizedWord[]>
+}
+
+export function importHtml(html: string): ImportedSheet[] {
+  assertWithinLimit(html.length, 'htmlLength')
+  return buildSheets([readHtml(html)])
+}
+
+/** Reads a file of any supported format, which is detected from its content. */
+export async function importBytes(
+  bytes: Uint8Array,
+  options: ImportOptions = {},
+): Promise<ImportResult> {
+  assertWithinLimit(bytes.length, 'fileSize')
+  const format = detectFileFormat(bytes)
+  if (format === 'pdf')
+    return { source: 'pdf', sheets: await importPdf(bytes, options) }
+  if (format === 'image') {
+    return {
+      source: 'photo',
+      sheets: importRecognizedWords((await options.recognizeImage?.()) ?? []),
+    }
+  }
+  if (format === 'wordProcessor') {
+    throw new ImportError('wordProcessor', 'Input is a word processor document')
+  }
+  // One byte past the larger limit is enough to tell the format and refuse the file.
+  const text = await decodeText(bytes.subarray(0, LIMITS.htmlLength.max + 1))
+  const isPage = isHtml(text)
+  assertWithinLimit(bytes.length, isPage ? 'htmlLength' : 'textLength')
+  return isPage
+    ? { source: 'web', sheets: importHtml(text) }
+    : { source: 'textFile', sheets: importText(text) }
+}

@@ -1,0 +1,31 @@
+/** A run of characters without spaces on a page, whose y grows downwards. */
+export interface Fragment {
+  text: string
+  /** The x at which each UTF-16 unit begins, then the x of the end. */
+  edges: number[]
+  baseline: number
+  fontSize: number
+}
+
+export interface Page {
+  fragments: Fragment[]
+  /** Null for a photo, in which the page's margins are unknown. */
+  height: number | null
+}
+
+export function getLeft({ edges }: Fragment): number {
+  return edges[0]
+}
+
+export function getRight({ edges }: Fragment): number {
+  return edges[edges.length - 1]
+}
+
+/** Returns 0 for no values. */
+export function getMedian(values: number[]): number {
+  return (
+    [...values].sort((first, second) => first - second)[
+      Math.floor(values.length / 2)
+    ] ?? 0
+  )
+}

@@ -1,0 +1,68 @@
+import type { Row, RowGeometry } from '../types'
+import { type Fragment, getLeft, getMedian, getRight } from './fragment'
+
+export interface PageRow extends Row {
+  geometry: RowGeometry
+  baseline: number
+  fragments: Fragment[]
+}
+
+/** Distances in font sizes. */
+const SAME_ROW_DISTANCE = 0.5
+const SPACE_WIDTH = 0.13
+const WIDE_GAP_WIDTH = 0.9
+
+function joinFragments(fragments: Fragment[]): PageRow {
+  fragments.sort((first, second) => getLeft(first) - getLeft(second))
+  const fontSize = getMedian(fragments.map((fragment) => fragment.fontSize))
+  const edges: number[] = []
+  let text = ''
+  let previous: Fragment | undefined
+  for (const fragment of fragments) {
+    const gap = previous
+      ? (getLeft(fragment) - getRight(previous)) / fontSize
+      : 0
+    // Some programs fake bold type by printing the text twice.
+    const isOverprint =
+      previous?.text === fragment.text &&
+      getLeft(fragment) - getLeft(previous) < 0.1 * fontSize
+    if (isOverprint) continue
+    const spaceCount = gap > WIDE_GAP_WIDTH ? 3 : gap > SPACE_WIDTH ? 1 : 0
+    for (let count = 0; previous && count < spaceCount; count += 1)
+      edges.push(getRight(previous))
+    text += ' '.repeat(spaceCount) + fragment.text
+    for (let index = 0; index < fragment.text.length; index += 1)
+      edges.push(fragment.edges[index])
+    previous = fragment
+  }
+  edges.push(getRight(fragments[fragments.length - 1]))
+  const baseline = getMedian(fragments.map((fragment) => fragment.baseline))
+  return { text, geometry: { edges, fontSize }, baseline, fragments }
+}
+
+/** Groups fragments into rows from top to bottom. A superscript stays in its row. */
+export function groupRows(fragments: Fragment[]): PageRow[] {
+  const groups: Fragment[][] = []
+  let baselineSum = 0
+  let fontSize = 0
+  for (const fragment of [...fragments].sort(
+    (first, second) => first.baseline - second.baseline,
+  )) {
+    const group = groups[groups.length - 1]
+    fontSize = Math.max(fontSize, fragment.fontSize)
+    const maxDistance =
+      SAME_ROW_DISTANCE * Math.min(fontSize, 1.5 * fragment.fontSize)
+    if (
+      group &&
+      fragment.baseline - baselineSum / group.length <= maxDistance
+    ) {
+      group.push(fragment)
+      baselineSum += fragment.baseline
+    } else {
+      groups.push([fragment])
+      baselineSum = fragment.baseline
+      fontSize = fragment.fontSize
+    }
+  }
+  return groups.map(joinFragments)
+}

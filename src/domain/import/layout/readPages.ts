@@ -1,0 +1,66 @@
+import { assertWithinLimit } from '../limits'
+import type { Row, SheetSource } from '../types'
+import { getMedian, type Page } from './fragment'
+import type { PageRow } from './groupRows'
+import { removeDiagrams } from './removeDiagrams'
+import { removeMargins } from './removeMargins'
+import { splitColumns } from './splitColumns'
+
+const PARAGRAPH_SPACING_RATIO = 1.45
+const TITLE_SIZE_RATIO = 1.2
+
+/** Adds a blank row wherever the rows stand further apart than usual. */
+function insertBlankRows(blocks: PageRow[][]): Row[] {
+  const getDistances = (block: PageRow[]): number[] =>
+    block.slice(1).map((row, index) => row.baseline - block[index].baseline)
+  const distances = blocks
+    .flatMap(getDistances)
+    .sort((first, second) => first - second)
+  // Chords sit closer to their lyric than to the line above, so the median is too small.
+  const lineDistance = distances[Math.floor(distances.length * 0.6)] ?? 0
+  return blocks.flatMap((block) =>
+    block.flatMap((row, index) => {
+      const distance =
+        index === 0 ? 0 : row.baseline - block[index - 1].baseline
+      const isParagraphStart =
+        distance >
+        PARAGRAPH_SPACING_RATIO * Math.max(lineDistance, row.geometry.fontSize)
+      return isParagraphStart ? [{ text: '' }, row] : row
+    }),
+  )
+}
+
+/** In a songbook, a page that opens in the type of the first title opens a song. */
+function groupBySong(blocksByPage: PageRow[][][]): PageRow[][][] {
+  const bodyFontSize = getMedian(
+    blocksByPage.flat(2).map((row) => row.geometry.fontSize),
+  )
+  const songs: PageRow[][][] = []
+  for (const blocks of blocksByPage.filter(
+    (pageBlocks) => pageBlocks[0]?.length > 0,
+  )) {
+    const song = songs[songs.length - 1]
+    const [firstRow] = blocks[0]
+    const title = song?.[0][0]
+    const { fontSize } = firstRow.geometry
+    const isNewSong =
+      !title ||
+      (fontSize > TITLE_SIZE_RATIO * bodyFontSize &&
+        !firstRow.text.startsWith(title.text) &&
+        fontSize > 0.95 * title.geometry.fontSize)
+    if (isNewSong) songs.push(blocks)
+    else song.push(...blocks)
+  }
+  return songs
+}
+
+/** Turns positioned text, from a PDF or a photo, into rows in reading order. */
+export function readPages(pages: Page[]): SheetSource[] {
+  for (const { fragments } of pages)
+    assertWithinLimit(fragments.length, 'pageFragmentCount')
+  const blocksByPage = removeMargins(pages).map(splitColumns)
+  return groupBySong(blocksByPage).map((blocks) => ({
+    rows: insertBlankRows(removeDiagrams(blocks)),
+    metadata: {},
+  }))
+}

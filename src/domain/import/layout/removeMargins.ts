@@ -1,0 +1,78 @@
+import type { Fragment, Page } from './fragment'
+import { groupRows, type PageRow } from './groupRows'
+import { readSpellings } from '../chords/spelling'
+
+/** Fractions of the page height. */
+const MARGIN_HEIGHT = 0.1
+const OUTER_MARGIN_HEIGHT = 0.04
+const PAGE_FURNITURE_PATTERN =
+  /(?:^|\s)(?:page|seite|p[aá]gina|p\.) ?\d+|(?:^|\s\s)\d+ ?(?:\/|of) ?\d+$|^[-– ]{0,3}\d{1,3}[-– ]{0,3}$|https?:\/\/|file:\/\/|www\.|\d\/\d\d?\/\d\d/i
+
+function getSignature({ text, baseline }: PageRow): string {
+  return `${Math.round(baseline / 3)} ${text.replace(/\d+/g, '0')}`
+}
+
+/** The rows near the top or bottom edge that stand apart from the page's body. */
+function findMarginRows(rows: PageRow[], height: number | null): PageRow[] {
+  if (height === null) return rows.slice(-1)
+  const isDetached = (row: PageRow, neighbor: PageRow | undefined): boolean =>
+    !neighbor ||
+    Math.abs(row.baseline - neighbor.baseline) > 1.7 * row.geometry.fontSize
+  const topRows = rows
+    .slice(0, 2)
+    .filter((row) => row.baseline < MARGIN_HEIGHT * height)
+  const bottomRows = rows
+    .slice(-3)
+    .filter((row) => row.baseline > (1 - MARGIN_HEIGHT) * height)
+  while (
+    topRows.length > 0 &&
+    !isDetached(topRows[topRows.length - 1], rows[topRows.length])
+  )
+    topRows.pop()
+  while (
+    bottomRows.length > 0 &&
+    !isDetached(bottomRows[0], rows[rows.length - bottomRows.length - 1])
+  )
+    bottomRows.shift()
+  return [...topRows, ...bottomRows].filter(
+    ({ text }) => !text.split(/ +/).every(readSpellings),
+  )
+}
+
+/** Returns each page's fragments without running headers, footers and page numbers. */
+export function removeMargins(pages: Page[]): Fragment[][] {
+  const rowsByPage = pages.map(({ fragments }) => groupRows(fragments))
+  const marginRowsByPage = rowsByPage.map((rows, index) =>
+    findMarginRows(rows, pages[index].height),
+  )
+  const countBySignature = new Map<string, number>()
+  for (const signature of marginRowsByPage.flat().map(getSignature)) {
+    countBySignature.set(signature, (countBySignature.get(signature) ?? 0) + 1)
+  }
+  return rowsByPage.map((rows, pageIndex) => {
+    const { height } = pages[pageIndex]
+    const largestFontSize = rows.reduce(
+      (size, row) => Math.max(size, row.geometry.fontSize),
+      0,
+    )
+    const removedRows = marginRowsByPage[pageIndex].filter((row) => {
+      const isTitle =
+        pageIndex === 0 &&
+        row === rows[0] &&
+        row.geometry.fontSize === largestFontSize
+      const isRepeated = (countBySignature.get(getSignature(row)) ?? 0) > 1
+      const isAtEdge =
+        height !== null &&
+        row.geometry.fontSize < largestFontSize &&
+        Math.abs(row.baseline / height - 0.5) > 0.5 - OUTER_MARGIN_HEIGHT
+      return (
+        PAGE_FURNITURE_PATTERN.test(row.text) ||
+        isAtEdge ||
+        (isRepeated && !isTitle)
+      )
+    })
+    return rows
+      .filter((row) => !removedRows.includes(row))
+      .flatMap((row) => row.fragments)
+  })
+}

@@ -1,0 +1,192 @@
+import type { Fragment } from '../layout/fragment'
+
+/** `[a, b, c, d, e, f]`, as in the PDF specification. */
+export type Matrix = number[]
+
+export interface Operation {
+  name: string
+  operands: unknown[]
+}
+
+interface Glyph {
+  unicode: string
+  width: number
+  isSpace: boolean
+}
+
+interface GraphicsState {
+  transform: Matrix
+  /** Text units per glyph unit. */
+  glyphScale: number
+  fontSize: number
+  characterSpacing: number
+  wordSpacing: number
+  horizontalScale: number
+  leading: number
+}
+
+const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0]
+/** In font sizes: glyphs further apart than this are not one fragment. */
+const MAX_GLYPH_DISTANCE = 0.13
+
+function multiply(outer: Matrix, inner: ArrayLike<number>): Matrix {
+  const [a, b, c, d, e, f] = outer
+  return [
+    a * inner[0] + c * inner[1],
+    b * inner[0] + d * inner[1],
+    a * inner[2] + c * inner[3],
+    b * inner[2] + d * inner[3],
+    a * inner[4] + c * inner[5] + e,
+    b * inner[4] + d * inner[5] + f,
+  ]
+}
+
+function translate(matrix: Matrix, x: number, y: number): Matrix {
+  return multiply(matrix, [1, 0, 0, 1, x, y])
+}
+
+/**
+ * Follows a page's text operators and returns its words with the exact x of
+ * every character. pdf.js's own text content gives only the width of a whole
+ * run, which in a proportional font puts chords on the wrong word.
+ */
+export function extractFragments(
+  operations: Operation[],
+  pageTransform: Matrix,
+  glyphScales: Map<unknown, number>,
+): Fragment[] {
+  const fragments: Fragment[] = []
+  const savedStates: GraphicsState[] = []
+  let state: GraphicsState = {
+    transform: pageTransform,
+    glyphScale: 0.001,
+    fontSize: 0,
+    characterSpacing: 0,
+    wordSpacing: 0,
+    horizontalScale: 1,
+    leading: 0,
+  }
+  let lineMatrix = IDENTITY
+  let advance = 0
+
+  function addGlyph(
+    text: string,
+    left: number,
+    right: number,
+    baseline: number,
+    fontSize: number,
+  ): void {
+    const previous = fragments[fragments.length - 1]
+    const isContinuation =
+      previous !== undefined &&
+      Math.abs(baseline - previous.baseline) < 0.5 * previous.fontSize &&
+      Math.abs(left - previous.edges[previous.text.length]) <
+        MAX_GLYPH_DISTANCE * fontSize
+    const fragment = isContinuation
+      ? previous
+      : { text: '', edges: [left], baseline, fontSize }
+    if (!isContinuation) fragments.push(fragment)
+    fragment.edges[fragment.text.length] = left
+    fragment.text += text
+    for (let count = 1; count <= text.length; count += 1) {
+      fragment.edges.push(left + ((right - left) * count) / text.length)
+    }
+  }
+
+  function showText(glyphs: (Glyph | number)[]): void {
+    const [scaleX, skewY, , scaleY, x, y] = multiply(
+      state.transform,
+      lineMatrix,
+    )
+    const { fontSize, horizontalScale } = state
+    // Rotated text is a watermark or a margin note.
+    const isUpright = Math.abs(skewY) < 0.1 * scaleX
+    for (const glyph of glyphs) {
+      if (typeof glyph === 'number') {
+        advance -= (glyph / 1000) * fontSize * horizontalScale
+        continue
+      }
+      const width = glyph.width * state.glyphScale * fontSize * horizontalScale
+      // eslint-disable-next-line no-control-regex -- unmapped glyphs arrive as control characters
+      const text = glyph.unicode
+        .replace(/[\s\u0000-\u001f]/g, '')
+        .replace(/[\ufb00-\ufb06]/, (ligature) => ligature.normalize('NFKC'))
+      if (isUpright && text !== '') {
+        addGlyph(
+          text,
+          x + advance * scaleX,
+          x + (advance + width) * scaleX,
+          y,
+          Math.abs(fontSize * scaleY),
+        )
+      }
+      advance +=
+        width +
+        (state.characterSpacing + (glyph.isSpace ? state.wordSpacing : 0)) *
+          horizontalScale
+    }
+  }
+
+  function startLine(matrix: Matrix): void {
+    lineMatrix = matrix
+    advance = 0
+  }
+
+  for (const { name, operands } of operations) {
+    const [first, second] = operands as number[]
+    switch (name) {
+      case 'save':
+        savedStates.push({ ...state })
+        break
+      case 'paintFormXObjectBegin':
+        savedStates.push({ ...state })
+        state.transform = multiply(
+          state.transform,
+          (operands[0] as Matrix | null) ?? IDENTITY,
+        )
+        break
+      case 'restore':
+      case 'paintFormXObjectEnd':
+        state = savedStates.pop() ?? state
+        break
+      case 'transform':
+        state.transform = multiply(state.transform, operands as Matrix)
+        break
+      case 'beginText':
+        startLine(IDENTITY)
+        break
+      case 'setTextMatrix':
+        startLine(Array.from(operands[0] as Matrix))
+        break
+      case 'setLeadingMoveText':
+        state.leading = -second
+        startLine(translate(lineMatrix, first, second))
+        break
+      case 'moveText':
+        startLine(translate(lineMatrix, first, second))
+        break
+      case 'nextLine':
+        startLine(translate(lineMatrix, 0, -state.leading))
+        break
+      case 'setLeading':
+        state.leading = first
+        break
+      case 'setFont':
+        state.glyphScale = glyphScales.get(operands[0]) ?? 0.001
+        state.fontSize = second
+        break
+      case 'setCharSpacing':
+        state.characterSpacing = first
+        break
+      case 'setWordSpacing':
+        state.wordSpacing = first
+        break
+      case 'setHScale':
+        state.horizontalScale = first / 100
+        break
+      case 'showText':
+        showText(operands[0] as (Glyph | number)[])
+    }
+  }
+  return fragments
+}

@@ -1,0 +1,98 @@
+import { MAX_LABEL_LENGTH } from '../limits'
+
+const SECTION_NAMES = [
+  'intro(?:duction|dução|ducción|duzione)?|outro|verses?|chorus|refrain|bridge',
+  '(?:pre|post|pré)[- ]?(?:chorus|refrain|refrão|coro|estribillo|verse)',
+  'interlude|instrumental|solo|coda|ending|tag|hook|break(?:down)?|riff',
+  'turnaround|vamp|middle (?:8|eight)|link|outtro|finale?',
+  'verso|estrofa|estrofe|estribillo|coro|puente|refrão|ponte|interl[uú]dio',
+  'couplet|pont|strofa|ritornello|rit\\.|strophe|vers|refrein|refräng|refren',
+  'ref\\.?|zwischenspiel|vorspiel|zwrotka|sloka|refrén',
+  '(?:primeira|segunda|terceira) parte|parte? (?:\\d|[a-d])',
+  'куплет|припев|вступление|проигрыш|бридж|кода|приспів',
+  '前奏|間奏|间奏|主歌|副歌|尾奏|サビ|[ab]メロ|イントロ|후렴|간주|điệp khúc',
+].join('|')
+const QUALIFIER =
+  '(?:(?:\\d(?:st|nd|rd|th|\\.|º|ª|°)?|first|second|third|last|final|guitar|piano|bass|sax) )?'
+const NUMBER =
+  '(?: ?(?:\\d{1,2}[a-c]?|[ivx]{1,4}|one|two|three|four|five|[a-d](?=:)))?'
+const REPEAT_COUNT = '(?:[x×] ?\\d{1,2}|\\d{1,2} ?[x×])'
+const NOTE = `(?: ?(?:${REPEAT_COUNT}|\\([^()]{1,30}\\)))?`
+const SECTION = `${QUALIFIER}(?:${SECTION_NAMES})${NUMBER}${NOTE}`
+
+const SECTION_PATTERN = new RegExp(`^${SECTION}(?: ?[/&] ?${SECTION})?$`, 'i')
+const LEADING_LABEL_PATTERN =
+  /^\s*(?:\[([^[\]]{1,40})\]:?|\(([^()]{1,40})\):?|([^:：[\]|]{1,40})[:：])/
+const BARE_LEADING_LABEL_PATTERN = new RegExp(
+  `^\\s*(${QUALIFIER}(?:${SECTION_NAMES})(?: \\d)?)(?=\\s)`,
+  'i',
+)
+const DECORATION_PATTERN = /^[-=*#_~<([{\s]+|[-=*#_~>\]}:：.\s]+$/g
+const SHORT_LABEL_PATTERN = /^(?:V\d|Ch|R|PC)[:.]$/i
+
+const INSTRUCTION_WORDS = [
+  SECTION_NAMES,
+  REPEAT_COUNT,
+  'repeat|rpt|bis|hold|stop|pause|tacet|ring|strum|strums|mute|muted|fill|fade',
+  'twice|times|bars?|slowly|softly|rit|rall|spoken|a ?cap+ella|key change|n\\.c\\.',
+].join('|')
+const INSTRUCTION_PATTERN = new RegExp(
+  `(?:^|[\\s(*])(?:${INSTRUCTION_WORDS})(?:$|[\\s).,:*])`,
+  'i',
+)
+const REPEAT_INSTRUCTION_PATTERN = new RegExp(
+  `^(?:(?:repeat|rpt|back to|to|repetir|repete) (?:the )?${SECTION}(?: .{1,24})?|repeat(?: (?:and|to|&) fade| twice| ${REPEAT_COUNT})?|${REPEAT_COUNT}|fade out)$`,
+  'i',
+)
+
+/** Whether a remark tells the player what to do, as "let ring" or "x2" does. */
+export function isInstruction(text: string): boolean {
+  return text.length <= MAX_LABEL_LENGTH && INSTRUCTION_PATTERN.test(text)
+}
+
+function removeDecoration(text: string): string {
+  const inner = text.replace(DECORATION_PATTERN, '').replace(/\s+/g, ' ')
+  return inner.includes('(') ? inner : inner.replace(/\):?$/, '')
+}
+
+/** Reads a row that is only a known label: "Verse 2:", "CHORUS", "** Bridge **". */
+export function readSectionName(text: string): string | null {
+  if (text.length > 60) return null
+  if (SHORT_LABEL_PATTERN.test(text)) return text.slice(0, -1)
+  const name = removeDecoration(text)
+  return SECTION_PATTERN.test(name.replace(/: /, ' ')) ? name : null
+}
+
+/** Whether a whole row is an instruction: "Repeat chorus", "(fade out)". */
+export function isInstructionRow(text: string): boolean {
+  if (text.length > 60) return false
+  const isEnclosed = /^\([^()]*\)$|^\*[^*]*\*$/.test(text)
+  return (
+    REPEAT_INSTRUCTION_PATTERN.test(removeDecoration(text)) ||
+    (isEnclosed &&
+      isInstruction(text) &&
+      !/\b(?:hold|stop|ring|times) (?:me|on|it|the)\b/i.test(text))
+  )
+}
+
+export interface LeadingLabel {
+  name: string
+  /** The row with the label blanked out, so that its columns stay in place. */
+  rest: string
+  /** Bracketed, or a known name with a colon: a label whatever follows it. */
+  isCertain: boolean
+}
+
+/** Reads the label in "Intro: G D", "[Solo] Am C" or "Outro  C G". */
+export function readLeadingLabel(text: string): LeadingLabel | null {
+  if (text.length > MAX_LABEL_LENGTH) return null
+  const punctuated = LEADING_LABEL_PATTERN.exec(text)
+  const match = punctuated ?? BARE_LEADING_LABEL_PATTERN.exec(text)
+  if (!match) return null
+  const name = (match[1] ?? match[2] ?? match[3]).trim()
+  return {
+    name,
+    rest: match[0].replace(/[^\t]/g, ' ') + text.slice(match[0].length),
+    isCertain: punctuated !== null && readSectionName(name) !== null,
+  }
+}

@@ -1,0 +1,47 @@
+import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js'
+import { ImportError } from '../importError'
+
+/** The encodings that both libraries know: jschardet's name, then the WHATWG label. */
+const ENCODING_LABELS: Record<string, string> = {
+  'utf-8': 'utf-8',
+  'utf-8-sig': 'utf-8',
+  'utf-16': 'utf-16',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
+  cp1250: 'windows-1250',
+  cp1251: 'windows-1251',
+  cp1252: 'windows-1252',
+  cp1253: 'windows-1253',
+  cp1254: 'windows-1254',
+  cp1255: 'windows-1255',
+  cp1257: 'windows-1257',
+  cp874: 'windows-874',
+  cp932: 'shift_jis',
+  cp949: 'euc-kr',
+  euc_jis_2004: 'euc-jp',
+  gb18030: 'gb18030',
+  big5hkscs: 'big5',
+  'iso8859-2': 'iso-8859-2',
+  'koi8-r': 'koi8-r',
+  'mac-roman': 'macintosh',
+}
+
+/** jschardet and pdf.js construct a `TextDecoder` as they load, and Hermes has none. */
+export function installTextDecoder(): void {
+  const globals = globalThis as { TextDecoder?: unknown }
+  globals.TextDecoder ??= TextDecoder
+}
+
+/** Throws `ImportError` when the bytes are not text. */
+export async function decodeText(bytes: Uint8Array): Promise<string> {
+  installTextDecoder()
+  const { chardet } = await import('jschardet')
+  const { encoding, mimeType } = chardet.detect(bytes, {
+    includeEncodings: Object.keys(ENCODING_LABELS),
+    compatNames: false,
+  })
+  if (encoding === null) {
+    throw new ImportError('binary', `Input is not text but ${mimeType}`)
+  }
+  return legacyHookDecode(bytes, ENCODING_LABELS[encoding])
+}
