@@ -4,6 +4,12 @@ import { create as createQrSymbol } from 'qrcode'
 /** The capacity of the largest code, version 40, at error correction level L. */
 const MAX_QR_BYTES = 2953
 
+/**
+ * Scoring all eight masks takes nine tenths of the time on Hermes. Compressed
+ * data looks random under each, and this one scores best most often.
+ */
+const MASK_PATTERN = 4
+
 export const QUIET_ZONE_MODULES = 4
 
 export interface QrCode {
@@ -17,10 +23,9 @@ export interface QrCode {
 export function createQrCode(text: string): QrCode | null {
   const data = utf8fromString(text)
   if (data.length > MAX_QR_BYTES) return null
-  // Given a string, the library searches for a mix of modes. That is slow on
-  // Hermes, and saves next to nothing on base64.
   const { modules } = createQrSymbol([{ mode: 'byte', data }], {
     errorCorrectionLevel: 'L',
+    maskPattern: MASK_PATTERN,
   })
   const runs: string[] = []
   for (let row = 0; row < modules.size; row++) {
