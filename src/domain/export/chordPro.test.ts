@@ -69,12 +69,11 @@ test('writes an empty bar where a chord is held', () => {
 })
 
 test.each([
-  ['[Am]', '\\u005bAm\\u005d'],
-  ['{soc}', '\\u007bsoc\\u007d'],
-  ['#1', '\\u00231'],
-  ['<b>', '\\u003cb>'],
-  ['<3', '<3'],
-  ['and/or\\', 'and/or\\u005c'],
+  ['[Am]', '\\[Am\\]'],
+  ['{soc}', '\\{soc\\}'],
+  ['#1', '\\#1'],
+  ['<b>', '\\<b>'],
+  ['and/or\\', 'and/or\\\\'],
 ])('the lyric %s is written as %s', (text, expected) => {
   expect(exportLine({ words: [{ text }] })).toBe(expected)
 })
@@ -82,7 +81,7 @@ test.each([
 test('a title cannot add a directive', () => {
   const text = exportSong('Hello', { title: 'A}\n{capo: 9' })
 
-  expect(text.split('\n')[0]).toBe('{title: A\\u007d\\u000a\\u007bcapo: 9}')
+  expect(text.split('\n')[0]).toBe('{title: A\\} \\{capo: 9}')
 })
 
 test('defines each chord once when diagrams are on', () => {

@@ -6,21 +6,13 @@ import { groupByBar } from './groupByBar'
 /** Tells Earsheet's importer that every line is exactly what it appears to be. */
 const GENERATOR_DIRECTIVE = '{x_earsheet: 1}'
 
-/**
- * Brackets, braces, a backslash that would begin an escape or continue the
- * line, the start of a markup tag, and characters that break a line or are
- * invisible.
- */
-const SYNTAX_PATTERN =
-  /[[\]{}\u200B\u2028\u2029\u2060\uFEFF]|\\(?=u|$)|<(?=[a-z/]|$)|(?!\t)\p{Cc}/giu
-
-/** ChordPro's only escape is the code point. */
-function escapeCharacter(character: string): string {
-  return `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
+function toSingleLine(text: string): string {
+  return text.replace(/[\r\n\v\f\u0085\u2028\u2029]/g, ' ')
 }
 
+/** Escapes chords, directives and markup tags, and the escape character itself. */
 function escapeText(text: string): string {
-  return text.replace(SYNTAX_PATTERN, escapeCharacter)
+  return toSingleLine(text).replace(/[\\[\]{}<]/g, '\\$&')
 }
 
 function writeDirective(name: string, value: string | number): string {
@@ -49,9 +41,7 @@ function writeLyricLine({ words, chords }: DraftLine): string {
   return words
     .map((word, index) => writeWord(word.text, chordsByWord[index]))
     .join(' ')
-    .replace(/^(?:\[[^\]]*\])*[#|]/, (start) =>
-      start.replace(/.$/, escapeCharacter),
-    )
+    .replace(/^((?:\[[^\]]*\])*)([#|])/, '$1\\$2')
 }
 
 function writeChordLine({ chords }: DraftLine): string {
@@ -69,9 +59,9 @@ function getEnvironment(sectionLabel: string): string {
 
 function writeLine(line: DraftLine): string {
   const text = line.text ?? ''
-  if (line.kind === 'comment') return writeDirective('comment_italic', text)
+  if (line.kind === 'comment') return writeDirective('comment', text)
   if (line.kind === 'tablature') {
-    return escapeText(text).replace(/^#/, escapeCharacter)
+    return toSingleLine(text).replace(/^\s*[{#\\]/, '\\$&')
   }
   return line.words.length > 0 ? writeLyricLine(line) : writeChordLine(line)
 }
@@ -96,9 +86,7 @@ function writeBody(lines: DraftLine[]): string[] {
       const label = line.text ?? ''
       const environment = getEnvironment(label)
       switchEnvironment(environment)
-      // `name="value"` would be read as an attribute.
-      const directive = writeDirective(`start_of_${environment}`, label)
-      rows.push(directive.replace(/=/g, escapeCharacter))
+      rows.push(writeDirective(`start_of_${environment}`, label))
       continue
     }
     const isTablature = line.kind === 'tablature'

@@ -1,0 +1,42 @@
+import fc from 'fast-check'
+import { draftArbitrary } from '../../../test/fixtures/links/draftArbitrary'
+import { buildRisingSun } from '../../../test/fixtures/links/songs'
+import { importText } from '../import/importText'
+import { createDisplayedDraft } from '../sharing/displayedDraft'
+import { createPayload } from '../sharing/payload'
+import { writeChordPro } from './chordPro'
+
+/** The payload spells each sheet one way, whichever defaults a draft leaves out. */
+function expectRoundTrip(drafts, instrument = null) {
+  const sheets = importText(writeChordPro(drafts, instrument))
+  expect(sheets.map(({ draft }) => createPayload(draft))).toEqual(
+    drafts.map(createPayload),
+  )
+}
+
+test('any sheet imports from its ChordPro export unchanged', () => {
+  fc.assert(
+    fc.property(draftArbitrary, (draft) => expectRoundTrip([draft])),
+    { seed: 1, numRuns: 300 },
+  )
+})
+
+test('a file of several songs imports as those songs', () => {
+  fc.assert(
+    fc.property(
+      fc.array(draftArbitrary, { minLength: 2, maxLength: 4 }),
+      (drafts) => expectRoundTrip(drafts),
+    ),
+    { seed: 2, numRuns: 30 },
+  )
+})
+
+test.each(['guitar', 'ukulele', 'piano'])(
+  '%s diagrams add nothing to the imported song',
+  (instrument) => {
+    expectRoundTrip(
+      [createDisplayedDraft(buildRisingSun({ capo: 2, transpose: 3 }))],
+      instrument,
+    )
+  },
+)
