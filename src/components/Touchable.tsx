@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react'
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native'
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>
+}
+
+/** The base of every control: a button role, and pressed and disabled looks. */
+export function Touchable({
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      {...pressableProps}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+})

@@ -1,0 +1,86 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { useRequiredContext } from '@/runtime/useRequiredContext'
+import { TRANSITION_MS } from '@/theme/tokens'
+import {
+  createOverlayStore,
+  IsClosingContext,
+  type OverlayLayer,
+  OverlayStoreContext,
+} from './overlayStore'
+
+export function OverlayProvider({
+  children,
+}: {
+  children: ReactNode
+}): ReactElement {
+  const [store] = useState(createOverlayStore)
+  return <OverlayStoreContext value={store}>{children}</OverlayStoreContext>
+}
+
+/** Renders the screens, then each `Overlay` above them in the order of opening. */
+export function OverlayHost({
+  children,
+}: {
+  children: ReactNode
+}): ReactElement {
+  const { layers, removeLayer } = useStore(
+    useRequiredContext(OverlayStoreContext),
+  )
+  const topModalIndex = layers
+    .map((layer) => layer.isModal && !layer.isClosing)
+    .lastIndexOf(true)
+  return (
+    <>
+      <View
+        aria-hidden={topModalIndex >= 0}
+        collapsable={false}
+        style={styles.screens}
+      >
+        {children}
+      </View>
+      {layers.map((layer, index) => (
+        <Layer
+          key={layer.id}
+          layer={layer}
+          isCovered={index < topModalIndex}
+          onClosed={removeLayer}
+        />
+      ))}
+    </>
+  )
+}
+
+interface LayerProps {
+  layer: OverlayLayer
+  isCovered: boolean
+  onClosed: (id: string) => void
+}
+
+function Layer({ layer, isCovered, onClosed }: LayerProps): ReactElement {
+  const { id, content, isClosing } = layer
+  useEffect(() => {
+    if (!isClosing) return
+    const timer = setTimeout(() => onClosed(id), TRANSITION_MS)
+    return () => clearTimeout(timer)
+  }, [id, isClosing, onClosed])
+  return (
+    <View
+      aria-hidden={isCovered || isClosing}
+      collapsable={false}
+      style={[
+        StyleSheet.absoluteFill,
+        isClosing ? styles.closingLayer : styles.openLayer,
+      ]}
+    >
+      <IsClosingContext value={isClosing}>{content}</IsClosingContext>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+  openLayer: { pointerEvents: 'box-none' },
+  closingLayer: { pointerEvents: 'none' },
+})

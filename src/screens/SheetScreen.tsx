@@ -1,0 +1,3 @@
+export function SheetScreen(): null {
+  return null
+}
