@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <title>Earsheet</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./fonts.css" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      html {
+        color-scheme: light dark;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-items: center;
+        background: light-dark(#ffffff, #0e1120);
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <div id="splash"></div>
+    <script type="module" src="./app.tsx"></script>
+  </body>
+</html>
