@@ -1,63 +1,84 @@
-import { createPitchFeatureExtractor, CHORD_FRAME_RATE } from './pitchFeatures'
+import { findBarTimes, measureTempo, trackBeats } from './beats'
+import { decodeChords } from './decodeChords'
+import { createFrontEnd, type FrontEnd } from './frontEnd'
+import { createLiveChordTracker } from './liveChords'
 import { createResampler, type Resampler } from './resampler'
 import { ANALYSIS_SAMPLE_RATE } from './spectrogram'
-import type { Analyzer, DetectedChord } from './types'
+import type { AnalysisResult, Analyzer } from './types'
 
-const ROOTS = ['A', 'Bb', 'B', 'C', 'C#', 'D', 'Eb', 'E', 'F', 'F#', 'G', 'Ab']
+const FIRST_LIVE_TEMPO_SEC = 6
+const LIVE_TEMPO_INTERVAL_SEC = 3
 
-/** Matches triad templates against smoothed chroma. */
-export function createAnalyzer(): Analyzer {
-  const chords: DetectedChord[] = []
-  const chroma = new Array<number>(12).fill(0)
-  let frameCount = 0
-  let durationSec = 0
-  let resampler: Resampler | null = null
-  let inputRate = 0
-  const extractor = createPitchFeatureExtractor((features) => {
-    chroma.forEach((value, index) => (chroma[index] = 0.7 * value))
-    for (let note = 0; note < 48; note++)
-      chroma[note % 12] += features[3 * note + 1] ** 2
-    let best = { chord: '', score: 0.1 }
-    ROOTS.forEach((name, root) => {
-      for (const third of [3, 4]) {
-        const score =
-          chroma[root] + chroma[(root + third) % 12] + chroma[(root + 7) % 12]
-        if (score > best.score)
-          best = { chord: third === 3 ? `${name}m` : name, score }
-      }
-    })
-    const startSec = frameCount++ / CHORD_FRAME_RATE
-    const endSec = frameCount / CHORD_FRAME_RATE
-    const last = chords[chords.length - 1]
-    if (last?.chord === best.chord) last.endSec = endSec
-    else if (best.chord)
-      chords.push({ startSec, endSec, chord: best.chord, alternatives: [] })
+function decodeRecording(
+  frontEnd: FrontEnd,
+  durationSec: number,
+): AnalysisResult {
+  const evidence = frontEnd.finish()
+  const { estimateTempo, getOnsets } = frontEnd.tempoEstimator
+  const allBeatTimesSec = trackBeats(
+    getOnsets(),
+    evidence.changeProbabilities,
+    estimateTempo(),
+  )
+  const { chords, key } = decodeChords({
+    ...evidence,
+    beatTimesSec: allBeatTimesSec,
+    durationSec,
   })
-  const getSteadyChords = (): DetectedChord[] =>
-    chords.filter((chord) => chord.endSec - chord.startSec > 0.35)
+  // The tracker keeps counting through the silence before and after the music.
+  const beatTimesSec = allBeatTimesSec.filter(
+    (timeSec) =>
+      chords.length > 0 &&
+      timeSec >= chords[0].startSec &&
+      timeSec < chords[chords.length - 1].endSec,
+  )
+  const changeTimesSec = chords.map((chord) => chord.startSec)
+  const barTimesSec = findBarTimes(beatTimesSec, changeTimesSec)
+  return {
+    durationSec,
+    chords,
+    key,
+    tempo: measureTempo(beatTimesSec),
+    beatTimesSec,
+    barTimesSec,
+  }
+}
+
+/** One analyzer serves one recording, live or from a file. See docs/analysis.md. */
+export function createAnalyzer(): Analyzer {
+  const liveChords = createLiveChordTracker()
+  const frontEnd = createFrontEnd(liveChords.push)
+  let input: {
+    sampleRate: number
+    resampler: Resampler
+    startSec: number
+    sampleCount: number
+  } | null = null
+  let durationSec = 0
+  let liveTempo: number | null = null
+  let nextLiveTempoSec = FIRST_LIVE_TEMPO_SEC
+  let result: AnalysisResult | null = null
 
   return {
     pushSamples(samples, sampleRate) {
-      if (!resampler || sampleRate !== inputRate) {
-        resampler = createResampler(sampleRate, ANALYSIS_SAMPLE_RATE)
-        inputRate = sampleRate
+      if (result) throw new Error('pushSamples was called after finish')
+      if (input?.sampleRate !== sampleRate) {
+        const resampler = createResampler(sampleRate, ANALYSIS_SAMPLE_RATE)
+        input = { sampleRate, resampler, startSec: durationSec, sampleCount: 0 }
       }
-      durationSec += samples.length / sampleRate
-      extractor.pushSamples(resampler.process(samples))
+      input.sampleCount += samples.length
+      durationSec = input.startSec + input.sampleCount / sampleRate
+      frontEnd.pushSamples(input.resampler.process(samples))
     },
-    getLiveState: () => ({
-      chord: getSteadyChords().pop()?.chord ?? null,
-      key: null,
-      tempo: null,
-    }),
-    getLiveChords: getSteadyChords,
-    finish: () => ({
-      durationSec,
-      chords: getSteadyChords(),
-      key: getSteadyChords()[0]?.chord ?? null,
-      tempo: null,
-      beatTimesSec: [],
-      barTimesSec: [],
-    }),
+    getLiveState() {
+      const chord = liveChords.getChord()
+      if (chord && durationSec >= nextLiveTempoSec) {
+        liveTempo = Math.round(frontEnd.tempoEstimator.estimateTempo())
+        nextLiveTempoSec = durationSec + LIVE_TEMPO_INTERVAL_SEC
+      }
+      return { chord, key: liveChords.getKey(), tempo: liveTempo }
+    },
+    getLiveChords: liveChords.getChords,
+    finish: () => (result ??= decodeRecording(frontEnd, durationSec)),
   }
 }

@@ -8,7 +8,7 @@ export interface TuningTracker {
 const MIN_FREQUENCY_HZ = 130
 const MAX_FREQUENCY_HZ = 2000
 /** The offset may pass ±50 by this much before it wraps, so that a quarter-tone does not flip. */
-const WRAP_HYSTERESIS_CENTS = 12
+const WRAP_HYSTERESIS_CENTS = 6
 /** A peak counts when it exceeds the bins at the edges of its main lobe by this ratio. */
 const MIN_PEAK_RATIO = 2
 

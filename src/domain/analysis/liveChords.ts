@@ -1,0 +1,96 @@
+import { formatChord } from '@/domain/music/chord'
+import { inferKey } from '@/domain/music/inferKey'
+
+import { CLASS_COUNT, getTriadChord, NO_CHORD_CLASS } from './chordClasses'
+import { createZeros } from './model/linear'
+import { CHORD_FRAME_RATE } from './pitchFeatures'
+import { scoreTriads } from './triadScores'
+import type { DetectedChord } from './types'
+import { advanceViterbi, findMaximumIndex } from './viterbi'
+
+const LIVE_SWITCH_PENALTY = 5
+/** A new leader is shown once it has led for this many frames. */
+const CONFIRMATION_FRAME_COUNT = 2
+const MIN_KEY_CHORD_COUNT = 3
+/** Bounds the work per change, and lets the live key follow a modulation. */
+const MAX_KEY_CHORD_COUNT = 32
+
+interface LiveSpan {
+  triadClass: number
+  startFrame: number
+  endFrame: number
+}
+
+export interface LiveChordTracker {
+  push(triadProbabilities: number[]): void
+  getChord(): string | null
+  getKey(): string | null
+  getChords(): DetectedChord[]
+}
+
+/** Follows the leading state of a forward Viterbi pass. Reports triads only, which change least. */
+export function createLiveChordTracker(): LiveChordTracker {
+  const totals = createZeros(CLASS_COUNT).fill(
+    -LIVE_SWITCH_PENALTY,
+    0,
+    NO_CHORD_CLASS,
+  )
+  const switchFrames = createZeros(CLASS_COUNT)
+  const spans: LiveSpan[] = []
+  let shownClass = NO_CHORD_CLASS
+  let leadingClass = NO_CHORD_CLASS
+  let leadingFrameCount = 0
+  let frameCount = 0
+  let key: string | null = null
+
+  const spell = (triadClass: number): string =>
+    formatChord(getTriadChord(triadClass), key)
+
+  function showClass(triadClass: number): void {
+    shownClass = triadClass
+    const previous = spans[spans.length - 1]
+    const startFrame = Math.max(
+      switchFrames[triadClass],
+      previous ? previous.startFrame + 1 : 0,
+    )
+    if (previous) previous.endFrame = Math.min(previous.endFrame, startFrame)
+    if (triadClass === NO_CHORD_CLASS) return
+    spans.push({ triadClass, startFrame, endFrame: frameCount })
+    if (spans.length >= MIN_KEY_CHORD_COUNT) {
+      key = inferKey(
+        spans.slice(-MAX_KEY_CHORD_COUNT).map((span) => spell(span.triadClass)),
+      )
+    }
+  }
+
+  return {
+    push(triadProbabilities) {
+      const scores = scoreTriads(triadProbabilities, 1)
+      advanceViterbi(totals, scores, LIVE_SWITCH_PENALTY).forEach(
+        (predecessor, triadClass) => {
+          if (predecessor !== triadClass) switchFrames[triadClass] = frameCount
+        },
+      )
+      frameCount++
+      const bestClass = findMaximumIndex(totals)
+      leadingFrameCount = bestClass === leadingClass ? leadingFrameCount + 1 : 1
+      leadingClass = bestClass
+      if (
+        bestClass !== shownClass &&
+        leadingFrameCount >= CONFIRMATION_FRAME_COUNT
+      )
+        showClass(bestClass)
+      if (shownClass !== NO_CHORD_CLASS)
+        spans[spans.length - 1].endFrame = frameCount
+    },
+    getChord: () => (shownClass === NO_CHORD_CLASS ? null : spell(shownClass)),
+    getKey: () => key,
+    getChords: () =>
+      spans.map(({ triadClass, startFrame, endFrame }) => ({
+        startSec: startFrame / CHORD_FRAME_RATE,
+        endSec: endFrame / CHORD_FRAME_RATE,
+        chord: spell(triadClass),
+        alternatives: [],
+      })),
+  }
+}

@@ -1,0 +1,124 @@
+import { createAutocorrelation } from './autocorrelation'
+import { applyPointwise, applyRelu, dequantize } from './model/linear'
+import { TEMPO_WEIGHTS } from './model/tempoWeights.generated'
+import { ONSET_FRAME_RATE, ONSET_REGISTER_COUNT } from './onsetFeatures'
+import { CHORD_FRAME_RATE } from './pitchFeatures'
+import { findMaximumIndex } from './viterbi'
+
+const MIN_TEMPO = 55
+const MAX_TEMPO = 210
+const CANDIDATE_COUNT = 160
+/** In beats per minute, evenly spaced in log tempo. Mirrored in train_tempo.py. */
+const CANDIDATE_TEMPOS = Array.from(
+  { length: CANDIDATE_COUNT },
+  (_, index) =>
+    MIN_TEMPO * (MAX_TEMPO / MIN_TEMPO) ** (index / (CANDIDATE_COUNT - 1)),
+)
+/** Where the evidence fits two octaves equally, listeners tap the one nearer this tempo. */
+const PREFERRED_TEMPO = 118
+const PREFERENCE_WEIGHT = 2
+const ONSET_LAGS_IN_BEATS = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1, 1.5, 2, 3, 4]
+const CHANGE_LAGS_IN_BEATS = [1, 1.5, 2, 3, 4, 6, 8]
+
+export interface TempoEstimator {
+  pushOnsets(flux: number[]): void
+  pushChangeProbability(probability: number): void
+  /** The tempo network's input: one row for each candidate tempo. */
+  getFeatures(): number[]
+  estimateTempo(): number
+  /** The onset strength of each frame, by register. */
+  getOnsets(): number[][]
+}
+
+function countLags(lagsInBeats: number[], frameRate: number): number {
+  return Math.ceil((Math.max(...lagsInBeats) * frameRate * 60) / MIN_TEMPO) + 2
+}
+
+function appendSamples(
+  features: number[],
+  coefficients: number[],
+  lagsInBeats: number[],
+  framesPerBeat: number,
+): void {
+  for (let index = 0; index < lagsInBeats.length; index++) {
+    const lag = lagsInBeats[index] * framesPerBeat
+    const below = Math.floor(lag)
+    features.push(
+      coefficients[below] +
+        (lag - below) * (coefficients[below + 1] - coefficients[below]),
+    )
+  }
+}
+
+/**
+ * A small network scores each candidate tempo from how onsets and chord changes recur at
+ * fractions and multiples of its beat. The chord changes settle half and double tempo.
+ */
+export function createTempoEstimator(): TempoEstimator {
+  const [hiddenLayer, outputLayer] = TEMPO_WEIGHTS.map(dequantize)
+  const onsets = Array.from({ length: ONSET_REGISTER_COUNT }, () =>
+    createAutocorrelation(
+      countLags(ONSET_LAGS_IN_BEATS, ONSET_FRAME_RATE),
+      ONSET_FRAME_RATE,
+    ),
+  )
+  const changes = createAutocorrelation(
+    countLags(CHANGE_LAGS_IN_BEATS, CHORD_FRAME_RATE),
+    10 * CHORD_FRAME_RATE,
+  )
+  let changeCount = 0
+
+  function getFeatures(): number[] {
+    const onsetCoefficients = onsets.map((register) =>
+      register.getCoefficients(),
+    )
+    const changeCoefficients = changes.getCoefficients()
+    const secondsPerChord =
+      (changes.values.length + 1) / CHORD_FRAME_RATE / (changeCount + 1)
+    const features: number[] = []
+    for (const tempo of CANDIDATE_TEMPOS) {
+      const beatSec = 60 / tempo
+      for (const coefficients of onsetCoefficients) {
+        appendSamples(
+          features,
+          coefficients,
+          ONSET_LAGS_IN_BEATS,
+          beatSec * ONSET_FRAME_RATE,
+        )
+      }
+      appendSamples(
+        features,
+        changeCoefficients,
+        CHANGE_LAGS_IN_BEATS,
+        beatSec * CHORD_FRAME_RATE,
+      )
+      features.push(
+        Math.log(2 * beatSec),
+        Math.log(secondsPerChord / beatSec / 4) / 2,
+      )
+    }
+    return features
+  }
+
+  return {
+    pushOnsets: (flux) =>
+      onsets.forEach((register, index) => register.push(flux[index])),
+    pushChangeProbability(probability) {
+      changes.push(probability)
+      changeCount += probability
+    },
+    getFeatures,
+    estimateTempo() {
+      const hidden = applyRelu(applyPointwise(hiddenLayer, getFeatures()))
+      // The output layer is padded to four channels, of which the first is the score.
+      const output = applyPointwise(outputLayer, hidden)
+      const scores = CANDIDATE_TEMPOS.map(
+        (tempo, index) =>
+          output[4 * index] -
+          PREFERENCE_WEIGHT * Math.log2(tempo / PREFERRED_TEMPO) ** 2,
+      )
+      return CANDIDATE_TEMPOS[findMaximumIndex(scores)]
+    },
+    getOnsets: () => onsets.map((register) => register.values),
+  }
+}

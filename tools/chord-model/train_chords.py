@@ -1,0 +1,136 @@
+"""Trains the chord network on the clips that build_dataset.py wrote."""
+
+import argparse
+import time
+from pathlib import Path
+
+import numpy as np
+import torch
+from torch import Tensor
+from torch.nn import functional
+
+from common import PITCH_BIN_COUNT, Random
+from harmony import IGNORED_CLASS, NO_CHORD_CLASS, TRIADS
+from network import BASS_CHANNEL, CHANGE_CHANNEL, SEVENTH_CHANNELS, ChordNetwork, get_triad_logits
+
+BATCH_SIZE = 12
+CROP_FRAME_COUNT = 160
+LIVE_LOSS_WEIGHT = 0.4
+REPORT_INTERVAL = 500
+
+Example = tuple[Tensor, Tensor]
+
+
+def load_example(features_path: Path) -> Example:
+    features = torch.from_numpy(np.fromfile(features_path, np.float32)).view(-1, PITCH_BIN_COUNT)
+    labels = torch.from_numpy(np.load(features_path.with_suffix(".npz"))["labels"])
+    return features.half(), labels[: len(features)]
+
+
+def sample_batch(examples: list[Example], random: Random) -> Example:
+    features = torch.zeros(len(examples), CROP_FRAME_COUNT, PITCH_BIN_COUNT)
+    labels = torch.tensor([NO_CHORD_CLASS, IGNORED_CLASS, IGNORED_CLASS]).repeat(*features.shape[:2], 1)
+    for row, (clip_features, clip_labels) in enumerate(examples):
+        last_start = max(0, len(clip_features) - CROP_FRAME_COUNT)
+        start = int(np.clip(random.integers(-20, last_start + 20), 0, last_start))
+        count = min(CROP_FRAME_COUNT, len(clip_features))
+        features[row, :count] = clip_features[start : start + count]
+        labels[row, :count] = clip_labels[start : start + count]
+    return features, labels
+
+
+def compute_loss(output: Tensor, labels: Tensor) -> Tensor:
+    triads, sevenths, basses = labels.unbind(-1)
+    roots = (triads // len(TRIADS)).clamp(0, 11)
+    seventh_logits = output[..., SEVENTH_CHANNELS].take_along_dim(roots[..., None, None], 2).squeeze(2)
+    changes = (triads.diff(dim=1, prepend=triads[:, :1]) != 0).float()
+
+    def cross_entropy(logits: Tensor, targets: Tensor) -> Tensor:
+        return functional.cross_entropy(logits.flatten(0, 1), targets.flatten(), ignore_index=IGNORED_CLASS)
+
+    return (
+        cross_entropy(get_triad_logits(output), triads)
+        + 0.5 * cross_entropy(seventh_logits, sevenths)
+        + 0.25 * cross_entropy(output[..., BASS_CHANNEL], basses)
+        + functional.binary_cross_entropy_with_logits(output[..., CHANGE_CHANNEL].mean(-1), changes)
+    )
+
+
+@torch.no_grad()
+def measure_accuracy(network: ChordNetwork, examples: list[Example]) -> float:
+    """The share of frames whose most probable triad is right, with no decoding."""
+    matches = [
+        get_triad_logits(network(features[None].float())[1][0]).argmax(-1) == labels[:, 0]
+        for features, labels in examples
+    ]
+    return float(torch.cat(matches).float().mean()) if matches else float("nan")
+
+
+def create_optimizers(network: ChordNetwork, learning_rate: float) -> list[torch.optim.Optimizer]:
+    parameters = dict(network.named_parameters())
+    matrices = [parameters.pop(name) for name in list(parameters) if "weight" in name and "head" not in name]
+    return [
+        torch.optim.Muon(matrices, lr=learning_rate, weight_decay=0.02),
+        torch.optim.AdamW(parameters.values(), lr=learning_rate / 2, weight_decay=0),
+    ]
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("work_directory", type=Path)
+    parser.add_argument("checkpoint", type=Path)
+    parser.add_argument("--validation-performer", help="a GuitarSet performer to leave out: guitarset-04")
+    parser.add_argument("--steps", type=int, default=30000)
+    parser.add_argument("--guitarset-share", type=float, default=0.3)
+    parser.add_argument("--learning-rate", type=float, default=0.01)
+    parser.add_argument("--channels", type=int, default=24)
+    parser.add_argument("--context-decay", type=float, default=0.985)
+    parser.add_argument("--initial-checkpoint", type=Path)
+    arguments = parser.parse_args()
+
+    torch.manual_seed(0)
+    torch.set_flush_denormal(True)
+    random = np.random.default_rng(0)
+    synthetic: list[Example] = []
+    recorded: list[Example] = []
+    validation: list[Example] = []
+    for path in sorted(arguments.work_directory.glob("clips/*/*.features")):
+        source = path.name.split("_")[0]
+        group = {"synthetic": synthetic, arguments.validation_performer: validation}.get(source, recorded)
+        group.append(load_example(path))
+
+    network = ChordNetwork(arguments.channels, arguments.context_decay)
+    if arguments.initial_checkpoint:
+        network.load_state_dict(torch.load(arguments.initial_checkpoint))
+    optimizers = create_optimizers(network, arguments.learning_rate)
+    schedulers = [
+        torch.optim.lr_scheduler.LambdaLR(
+            optimizer, lambda step: min((step + 1) / 50, 1 - step / arguments.steps)
+        )
+        for optimizer in optimizers
+    ]
+    loss_sum = 0.0
+    for step in range(1, arguments.steps + 1):
+        groups = [
+            recorded if random.random() < arguments.guitarset_share else synthetic for _ in range(BATCH_SIZE)
+        ]
+        features, labels = sample_batch([group[random.integers(len(group))] for group in groups], random)
+        live_output, final_output = network(features)
+        loss = compute_loss(final_output, labels) + LIVE_LOSS_WEIGHT * compute_loss(live_output, labels)
+        network.zero_grad()
+        loss.backward()
+        torch.nn.utils.clip_grad_norm_(network.parameters(), 2)
+        for optimizer, scheduler in zip(optimizers, schedulers, strict=True):
+            optimizer.step()
+            scheduler.step()
+        loss_sum += loss.item()
+        if step % REPORT_INTERVAL == 0:
+            accuracy = measure_accuracy(network, validation[:: len(validation) // 90 + 1])
+            report = f"loss {loss_sum / REPORT_INTERVAL:.3f} validation {accuracy:.3f}"
+            print(f"step {step} {report} cpu {time.process_time():.0f} s", flush=True)
+            loss_sum = 0
+            torch.save(network.state_dict(), arguments.checkpoint)
+
+
+if __name__ == "__main__":
+    main()
