@@ -1,3 +1,5 @@
+import fc from 'fast-check'
+import { chordSymbolArbitrary } from '../../../test/support/chordArbitraries'
 import { suggestCapo } from './capo'
 
 test.each([
@@ -40,3 +42,16 @@ test('the piano gets no suggestion', () => {
 test('a song without chords gets no suggestion', () => {
   expect(suggestCapo(['N.C.'], 'guitar')).toBeNull()
 })
+
+test.each(['guitar', 'ukulele'])(
+  'any chord gets a capo that the %s has',
+  (instrument) => {
+    fc.assert(
+      fc.property(chordSymbolArbitrary, (symbol) => {
+        const capo = suggestCapo([symbol], instrument)
+        return capo >= 0 && capo <= 7
+      }),
+      { seed: 4, numRuns: 300 },
+    )
+  },
+)

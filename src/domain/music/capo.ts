@@ -2,7 +2,7 @@ import { type Chord, parseChord, transposeChord } from './chord'
 import type { Instrument } from './instrument'
 import { getTriadQuality } from './quality'
 import { getShapeDifficulty } from './voicings/fingering'
-import type { FrettedInstrument } from './voicings/fretboard'
+import type { FretShape, FrettedInstrument } from './voicings/fretboard'
 import { getKnownShapes } from './voicings/knownShapes'
 
 /** Higher up, the frets are cramped and the instrument sounds thin. */
@@ -11,19 +11,24 @@ const HIGHEST_SUGGESTED_CAPO = { guitar: 7, ukulele: 5 }
 const CAPO_COST = 0.6
 const COST_PER_CAPO_FRET = 0.25
 
+const difficulties = new Map<string, number>()
+
 /** Rates a chord without its bass, and a rare chord by its triad. */
 function getChordDifficulty(
-  chord: Chord,
+  { root, quality }: Chord,
   instrument: FrettedInstrument,
 ): number {
-  const { root, quality } = chord
-  const shape =
-    getKnownShapes({ root, quality, bass: null }, instrument)[0] ??
-    getKnownShapes(
-      { root, quality: getTriadQuality(quality), bass: null },
-      instrument,
-    )[0]
-  return getShapeDifficulty(shape)
+  const cacheKey = `${instrument} ${root} ${quality}`
+  let difficulty = difficulties.get(cacheKey)
+  if (difficulty === undefined) {
+    const findShape = (shapeQuality: string): FretShape =>
+      getKnownShapes({ root, quality: shapeQuality, bass: null }, instrument)[0]
+    difficulty = getShapeDifficulty(
+      findShape(quality) ?? findShape(getTriadQuality(quality)),
+    )
+    difficulties.set(cacheKey, difficulty)
+  }
+  return difficulty
 }
 
 /**
