@@ -1,4 +1,4 @@
-import { buildSong } from '../../../test/support/buildSong'
+import { buildSong } from '../../../dev/samples/buildSong'
 import { removeLyrics } from './removeLyrics'
 
 test('a lyric line becomes a line of its chords', () => {

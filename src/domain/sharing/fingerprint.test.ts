@@ -1,4 +1,4 @@
-import { buildSong } from '../../../test/support/buildSong'
+import { buildSong } from '../../../dev/samples/buildSong'
 import { createDisplayedDraft } from './displayedDraft'
 import { getSheetFingerprint } from './fingerprint'
 

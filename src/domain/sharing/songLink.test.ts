@@ -7,7 +7,7 @@ import {
   buildRisingSun,
 } from '../../../test/fixtures/links/songs'
 import goldenCases from '../../../test/fixtures/links/version1.json'
-import { buildSong } from '../../../test/support/buildSong'
+import { buildSong } from '../../../dev/samples/buildSong'
 import { createSongDocument } from '../sheet/draft'
 import { createDisplayedDraft } from './displayedDraft'
 import { createQrCode } from './qrCode'

@@ -4,7 +4,7 @@ import {
   buildGeneratedSong,
   buildRisingSun,
 } from '../../../../test/fixtures/links/songs'
-import { buildSong } from '../../../../test/support/buildSong'
+import { buildSong } from '../../../../dev/samples/buildSong'
 import { createDisplayedDraft } from '../../sharing/displayedDraft'
 import { encodeSongLink } from '../../sharing/songLink'
 import { createSongDocument } from '../../sheet/draft'

@@ -36,7 +36,7 @@ function getRowWidth(row: Row): number {
 /** Text without a chord extends the last cell; a chord opens a new one. */
 function appendCell(row: Row, cell: LyricCell): Row {
   const textWidth = measureText(cell.text, 'lyric')
-  const last = row.cells.at(-1)
+  const last = row.cells[row.cells.length - 1]
   if (last && !cell.label) {
     const extended = { label: last.label, text: last.text + cell.text }
     return {

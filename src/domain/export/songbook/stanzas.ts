@@ -21,7 +21,7 @@ function splitIntoStanzas(lines: Line[]): Line[][] {
   const stanzas: Line[][] = [[]]
   for (const line of lines) {
     const stanza = stanzas[stanzas.length - 1]
-    const isOnlyHeading = stanza.at(-1)?.kind === 'section'
+    const isOnlyHeading = stanza[stanza.length - 1]?.kind === 'section'
     if (line.kind === 'section') stanzas.push([line])
     else if (line.kind !== 'blank') stanza.push(line)
     else if (!isOnlyHeading) stanzas.push([])
