@@ -9,7 +9,7 @@ import {
   type PdfOptions,
 } from './importPages'
 import { importText } from './importText'
-import { assertWithinLimit, LIMITS } from './limits'
+import { assertWithinLimit } from './limits'
 import type { RecognizedWord } from './ocr/recognizedWord'
 import { decodeText } from './text/decodeText'
 import type { ImportedSheet } from './types'
@@ -47,11 +47,11 @@ export async function importBytes(
   if (format === 'wordProcessor') {
     throw new ImportError('wordProcessor', 'Input is a word processor document')
   }
-  // One byte past the larger limit is enough to tell the format and refuse the file.
-  const text = await decodeText(bytes.subarray(0, LIMITS.htmlLength.max + 1))
-  const isPage = isHtml(text)
-  assertWithinLimit(bytes.length, isPage ? 'htmlLength' : 'textLength')
-  return isPage
+  // The largest limit for text is checked before decoding, the exact one after.
+  assertWithinLimit(bytes.length, 'exportLength')
+  const text = await decodeText(bytes)
+
+  return isHtml(text)
     ? { source: 'web', sheets: importHtml(text) }
     : { source: 'textFile', sheets: importText(text) }
 }

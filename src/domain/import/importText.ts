@@ -28,9 +28,9 @@ function importSongLink(link: string): ImportedSheet {
  * song. A text without chords yields a sheet of lyrics. Throws only `ImportError`.
  */
 export function importText(text: string): ImportedSheet[] {
-  assertWithinLimit(text.length, 'textLength')
-  if (isExportedChordPro(text))
-    return readExportedChordPro(text).map(toImportedSheet)
+  const isExported = isExportedChordPro(text)
+  assertWithinLimit(text.length, isExported ? 'exportLength' : 'textLength')
+  if (isExported) return readExportedChordPro(text).map(toImportedSheet)
   const link = findSongLink(text)
   return link ? [importSongLink(link)] : buildSheets(readText(text))
 }

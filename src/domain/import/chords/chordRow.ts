@@ -136,7 +136,7 @@ export function readChordRow(
 
   const hasMinorAmongLetters =
     chords.length > 2 &&
-    chordTokens.some((token) => /^[AE]m$/i.test(token.text))
+    chordTokens.some((token) => /^[AE]m,?$/i.test(token.text))
   return {
     chords,
     chordTokens,

@@ -9,7 +9,7 @@ const REWRITES: [RegExp, string][] = [
   [/^(?:\+|5\+|\(5\+\)|\(?[#+]5\)?$)/, 'aug'],
   [/^(?:minor|min|mi(?![a-z])|-?moll|-)/, 'm'],
   [/^(?:major|maj|M|-?[dD]ur)(?=$|add|sus|6)/, ''],
-  [/(?:[Δ∆△^]|M[aA]?|ma|j)(?=7|9|11|13)/, 'maj'],
+  [/(?:maj|[Δ∆△^]|M[aA]?|ma|j)(?=7|9|11|13)/, 'maj'],
   [/[Δ∆△]/, 'maj7'],
   [/(7|9)(?:M|maj)(?!\d)/, 'maj$1'],
   [/^(m?)6[/(]?(?:add)?9\)?/, '$016_9'],
@@ -36,7 +36,8 @@ const REWRITES: [RegExp, string][] = [
  * canonical grammar. Returns null when it is not a chord quality.
  */
 export function normalizeQuality(writtenQuality: string): string | null {
-  if (parseQuality(writtenQuality)) return writtenQuality
+  if (parseQuality(writtenQuality) && !writtenQuality.includes('6add9'))
+    return writtenQuality
   const quality = REWRITES.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     writtenQuality.replace(QUALITY_WORD_PATTERN, (word) => word.toLowerCase()),

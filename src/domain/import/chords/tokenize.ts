@@ -30,8 +30,8 @@ function createToken(
 
 /** Reads a chord that has punctuation around it: `(G7)`, `Am,`, `D*`, `G///`. */
 function readDecoratedChord(text: string): Spellings | null {
-  const opened = text.replace(/^[([*/]+/, '')
-  const trimmed = opened.replace(/[\]*,.;/~…↓↑^]+$|-{2,}$/, '')
+  const opened = text.replace(/^[([*/]+:?/, '')
+  const trimmed = opened.replace(/:\/+$|[\]*,.;/~…↓↑^]+$|-{2,}$/, '')
   return (
     readSpellings(opened) ??
     readSpellings(trimmed) ??

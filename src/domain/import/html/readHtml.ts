@@ -1,8 +1,10 @@
 import { ENGLISH_NOTATION } from '../chords/notation'
+import { readSpellings } from '../chords/spelling'
 import { classifyRows } from '../rows/classifyRows'
 import { readFieldRow } from '../rows/fields'
 import { cleanArtist, cleanTitle, splitTitle } from '../rows/header'
 import { readSectionName } from '../rows/labels'
+import { hasDirective } from '../text/directives'
 import { readTaggedRow, readText } from '../text/readText'
 import type { Row, SheetMetadata, SheetSource } from '../types'
 import {
@@ -208,8 +210,8 @@ function readLayout(
     .slice(start, end)
     .map(({ text }) => text)
     .join('\n')
-  const isChordPro = /^ ?\{\w+[:}]/m.test(sheetText)
-  const source = isChordPro
+
+  const source = hasDirective(sheetText)
     ? readText(sheetText)[0]
     : { rows: lines.slice(start, end).map(toRow), metadata: {} }
   return {
@@ -226,7 +228,10 @@ export function readHtml(html: string): SheetSource {
     readEmbeddedSheet(document) ??
     readLayout(document, false) ??
     readLayout(document, true) ?? {
-      rows: renderLines(document, false).map(toRow),
+      // Letters without lyrics are the page's index or its choice of keys.
+      rows: renderLines(document, false)
+        .filter(({ text }) => !text.trim().split(/\s+/).every(readSpellings))
+        .map(toRow),
       metadata: readDocumentTitle(document),
     }
   )

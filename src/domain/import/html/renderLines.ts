@@ -221,6 +221,8 @@ export function renderLines(
         symbol,
         () => `[ch]${symbol}[/ch]`,
       )
+      if (tag === 'td') text += ' '
+
       return
     }
     if (symbol === null && attributes['data-chord'])

@@ -59,12 +59,12 @@ function isUnlistedLabel(
   previous?: ClassifiedRow,
   next?: ClassifiedRow,
 ): boolean {
+  if (!UNLISTED_LABEL_PATTERN.test(text)) return false
+  const opensParagraph = previous === undefined || previous.kind === 'blank'
+  const isInCapitals = /^[A-Z][A-Z\d -]+:$/.test(text)
   return (
-    (previous === undefined || previous.kind === 'blank') &&
-    (next?.kind === 'chords' ||
-      next?.kind === 'inline' ||
-      next?.kind === 'tablature') &&
-    UNLISTED_LABEL_PATTERN.test(text)
+    opensParagraph &&
+    (isInCapitals || (next?.kind !== 'text' && next?.kind !== 'blank'))
   )
 }
 

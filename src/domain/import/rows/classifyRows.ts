@@ -195,7 +195,9 @@ function classifyRow(
     return [{ kind: 'section', text: label.name }]
   }
   const isHashComment = text[0] === '#' && !isBelowChords
-  if (isHashComment || isInstructionRow(text))
+  const isBracketedNote =
+    !isBelowChords && /^(?:\[[^[\]]*\]|<[^<>]* [^<>]*>)$/.test(text)
+  if (isHashComment || isBracketedNote || isInstructionRow(text))
     return [{ kind: 'comment', text }]
   return [{ kind: 'text', row }]
 }
@@ -309,6 +311,17 @@ export function classifyRows(rows: Row[]): Classification {
     for (const row of classifyRow(scannedRow, previous, context)) {
       classified.push(row)
       sourceIndexes.push(index)
+    }
+    // In "Chorus: Sing it" below a row of chords, the label belongs above both.
+    const [above, label, lyric] = classified.slice(-3)
+    if (
+      above === previous &&
+      above?.kind === 'chords' &&
+      above.canPair &&
+      label?.kind === 'section' &&
+      lyric?.kind === 'text'
+    ) {
+      classified.splice(-3, 2, label, above)
     }
   })
   return { rows: classified, sourceIndexes, notation: context.notation }

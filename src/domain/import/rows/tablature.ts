@@ -1,8 +1,10 @@
 import { MAX_LABEL_LENGTH } from '../limits'
 
 const RULE_PATTERN = /^[-=_*~#─━–—]{3,}$/
-const STRING_START_PATTERN = /^(?:[A-Ha-h][#b]? ?|\d ?)?[|:[]*[-–—\dx]/
-const NON_TABLATURE_PATTERN = /[^-–—\d|:/\\~()<>^.*=hpbrsvxtX ]/g
+const MIN_DASH_COUNT = 4
+const STRING_NAME_PATTERN = /^[A-H][#b]?/
+/** Beat marks and string ends above or below a staff. */
+const STAFF_MARKS_PATTERN = /^[|v^][\s|v^'.]*$/
 const FRETS_PATTERN =
   /^[([]?(?:[\dxXo]{4,6}|(?:(?:\d{1,2}|[xX])[-.,]){3,5}(?:\d{1,2}|[xX]))[)\]]?[,;]?$/
 const SPACED_FRETS_PATTERN =
@@ -15,20 +17,20 @@ export function isRule(text: string): boolean {
   return RULE_PATTERN.test(text)
 }
 
+function countMatches(text: string, pattern: RegExp): number {
+  return text.length - text.replace(pattern, '').length
+}
+
+/** Mostly dashes and frets, unlike "G---- C----", where dashes hold a chord. */
 function isStringRow(text: string): boolean {
-  if (!text.includes('--') && !/\d-\d-|—/.test(text)) return false
-  if (!STRING_START_PATTERN.test(text)) return false
-  // A remark may follow the last bar line.
-  const staff = text.slice(
-    1,
-    text.lastIndexOf('|') > 8 ? text.lastIndexOf('|') : undefined,
-  )
-  const dashCount = staff.length - staff.replace(/[-–—]/g, '').length
-  const otherCount = staff.match(NON_TABLATURE_PATTERN)?.length ?? 0
+  if (!/[-–—]{2}|—|\d-\d{1,2}-\d/.test(text)) return false
+  const staff = text.replace(STRING_NAME_PATTERN, '')
+  const hasFrets = /[-–—|(/\\][\dx]/.test(staff)
+  if (!hasFrets && (!staff.includes('|') || /[A-G]/.test(staff))) return false
+  const visibleCount = countMatches(staff, /\S/g)
   return (
-    dashCount >= 4 &&
-    dashCount >= staff.length / 4 &&
-    otherCount <= (/\d-|-\d/.test(staff) ? 2 : 0)
+    countMatches(staff, /[-–—]/g) >= MIN_DASH_COUNT &&
+    countMatches(staff, /[-–—\d|~x]/g) > visibleCount / 2
   )
 }
 
@@ -57,7 +59,8 @@ export function isTablature(text: string): boolean {
   if (isStringRow(text)) return true
   if (text.length > MAX_LABEL_LENGTH) return false
   return (
-    isFingeringRow(text) ||
+    isFingeringRow(text.replace(/\|/g, ' ').trim()) ||
+    STAFF_MARKS_PATTERN.test(text) ||
     STRING_NAMES_PATTERN.test(text) ||
     (text.length > 4 && STRUMMING_PATTERN.test(text) && !/Du|du/.test(text))
   )

@@ -58,6 +58,13 @@ function readDirective(content: string): Directive | null {
   return isKnown || hasColon || value === '' ? { name, value } : null
 }
 
+/** Whether `text` has a ChordPro directive, and not just words in braces. */
+export function hasDirective(text: string): boolean {
+  return (text.match(/\{[^{}\n]{1,200}\}/g) ?? []).some((braced) =>
+    CONTENT_NAME_PATTERN.test(readDirective(braced.slice(1, -1))?.name ?? ''),
+  )
+}
+
 /** Splits "{soc}[G]Sing{eoc}" into its directives and the text between them. */
 export function splitDirectives(line: string): (Directive | string)[] {
   if (!line.includes('{')) return [line]

@@ -5,6 +5,7 @@ import { isInstruction, readSectionName } from '../rows/labels'
 import type { Row, SheetMetadata, SheetSource } from '../types'
 import {
   type Directive,
+  hasDirective,
   isLayoutDirective,
   readLabel,
   splitDirectives,
@@ -25,6 +26,7 @@ const INVISIBLE_PATTERN =
   /[\u0000-\u0008\u000e-\u001f\u007f\u200b\u2060\ufeff]/g
 const MARKUP_PATTERN =
   /<\/?(?:[biu]|tt|big|small|su[bp]|span(?: [^<>]{0,200})?)>/g
+const INLINE_CHORD_PATTERN = /\[[A-G](?:[#bm\d/][^\s[\]]{0,8})?\][^\s[]/
 const VERBATIM_ENVIRONMENTS = ['tab', 'abc', 'ly', 'svg']
 
 function createSongState(): SongState {
@@ -183,8 +185,8 @@ function removeMarkup(line: string): string {
 /** Reads plain text, ChordPro, OnSong or `[ch]` markup as one source per song. */
 export function readText(text: string): SheetSource[] {
   const isChordPro =
-    /^[ \t]{0,8}\{ ?[a-z_]+ ?[:} ]|\[[A-G][^\s[\]]{0,8}\][^\s[]/im.test(text) &&
-    !text.includes('[/ch]')
+    hasDirective(text) ||
+    (INLINE_CHORD_PATTERN.test(text) && !text.includes('[/ch]'))
   const songs = [createSongState()]
   let recalledRowCount = 0
   for (const rawLine of text
@@ -196,8 +198,10 @@ export function readText(text: string): SheetSource[] {
       songs[songs.length - 1].environment !== 'tab'
     )
       continue
-    const line = isChordPro ? removeMarkup(rawLine) : rawLine
-    for (const part of splitDirectives(line)) {
+    const parts = isChordPro
+      ? splitDirectives(removeMarkup(rawLine))
+      : [rawLine]
+    for (const part of parts) {
       let song = songs[songs.length - 1]
       if (typeof part === 'string') {
         addText(song, part)
