@@ -1,3 +1,5 @@
+import type { TimedWord } from '../lyrics/recognizer'
+
 /** Part of a word. Times are seconds from the start of the audio. */
 export interface SpeechToken {
   text: string
@@ -44,7 +46,7 @@ function divideEvenly(
 export function extractTimedWords(
   { text, tokens }: SpeechPhrase,
   chunk: { offsetSec: number; durationSec: number },
-): SpeechToken[] {
+): TimedWord[] {
   const texts = text.split(/\s+/).filter(Boolean)
   const groups = groupTokensByWord(tokens)
   const spans =
