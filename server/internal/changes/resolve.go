@@ -2,6 +2,7 @@ package changes
 
 import (
 	"cmp"
+	"fmt"
 	"time"
 )
 
@@ -33,13 +34,17 @@ func resolveConflicts(pushed []Record, stored map[Key]Record, now time.Time) res
 
 	for _, record := range pushed {
 		current, exists := findCurrent(record.Key)
+		record.CorrectedStamp = current.CorrectedStamp
+		// A repeated push must not get a second, later time: it would beat the edits made since the first.
+		isRepeated := current.CorrectedStamp != "" && current.CorrectedStamp == formatStamp(record)
 		if record.UpdatedAt.After(now.Add(maxClockSkew)) {
+			record.CorrectedStamp = formatStamp(record)
 			record.UpdatedAt = clampTimestamp(now, current)
 			result.storedAsSent = false
 		}
 		if song, _ := findCurrent(Key{Song, record.SongID}); song.Deleted {
 			record, result.storedAsSent = song, false
-		} else if exists && !replaces(record, current) {
+		} else if isRepeated || (exists && !replaces(record, current)) {
 			record, result.storedAsSent = current, false
 		}
 		if _, seen := winners[record.Key]; !seen {
@@ -63,6 +68,10 @@ func replaces(pushed, current Record) bool {
 		return pushed.isSongTombstone()
 	}
 	return cmp.Or(pushed.UpdatedAt.Compare(current.UpdatedAt), cmp.Compare(pushed.DeviceID, current.DeviceID)) > 0
+}
+
+func formatStamp(record Record) string {
+	return fmt.Sprintf("%d %s", record.UpdatedAt.UnixMilli(), record.DeviceID)
 }
 
 // clampTimestamp replaces a time from a fast clock with the server's. The edit

@@ -122,6 +122,15 @@ func (s *contractSuite) TestCorrectedTimestampStillBeatsTheStoredRecord() {
 	s.Equal([]string{`word {"text":"second"}`}, s.tablet.pull())
 }
 
+func (s *contractSuite) TestRepeatedPushFromAFastClockDoesNotBeatALaterEdit() {
+	repeated := buildWord("word", "first").with("updatedAt", time.Now().Add(time.Hour))
+	s.phone.push(repeated)
+	s.tablet.push(buildWord("word", "second").with("updatedAt", time.Now().Add(time.Second)))
+	s.phone.push(repeated)
+
+	s.Equal([]string{`word {"text":"second"}`}, s.phone.pull())
+}
+
 func (s *contractSuite) TestSongDeletionBeatsALaterEditAndPurgesTheSong() {
 	s.phone.push(buildSong("song", "Title").atSecond(9), buildWord("word", "x"))
 	s.phone.push(buildSong("song", "Title").atSecond(2).asDeleted())

@@ -63,7 +63,7 @@ func (d *Database) DeleteAccount(ctx context.Context, owner identity.Identity) e
 	return err
 }
 
-const recordColumns = `r.type, r.id, r.song_id, r.updated_at, r.device_id, r.deleted, r.data, r.version`
+const recordColumns = `r.type, r.id, r.song_id, r.updated_at, r.device_id, r.deleted, r.data, r.version, r.corrected_stamp`
 
 // scanRecords reads rows that end with recordColumns and skips those with no
 // record. leading receives the columns before them.
@@ -77,25 +77,27 @@ func scanRecords(query *gorm.DB, leading ...any) ([]changes.Record, error) {
 	var (
 		records                          []changes.Record
 		recordType, id, songID, deviceID sql.NullString
+		correctedStamp                   sql.NullString
 		updatedAt                        sql.NullTime
 		deleted                          sql.NullBool
 		data                             []byte
 		version                          sql.NullInt64
 	)
-	destinations := slices.Concat(leading, []any{&recordType, &id, &songID, &updatedAt, &deviceID, &deleted, &data, &version})
+	destinations := slices.Concat(leading, []any{&recordType, &id, &songID, &updatedAt, &deviceID, &deleted, &data, &version, &correctedStamp})
 	for rows.Next() {
 		if err := rows.Scan(destinations...); err != nil {
 			return nil, err
 		}
 		if version.Valid {
 			records = append(records, changes.Record{
-				Key:       changes.Key{Type: changes.RecordType(recordType.String), ID: id.String},
-				SongID:    songID.String,
-				UpdatedAt: updatedAt.Time,
-				DeviceID:  deviceID.String,
-				Deleted:   deleted.Bool,
-				Data:      data,
-				Version:   version.Int64,
+				Key:            changes.Key{Type: changes.RecordType(recordType.String), ID: id.String},
+				SongID:         songID.String,
+				UpdatedAt:      updatedAt.Time,
+				DeviceID:       deviceID.String,
+				Deleted:        deleted.Bool,
+				Data:           data,
+				Version:        version.Int64,
+				CorrectedStamp: correctedStamp.String,
 			})
 		}
 	}
