@@ -36,6 +36,9 @@ export interface Transaction extends SqlConnection {
   markChanged: (type: RecordType, songId: string | null) => void
 }
 
+/** More than an automatic write's 1 ms, so that an edit wins on a device whose clock is behind. */
+const MIN_USER_STAMP_STEP_MS = 10
+
 /** Returns a transaction's interface, which collects what it writes in `change`. */
 export function createTransaction(
   connection: SqlConnection,
@@ -47,7 +50,7 @@ export function createTransaction(
   const nextStamp =
     change.origin === 'automatic'
       ? 'updatedAt + 1'
-      : 'max(excluded.updatedAt, updatedAt + 1)'
+      : `max(excluded.updatedAt, updatedAt + ${MIN_USER_STAMP_STEP_MS})`
 
   function markChanged(type: RecordType, songId: string | null): void {
     change.recordTypes.add(type)
