@@ -14,6 +14,8 @@ const transformedPackages = [
   'entities',
   'dom(handler|elementtype|utils|-serializer)',
   'plist',
+  'unpdf',
+  '@ungap',
 ]
 
 module.exports = {

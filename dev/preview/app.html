@@ -41,7 +41,14 @@
   </head>
   <body>
     <div id="root"></div>
-    <div id="splash"></div>
+    <div id="splash">
+      <img
+        src="../../assets/icon/icon.svg"
+        alt=""
+        width="96"
+        style="border-radius: 22px"
+      />
+    </div>
     <script type="module" src="./app.tsx"></script>
   </body>
 </html>

@@ -4,6 +4,7 @@ import path from 'node:path'
 import { defineConfig, type Plugin } from 'vite'
 import { getLaunchOptions } from '../browser/chromium'
 import { createPrintPdfPlugin } from './services/sharing/printPdfPlugin'
+import { createFakeModelPlugin } from './services/speech/fakeModelPlugin'
 
 const projectDirectory = path.resolve(import.meta.dirname, '../..')
 const serverUrl = process.env.EARSHEET_SERVER_URL ?? 'http://127.0.0.1:8080'
@@ -59,6 +60,7 @@ export default defineConfig(({ mode }) => ({
     createWorkletsPlugin(),
     react(),
     createPrintPdfPlugin(getLaunchOptions()),
+    createFakeModelPlugin(),
   ],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: {
@@ -94,7 +96,7 @@ export default defineConfig(({ mode }) => ({
         target: serverUrl,
         rewrite: (requestPath) => requestPath.slice('/api'.length),
       },
-      '^/s$': serverUrl,
+      '^/(s$|assets/(page\\.|icon\\.svg))': serverUrl,
     },
   },
 }))

@@ -96,8 +96,8 @@ export const layout = {
   minTouchTarget: 44,
   /** Caps line length on tablets and in landscape. */
   maxContentWidth: 680,
-  /** From this window width the library and the sheet stand side by side. */
-  splitViewMinWidth: 800,
+  /** A window at least this large both ways shows the library beside the sheet. */
+  tabletMinSize: 700,
   /** The text scale of bars whose controls must stay in one row. */
   maxBarFontScale: 1.3,
 }

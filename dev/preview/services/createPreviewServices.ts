@@ -15,6 +15,7 @@ import { createPreviewImportServices } from './import'
 import { createPreviewPlaybackServices } from './playback'
 import { createPreviewSharingServices } from './sharing'
 import { createPreviewSpeechServices } from './speech'
+import { FAKE_MODEL_CONFIG } from './speech/fakeModel'
 import { openSqlConnection } from './sqlConnection'
 
 export type PreviewServices = Services & {
@@ -72,7 +73,11 @@ export function createPreviewServices(): PreviewServices {
       const { login } = switches.getState()
       return login === 'none' ? null : login
     }),
-    config: { serverUrl, shareBaseUrl: location.origin, lyricsModel: null },
+    config: {
+      serverUrl,
+      shareBaseUrl: location.origin,
+      lyricsModel: FAKE_MODEL_CONFIG,
+    },
     deviceInfo: {
       totalMemoryBytes: parseInt(switches.getState().memory) * GIBIBYTE,
       regionCode: new Intl.Locale(navigator.language).maximize().region ?? 'GB',
