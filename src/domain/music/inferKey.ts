@@ -15,23 +15,23 @@ type KeyProfile = Record<Exclude<TriadKind, 'either'>, number[]>
 
 // prettier-ignore
 const MAJOR_PROFILE: KeyProfile = {
-  //           1    b2  2    b3  3    4  #4   5  b6  6    b7   7
-  major:      [5.5, 0,  1.5, 1,  1.5, 4, 0,   4, 1,  1.5, 2.5, 0],
-  minor:      [0,   0,  3.5, 0,  3,   2, 0,   1, 0,  3.5, 0,   0],
-  diminished: [1,   1,  1,   1,  1,   0, 1.5, 0, 1,  0,   0,   2],
+  //           1    b2  2    b3  3    4    #4   5    b6  6    b7   7
+  major:      [6,   0,  1,   1,  1.5, 4.5, 0,   3.5, 2,  2,   2,   0],
+  minor:      [0,   0,  3.5, 0,  3,   2,   0,   0,   0,  3.5, 0,   0],
+  diminished: [1,   1,  1,   1,  1,   0,   1.5, 0,   1,  0,   0,   2],
 }
 
 // prettier-ignore
 const MINOR_PROFILE: KeyProfile = {
   //           1    b2 2    b3   3  4    #4 5    b6   6  b7   7
-  major:      [0.5, 1, 0.5, 3.5, 0, 2.5, 0, 3.5, 3.5, 0, 3.5, 0],
-  minor:      [5.5, 0, 1,   0,   0, 3.5, 0, 3,   0,   0, 0.5, 0],
+  major:      [0.5, 1, 0.5, 3.5, 0, 2.5, 0, 4,   4,   0, 3,   0],
+  minor:      [6,   0, 1,   0,   0, 3,   0, 3,   0,   0, 0.5, 0],
   diminished: [1,   0, 3,   0,   0, 0,   1, 0,   0,   1, 0,   2],
 }
 
-const FIRST_CHORD_BONUS = 0.45
-const LAST_CHORD_BONUS = 0.3
-const CADENCE_BONUS = 1
+const FIRST_CHORD_BONUS = 0.7
+const LAST_CHORD_BONUS = 0.2
+const CADENCE_BONUS = 1.75
 
 const KEYS: Key[] = [false, true].flatMap((isMinor) =>
   Array.from({ length: 12 }, (_, tonic) => ({ tonic, isMinor })),
