@@ -39,10 +39,11 @@ export function createBilling(
         if (isOwned !== null && queryId === latestQueryId) listener(isOwned)
       }
 
-      const subscription = module.onPurchasesChanged(reportOwnership)
+      const startQuery = () => void reportOwnership()
+      const subscription = module.onPurchasesChanged(startQuery)
       // Play reports neither refunds nor purchases made while the app was away.
       const unsubscribeFromForeground =
-        appLifecycle.subscribeToForeground(reportOwnership)
+        appLifecycle.subscribeToForeground(startQuery)
       return () => {
         latestQueryId++
         subscription.remove()

@@ -4,8 +4,9 @@ import type { ConnectionType, Network } from '@/services/network'
 
 function readConnectionType(state: NetInfoState): ConnectionType {
   if (!state.isConnected) return 'offline'
+  const transport: string = state.type
   const isMetered =
-    state.type === 'cellular' || state.details.isConnectionExpensive
+    transport === 'cellular' || state.details?.isConnectionExpensive
   return isMetered ? 'cellular' : 'wifi'
 }
 
