@@ -1,0 +1,222 @@
+import { randomUUID } from 'node:crypto'
+import { insertSongDocument } from '@/database/songs'
+import type { Transaction, WriteOrigin } from '@/database/transaction'
+import { createRandom } from '../../test/audio/random'
+import { History, type Snapshot, takeSnapshot } from './history'
+import {
+  addLateLyrics,
+  buildRandomSong,
+  type Chance,
+  RANDOM_EDITS,
+} from './randomEdits'
+import { SimulatedDevice } from './simulatedDevice'
+
+const STEP_COUNT = 80
+const STEP_MS = 500
+const MINUTE_MS = 60_000
+/** The last is beyond what the server accepts, so it replaces that device's stamps. */
+const CLOCK_SKEWS_MS = [0, 0, 0, -10 * MINUTE_MS, 3 * MINUTE_MS, 60 * MINUTE_MS]
+
+export interface SimulationResult {
+  violations: string[]
+  counts: { edits: number; syncs: number; lostMessages: number; kills: number }
+}
+
+function createChance(seed: number): Chance {
+  // The multiplier spreads consecutive seeds, whose first numbers would be alike.
+  const getRandom = createRandom(((seed * 1_000_003) % 2147483646) + 1)
+  let labelCount = 0
+  return {
+    pickItem: (items) => items[Math.floor(getRandom() * items.length)],
+    isTrue: (probability) => getRandom() < probability,
+    createLabel: () => `label-${(labelCount += 1)}`,
+  }
+}
+
+function describeSnapshot(snapshot: Snapshot): string {
+  return JSON.stringify(
+    [...snapshot].sort(([first], [second]) => first.localeCompare(second)),
+  )
+}
+
+class Simulation {
+  private readonly login = randomUUID()
+  private readonly chance: Chance
+  private readonly devices: SimulatedDevice[] = []
+  private readonly syncingDevices = new Set<SimulatedDevice>()
+  private readonly pendingLyrics: {
+    device: SimulatedDevice
+    songId: string
+  }[] = []
+  private readonly deletionsSeen = new Set<string>()
+  private readonly violations: string[] = []
+  private readonly counts = { syncs: 0, lostMessages: 0, kills: 0 }
+  // Starting in the past keeps each stamp's relation to the server's clock the same in every run.
+  private nowMs = Date.now() - 10 * MINUTE_MS
+  private readonly history = new History(Date.now() + 5 * MINUTE_MS)
+  private hasFaults = false
+
+  constructor(
+    private readonly serverUrl: string,
+    seed: number,
+  ) {
+    this.chance = createChance(seed)
+  }
+
+  async run(): Promise<SimulationResult> {
+    for (const id of ['a', 'b', 'c'])
+      this.devices.push(await this.addDevice(id))
+    await this.write(this.devices[0], 'user', (transaction) =>
+      insertSongDocument(transaction, buildRandomSong(this.chance, true)),
+    )
+    await this.recordSong(this.devices[0])
+    await this.settle()
+
+    this.hasFaults = true
+    for (let step = 0; step < STEP_COUNT; step += 1)
+      await this.runStep(this.chance.pickItem(this.devices))
+    this.hasFaults = false
+    await this.settle()
+
+    const newDevice = await this.addDevice('d')
+    const expected = await newDevice.inspect(takeSnapshot)
+    for (const device of this.devices) {
+      if (
+        describeSnapshot(await device.inspect(takeSnapshot)) !==
+        describeSnapshot(expected)
+      ) {
+        this.violations.push(`device ${device.id} differs from a new device`)
+      }
+    }
+    return {
+      violations: [
+        ...this.violations,
+        ...this.history.findViolations(expected),
+      ],
+      counts: { ...this.counts, edits: this.history.editCount },
+    }
+  }
+
+  private async addDevice(id: string): Promise<SimulatedDevice> {
+    const device = await SimulatedDevice.install(id, this.serverUrl, this.login)
+    const skewMs = this.chance.pickItem(CLOCK_SKEWS_MS)
+    device.getNowMs = () => this.nowMs + skewMs
+    device.onRequest = device.onResponse = () => this.disturbTransfer(device)
+    await device.engine.turnOn()
+    return device
+  }
+
+  private async runStep(device: SimulatedDevice): Promise<void> {
+    const { chance } = this
+    if (chance.isTrue(0.1))
+      device.isOnline = !device.isOnline || chance.isTrue(0.3)
+    if (chance.isTrue(0.04)) await this.recordSong(device)
+    if (chance.isTrue(0.06)) await this.deliverLyrics()
+    await (chance.isTrue(0.6)
+      ? this.editLibrary(device)
+      : this.syncDevice(device))
+  }
+
+  /** While a message travels, its device edits, another device syncs, or the message is lost. */
+  private async disturbTransfer(device: SimulatedDevice): Promise<void> {
+    if (!this.hasFaults) return
+    if (device.statementsUntilKill === Infinity && this.chance.isTrue(0.15))
+      await this.editLibrary(device)
+    if (this.chance.isTrue(0.1))
+      await this.syncDevice(this.chance.pickItem(this.devices))
+    if (this.chance.isTrue(0.1)) {
+      this.counts.lostMessages += 1
+      throw new Error('The message was lost')
+    }
+  }
+
+  private async write(
+    device: SimulatedDevice,
+    origin: WriteOrigin,
+    operation: (transaction: Transaction) => Promise<void>,
+  ): Promise<void> {
+    this.nowMs += STEP_MS
+    const before = await device.inspect(takeSnapshot)
+    await device.database.write(operation, origin)
+    this.history.recordEdits(
+      device.id,
+      origin === 'automatic',
+      before,
+      await device.inspect(takeSnapshot),
+    )
+  }
+
+  private editLibrary(device: SimulatedDevice): Promise<void> {
+    return this.write(device, 'user', (transaction) =>
+      this.chance.pickItem(RANDOM_EDITS)(transaction, this.chance),
+    )
+  }
+
+  private async recordSong(device: SimulatedDevice): Promise<void> {
+    const document = buildRandomSong(this.chance, false)
+    await this.write(device, 'user', (transaction) =>
+      insertSongDocument(transaction, document),
+    )
+    this.pendingLyrics.push({ device, songId: document.song.id })
+  }
+
+  private async deliverLyrics(): Promise<void> {
+    const pending = this.pendingLyrics.shift()
+    if (!pending) return
+    await this.write(pending.device, 'automatic', (transaction) =>
+      addLateLyrics(transaction, pending.songId, this.chance),
+    )
+  }
+
+  private async syncDevice(device: SimulatedDevice): Promise<void> {
+    if (this.syncingDevices.has(device)) return
+    this.syncingDevices.add(device)
+    this.counts.syncs += 1
+    await this.checkDeletions(device)
+    if (this.chance.isTrue(0.25)) {
+      device.statementsUntilKill = this.chance.pickItem(
+        Array.from({ length: 40 }, (_, index) => index + 1),
+      )
+    }
+    await device.engine.syncLibrary()
+    if (device.isKilled) {
+      this.counts.kills += 1
+      await device.launch()
+    }
+    device.statementsUntilKill = Infinity
+    await this.checkDeletions(device)
+    this.syncingDevices.delete(device)
+  }
+
+  /** A song must not return on a device, even for a moment. */
+  private async checkDeletions(device: SimulatedDevice): Promise<void> {
+    for (const { id, deleted } of await device.inspect((connection) =>
+      connection.execute('SELECT id, deleted FROM songs'),
+    )) {
+      const key = `song ${id} on device ${device.id}`
+      if (deleted) this.deletionsSeen.add(key)
+      else if (this.deletionsSeen.has(key))
+        this.violations.push(`${key} returned after its deletion`)
+    }
+  }
+
+  /** Two rounds: in the first every device pushes, and in the second every device pulls. */
+  private async settle(): Promise<void> {
+    for (const device of [...this.devices, ...this.devices]) {
+      device.isOnline = true
+      const { kind } = await device.engine.syncLibrary()
+      if (kind !== 'upToDate')
+        this.violations.push(
+          `device ${device.id} ended a faultless sync as ${kind}`,
+        )
+    }
+  }
+}
+
+/** Runs three devices of one new account through random edits and faults. */
+export function simulateDevices(
+  serverUrl: string,
+  seed: number,
+): Promise<SimulationResult> {
+  return new Simulation(serverUrl, seed).run()
+}
