@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react'
+import { Text, View } from 'react-native'
+import type { ChordPlacement, Line } from '@/domain/sheet/model'
+import type { LineStyles } from './lineStyles'
+import { type LyricSegment, splitIntoUnits } from './lyricUnits'
+
+interface LyricWordsProps {
+  line: Line
+  styles: LineStyles
+  isReversed: boolean
+  renderChord: (placement: ChordPlacement) => ReactNode
+}
+
+/** Unlike a plain trailing space, every platform measures it. */
+const WORD_SPACE = '\u00A0'
+
+/** The words of a line under their chords, for a row that wraps. */
+export function LyricWords({
+  line,
+  styles,
+  isReversed,
+  renderChord,
+}: LyricWordsProps): ReactElement[] {
+  const rowStyle = [styles.row, isReversed && styles.reversedRow]
+
+  function renderSegment(
+    { text, placements }: LyricSegment,
+    hasSpace: boolean,
+    key: string | number,
+  ): ReactElement {
+    const lyric = (
+      <Text key={key} style={styles.lyric}>
+        {hasSpace ? text + WORD_SPACE : text}
+      </Text>
+    )
+    if (placements.length === 0) return lyric
+    return (
+      <View
+        key={key}
+        style={[styles.segment, isReversed && styles.reversedSegment]}
+      >
+        {placements.length === 1 ? (
+          renderChord(placements[0])
+        ) : (
+          <View style={rowStyle}>{placements.map(renderChord)}</View>
+        )}
+        {lyric}
+      </View>
+    )
+  }
+
+  return splitIntoUnits(line).map(({ key, segments, isWordEnd }) =>
+    segments.length === 1 ? (
+      renderSegment(segments[0], isWordEnd, key)
+    ) : (
+      <View key={key} style={rowStyle}>
+        {segments.map((segment, position) =>
+          renderSegment(
+            segment,
+            isWordEnd && position === segments.length - 1,
+            position,
+          ),
+        )}
+      </View>
+    ),
+  )
+}

@@ -1,0 +1,114 @@
+import { memo, type ReactElement, type RefCallback } from 'react'
+import { type HostInstance, Text, View } from 'react-native'
+import { Touchable } from '@/components/Touchable'
+import { groupByBar } from '@/domain/export/groupByBar'
+import { isRightToLeft } from '@/domain/export/songbook/textDirection'
+import type { ChordPlacement, Line } from '@/domain/sheet/model'
+import { describeLine } from './describeLine'
+import { getLyricText } from './lyricUnits'
+import { LyricWords } from './LyricWords'
+import { TextLine } from './TextLine'
+import type { SheetAppearance } from './useSheetAppearance'
+
+interface SheetLineProps {
+  line: Line
+  appearance: SheetAppearance
+  /** The chord of this line that sounds, or that is being edited. */
+  markedPlacementId?: string
+  /** Receives the marked chord's view. */
+  markRef?: RefCallback<HostInstance>
+  onPressChord?: (placementId: string) => void
+}
+
+/** The sign for "as in the bar before". */
+const HELD_BAR_SIGN = '%'
+
+/** One line as a musician reads it. */
+export const SheetLine = memo(function SheetLine({
+  line,
+  appearance: { styles, formatChord, describePlacement },
+  markedPlacementId,
+  markRef,
+  onPressChord,
+}: SheetLineProps) {
+  if (line.kind !== 'lyric' && line.kind !== 'chords') {
+    return <TextLine line={line} styles={styles} />
+  }
+  const isReversed = isRightToLeft(getLyricText(line))
+  const bars = line.kind === 'chords' ? groupByBar(line.placements) : null
+
+  function renderChord(placement: ChordPlacement): ReactElement {
+    const isMarked = placement.id === markedPlacementId
+    const style = [styles.chordTarget, isReversed && styles.reversedChordTarget]
+    const label = (
+      <Text
+        ref={isMarked ? markRef : undefined}
+        style={[styles.chord, isMarked && styles.markedChord]}
+      >
+        {formatChord(placement).label}
+      </Text>
+    )
+    return onPressChord ? (
+      <Touchable
+        key={placement.id}
+        aria-label={describePlacement(placement)}
+        aria-selected={isMarked}
+        onPress={() => onPressChord(placement.id)}
+        style={style}
+      >
+        {label}
+      </Touchable>
+    ) : (
+      <View key={placement.id} style={style}>
+        {label}
+      </View>
+    )
+  }
+
+  function renderBar(bar: ChordPlacement[], barIndex: number): ReactElement {
+    return (
+      <View key={barIndex} style={[styles.row, styles.bar]}>
+        {bar.map(renderChord)}
+        {bar.length === 0 && (
+          <Text style={styles.heldBar}>{HELD_BAR_SIGN}</Text>
+        )}
+      </View>
+    )
+  }
+
+  // A screen reader takes the line as one element, and its chords as actions.
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={describeLine(line, describePlacement)}
+      accessibilityActions={
+        onPressChord &&
+        line.placements.map((placement) => ({
+          name: placement.id,
+          label: describePlacement(placement),
+        }))
+      }
+      onAccessibilityAction={({ nativeEvent }) =>
+        onPressChord?.(nativeEvent.actionName)
+      }
+      style={[
+        styles.line,
+        styles.row,
+        isReversed && styles.reversedRow,
+        line.kind === 'chords' && (bars ? styles.bars : styles.chordRun),
+      ]}
+    >
+      {line.kind === 'lyric' ? (
+        <LyricWords
+          line={line}
+          styles={styles}
+          isReversed={isReversed}
+          renderChord={renderChord}
+        />
+      ) : (
+        (bars?.map(renderBar) ?? line.placements.map(renderChord))
+      )}
+    </View>
+  )
+})

@@ -1,0 +1,128 @@
+import { Platform, StyleSheet, type TextStyle } from 'react-native'
+import {
+  type Colors,
+  fonts,
+  layout,
+  radii,
+  spacing,
+  typography,
+} from '@/theme/tokens'
+
+export const DEFAULT_TEXT_SIZE = typography.lyric.fontSize
+
+export type LineStyles = ReturnType<typeof createLineStyles>
+
+const CHORD_PADDING = 5
+const CHORD_GAP = 10
+/** With the narrowest chord, this makes a target of full width. */
+const CHORD_TARGET_OVERHANG = 28
+
+/** The styles of a sheet's lines at one text size. */
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- LineStyles is inferred from the result
+export function createLineStyles(colors: Colors, textSize: number) {
+  const scale = textSize / DEFAULT_TEXT_SIZE
+  const scaleType = (
+    type: TextStyle & { fontSize: number; lineHeight: number },
+  ) => ({
+    ...type,
+    fontSize: Math.round(type.fontSize * scale),
+    lineHeight: Math.round(type.lineHeight * scale),
+    includeFontPadding: false,
+  })
+  const chordType = scaleType(typography.chord)
+  const targetPadding = Math.max(
+    0,
+    (layout.minTouchTarget - chordType.lineHeight) / 2,
+  )
+  const chordInset = CHORD_GAP - CHORD_PADDING - CHORD_TARGET_OVERHANG
+
+  return StyleSheet.create({
+    line: { paddingVertical: 5 * scale },
+    // Touches fall through the words to the line's own target.
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'flex-end',
+      maxWidth: '100%',
+      rowGap: 2,
+      pointerEvents: 'box-none',
+    },
+    reversedRow: { flexDirection: 'row-reverse' },
+    segment: {
+      maxWidth: '100%',
+      alignItems: 'flex-start',
+      pointerEvents: 'box-none',
+    },
+    reversedSegment: { alignItems: 'flex-end' },
+    lyric: {
+      ...scaleType(typography.lyric),
+      maxWidth: '100%',
+      color: colors.text,
+      pointerEvents: 'none',
+    },
+    chord: {
+      ...chordType,
+      paddingHorizontal: CHORD_PADDING,
+      borderRadius: 7,
+      overflow: 'hidden',
+      color: colors.accent,
+    },
+    markedChord: { backgroundColor: colors.accent, color: colors.onAccent },
+    // The target overhangs the label without taking room. It grows towards the
+    // next chord, which lies above it, so it never covers another chord.
+    chordTarget: {
+      paddingVertical: targetPadding,
+      marginVertical: -targetPadding,
+      marginLeft: -CHORD_PADDING,
+      paddingRight: CHORD_TARGET_OVERHANG,
+      marginRight: chordInset,
+    },
+    reversedChordTarget: {
+      marginRight: -CHORD_PADDING,
+      paddingRight: 0,
+      paddingLeft: CHORD_TARGET_OVERHANG,
+      marginLeft: chordInset,
+    },
+    chordRun: { columnGap: spacing.xl * scale, rowGap: spacing.sm },
+    bars: { alignItems: 'stretch', rowGap: spacing.sm },
+    bar: {
+      minWidth: '25%',
+      alignItems: 'center',
+      paddingLeft: 10,
+      paddingVertical: spacing.xs,
+      borderLeftWidth: 1.5,
+      borderLeftColor: colors.border,
+    },
+    heldBar: {
+      ...chordType,
+      fontFamily: fonts.regular,
+      color: colors.textMuted,
+    },
+    section: {
+      ...scaleType(typography.label),
+      paddingTop: spacing.md * scale,
+      color: colors.textMuted,
+    },
+    comment: {
+      ...scaleType(typography.body),
+      paddingLeft: 10,
+      marginVertical: 6,
+      borderLeftWidth: 3,
+      borderLeftColor: colors.border,
+      color: colors.textMuted,
+    },
+    tablatureCard: {
+      flexGrow: 0,
+      marginVertical: 6,
+      borderRadius: radii.control,
+      backgroundColor: colors.surface,
+    },
+    tablature: {
+      ...scaleType(typography.caption),
+      fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+      padding: spacing.md,
+      color: colors.text,
+    },
+    blank: { height: 14 * scale },
+  })
+}
