@@ -36,12 +36,12 @@ function formatDetails(song: Song): string {
   const key = getDisplayedKey(song)
   const soundingKey = song.capo > 0 && getSoundingKey(song)
   return [
-    key && i18n.t('export:details.key', { key: toTypographicSymbol(key) }),
+    key && i18n.t('sheet:header.key', { key: toTypographicSymbol(key) }),
     song.tempo &&
-      i18n.t('export:details.tempo', { tempo: Math.round(song.tempo) }),
-    song.capo > 0 && i18n.t('export:details.capo', { capo: song.capo }),
+      i18n.t('sheet:header.tempo', { tempo: Math.round(song.tempo) }),
+    song.capo > 0 && i18n.t('sheet:capo.fret', { capo: song.capo }),
     soundingKey &&
-      i18n.t('export:details.soundingKey', {
+      i18n.t('sheet:header.soundingKey', {
         key: toTypographicSymbol(soundingKey),
       }),
   ]
@@ -54,8 +54,10 @@ export function createExportContent(
   options: ExportOptions,
 ): ExportContent {
   const { format, diagrams, paper } = options
-  const document = options.hasLyrics ? source : removeLyrics(source)
-  const details = formatDetails(document.song)
+  const { song, lines } = options.hasLyrics ? source : removeLyrics(source)
+  const title = song.title || i18n.t('untitled')
+  const document = { song: { ...song, title }, lines }
+  const details = formatDetails(song)
   switch (format) {
     case 'chordPro':
       return {

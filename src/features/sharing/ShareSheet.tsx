@@ -29,10 +29,10 @@ export function ShareSheet({
   document,
   onClose,
 }: ShareSheetProps): ReactElement {
-  const { t } = useTranslation('sharing')
+  const { t } = useTranslation(['sharing', 'common'])
   const styles = useStyles()
   const { shareBaseUrl } = useServices().config
-  const { title } = document.song
+  const title = document.song.title || t('common:untitled')
   const link = useMemo(
     () => encodeSongLink(createDisplayedDraft(document), shareBaseUrl),
     [document, shareBaseUrl],

@@ -66,6 +66,7 @@ export function ScannerCamera({
       playsInline
       style={{
         position: 'absolute',
+        inset: 0,
         width: '100%',
         height: '100%',
         objectFit: 'cover',

@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test'
+import { createDisplayedDraft } from '@/domain/sharing/displayedDraft'
+import { encodeSongLink } from '@/domain/sharing/songLink'
+import { deflateSync } from 'node:zlib'
+import {
+  buildGeneratedSong,
+  buildRisingSun,
+} from '../../../test/fixtures/links/songs'
+import { setSwitches } from '../../browser/openApp'
+import type { Scene } from '../scene'
+
+const risingSun = buildRisingSun()
+const longSong = buildGeneratedSong(120)
+const link = encodeSongLink(
+  createDisplayedDraft(risingSun),
+  'https://example.com',
+)!
+const newerLink = `earsheet://s#${deflateSync('{"v":2}').toString('base64url')}`
+
+async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click()
+}
+
+async function chooseSongAction(
+  page: Page,
+  title: string,
+  action: string,
+): Promise<void> {
+  await pressButton(page, `More for ${title}`)
+  await pressButton(page, action)
+}
+
+async function openLink(page: Page, text: string): Promise<void> {
+  await page.evaluate(
+    (value) =>
+      window.preview.services.inbox.sendItems([{ kind: 'text', text: value }]),
+    text,
+  )
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'share',
+    setup: { seed: { songs: [risingSun, longSong] } },
+    async run(page, capture) {
+      await chooseSongAction(page, risingSun.song.title, 'Share')
+      await capture('share-code')
+      await pressButton(page, 'Copy link')
+      await capture('share-link-copied')
+      await page.keyboard.press('Escape')
+      await chooseSongAction(page, longSong.song.title, 'Share')
+      await capture('share-too-long')
+    },
+  },
+  {
+    name: 'export',
+    setup: { seed: { songs: [risingSun, longSong] } },
+    async run(page, capture) {
+      await chooseSongAction(page, risingSun.song.title, 'Export')
+      await capture('export-pdf')
+      await page.getByRole('radio', { name: 'ChordPro' }).click()
+      await capture('export-chordpro')
+      await page.getByRole('radio', { name: 'Image' }).click()
+      await capture('export-image')
+      await page.keyboard.press('Escape')
+
+      await chooseSongAction(page, longSong.song.title, 'Export')
+      const request = new Promise<() => Promise<void>>((resolve) => {
+        void page.route('**/print-pdf', (route) => resolve(() => route.abort()))
+      })
+      await pressButton(page, 'Export PDF')
+      const failRequest = await request
+      await capture('export-working')
+      await failRequest()
+      await page.getByText('The export didn’t finish').waitFor()
+      await capture('export-failed')
+    },
+  },
+  {
+    name: 'scan',
+    setup: { switches: { permissions: 'denied' } },
+    async run(page, capture) {
+      await pressButton(page, 'Scan a song code')
+      await capture('scan-camera-denied')
+      await page.keyboard.press('Escape')
+      await setSwitches(page, { permissions: 'granted' })
+      await pressButton(page, 'Scan a song code')
+      await capture('scan-scanning')
+    },
+  },
+  {
+    name: 'received',
+    async run(page, capture) {
+      await openLink(page, link)
+      await page.getByRole('button', { name: 'Save to library' }).waitFor()
+      await capture('received-preview')
+      await pressButton(page, 'Save to library')
+      await page.getByRole('button', { name: 'Export' }).waitFor()
+      await openLink(page, link)
+      await page.getByText('already in your library').waitFor()
+      await capture('received-already-saved')
+      await openLink(page, link.slice(0, -20))
+      await capture('received-unreadable')
+      await openLink(page, newerLink)
+      await capture('received-newer-version')
+    },
+  },
+]
