@@ -2,7 +2,7 @@ import { join } from 'node:path'
 import type { Worker } from 'tesseract.js'
 import { ImportError } from '@/domain/import/importError'
 import type { RecognizedWord } from '@/domain/import/ocr/recognizedWord'
-import { MAX_IMAGE_SIZE, recognizeWords } from './recognizeWords'
+import { getScaledSize, recognizeWords } from './recognizeWords'
 
 export interface NodeRecognizer {
   recognizeImage: (bytes: Uint8Array) => Promise<RecognizedWord[]>
@@ -43,14 +43,8 @@ export function createNodeRecognizer(): NodeRecognizer {
     const image = await loadImage(Buffer.from(bytes)).catch((error: Error) => {
       throw new ImportError('unreadableImage', error.message)
     })
-    const scale = Math.min(
-      1,
-      MAX_IMAGE_SIZE / Math.max(image.width, image.height),
-    )
-    const canvas = createCanvas(
-      Math.ceil(image.width * scale),
-      Math.ceil(image.height * scale),
-    )
+    const { width, height } = getScaledSize(image)
+    const canvas = createCanvas(width, height)
     const context = canvas.getContext('2d')
     context.drawImage(image, 0, 0, canvas.width, canvas.height)
     worker ??= startWorker()

@@ -21,7 +21,7 @@ interface TesseractWord extends Box {
 }
 
 /** Larger images cost time and read no better. */
-export const MAX_IMAGE_SIZE = 2400
+const MAX_IMAGE_SIZE = 2400
 
 const LETTER_HEIGHT = 22
 const MARGIN = 24
@@ -31,6 +31,14 @@ const MAX_CHORD_ASPECT_RATIO = 7
 const MIN_CONFIDENCE = 30
 const SINGLE_LINE_MODE = '7' as PSM
 const CHORD_CHARACTERS = 'ABCDEFGMN abdgijmsu#/.()+12345679'
+
+export function getScaledSize({
+  width,
+  height,
+}: Pick<Box, 'width' | 'height'>): Pick<Box, 'width' | 'height'> {
+  const scale = Math.min(1, MAX_IMAGE_SIZE / Math.max(width, height))
+  return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) }
+}
 
 /** Copies `box` onto white, `copyCount` times side by side. */
 function cropBox(bitmap: Bitmap, box: Box, copyCount: number): Bitmap {

@@ -1,0 +1,235 @@
+import { createStore, type StoreApi } from 'zustand'
+import { findIdenticalSongId } from '@/database/duplicates'
+import { hasChords } from '@/domain/import/buildSheet'
+import { joinDrafts } from '@/domain/import/correctLine'
+import { ImportError, type ImportErrorCode } from '@/domain/import/importError'
+import { getSheetFingerprint } from '@/domain/sharing/fingerprint'
+import type { SheetDraft } from '@/domain/sheet/draft'
+import { MAX_TITLE_LENGTH, type SongSource } from '@/domain/sheet/model'
+import type { Runtime } from '@/runtime/runtime'
+import { generateId } from '@/services/generateId'
+import type { InboxItem } from '@/services/inbox'
+import { isStorageFullError } from '@/services/storageFull'
+import {
+  getInputName,
+  type Original,
+  type ReadContext,
+  readInput,
+} from './readInput'
+
+/** A song that was read and awaits the user's review. */
+export interface Candidate {
+  id: string
+  draft: SheetDraft
+  source: SongSource
+  originals: Original[]
+  /** The library song with the same title, words and chords. */
+  identicalSongId: string | null
+  /** An earlier candidate of this import is the same song. */
+  isRepeated: boolean
+  isSelected: boolean
+  isCorrected: boolean
+}
+
+export interface Failure {
+  id: string
+  item: InboxItem
+  code: ImportErrorCode | 'storageFull'
+}
+
+export interface Progress {
+  name: string
+  /** From 0, among the items that are being read. */
+  index: number
+  count: number
+  /** Of the current item. */
+  fraction: number
+}
+
+export interface ImportState {
+  /** Null unless items are being read. */
+  progress: Progress | null
+  candidates: Candidate[]
+  failures: Failure[]
+  /** Kept until the text is saved, so that leaving the Paste screen loses nothing. */
+  pastedText: string
+}
+
+export interface ImportSession {
+  store: StoreApi<ImportState>
+  /** Reads the items in turn and adds to what is under review. Never rejects. */
+  addItems: (items: InboxItem[]) => Promise<void>
+  retryFailure: (failure: Failure) => Promise<void>
+  updateCandidate: (id: string, changes: Partial<Candidate>) => void
+  removeCandidate: (id: string) => void
+  joinCandidates: () => void
+  /** Stops reading, and forgets everything under review. */
+  clear: () => void
+}
+
+const EMPTY_REVIEW = { progress: null, candidates: [], failures: [] }
+
+function waitForRedraw(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0))
+}
+
+function getFailureCode(error: unknown): Failure['code'] {
+  if (error instanceof ImportError) return error.code
+  console.warn(error)
+  return isStorageFullError(error) ? 'storageFull' : 'unreadableFile'
+}
+
+/** A document is usually named after its song; a photo is not. */
+function getFallbackTitle(item: InboxItem, source: SongSource): string {
+  if (item.kind !== 'file' || source === 'photo') return ''
+  return item.file.name
+    .replace(/\.\w{1,8}$/, '')
+    .replace(/_/g, ' ')
+    .trim()
+    .slice(0, MAX_TITLE_LENGTH)
+}
+
+export function createImportSession(
+  { services, database }: Runtime,
+  capturePdfPage: ReadContext['capturePdfPage'],
+): ImportSession {
+  const store = createStore<ImportState>(() => ({
+    ...EMPTY_REVIEW,
+    pastedText: '',
+  }))
+  let controller = new AbortController()
+  let queue: InboxItem[] = []
+  let fingerprints = new Set<string>()
+  const temporaryPaths = new Set<string>()
+
+  async function createCandidates(
+    item: InboxItem,
+    context: ReadContext,
+  ): Promise<Candidate[]> {
+    await context.reportProgress(0)
+    const knownFingerprints = fingerprints
+    const { source, sheets, original } = await readInput(item, context)
+    const candidates: Candidate[] = []
+    for (const sheet of sheets) {
+      const draft = {
+        ...sheet.draft,
+        title: sheet.draft.title || getFallbackTitle(item, source),
+      }
+      const identicalSongId = await database.read((connection) =>
+        findIdenticalSongId(connection, draft),
+      )
+      const fingerprint = getSheetFingerprint(draft)
+      const isRepeated = knownFingerprints.has(fingerprint)
+      knownFingerprints.add(fingerprint)
+      candidates.push({
+        id: generateId(),
+        draft,
+        source,
+        originals: original ? [original] : [],
+        identicalSongId,
+        isRepeated,
+        isSelected: hasChords(draft) && !identicalSongId && !isRepeated,
+        isCorrected: false,
+      })
+      if (candidates.length % 50 === 0)
+        await context.reportProgress(candidates.length / sheets.length)
+    }
+    return candidates
+  }
+
+  async function readQueue(
+    items: InboxItem[],
+    signal: AbortSignal,
+  ): Promise<void> {
+    // `items` grows when another share arrives meanwhile.
+    for (let index = 0; index < items.length; index += 1) {
+      const item = items[index]
+      const name = getInputName(item)
+      const context: ReadContext = {
+        services,
+        signal,
+        capturePdfPage,
+        addTemporaryFile: (path) => temporaryPaths.add(path),
+        async reportProgress(fraction) {
+          if (!signal.aborted)
+            store.setState({
+              progress: { name, index, count: items.length, fraction },
+            })
+          await waitForRedraw()
+          if (signal.aborted) throw new Error('The import was cancelled')
+        },
+      }
+      try {
+        const candidates = await createCandidates(item, context)
+        if (signal.aborted) return
+        store.setState((state) => ({
+          candidates: [...state.candidates, ...candidates],
+        }))
+      } catch (error) {
+        if (signal.aborted) return
+        const failure = { id: generateId(), item, code: getFailureCode(error) }
+        store.setState((state) => ({ failures: [...state.failures, failure] }))
+      }
+    }
+    queue = []
+    store.setState({ progress: null })
+  }
+
+  async function addItems(items: InboxItem[]): Promise<void> {
+    for (const item of items)
+      if (item.kind === 'file') temporaryPaths.add(item.file.path)
+    const isReading = queue.length > 0
+    queue.push(...items)
+    if (!isReading) await readQueue(queue, controller.signal)
+  }
+
+  function updateCandidates(
+    update: (candidates: Candidate[]) => Candidate[],
+  ): void {
+    store.setState((state) => ({ candidates: update(state.candidates) }))
+  }
+
+  return {
+    store,
+    addItems,
+    retryFailure(failure) {
+      store.setState((state) => ({
+        failures: state.failures.filter(({ id }) => id !== failure.id),
+      }))
+      return addItems([failure.item])
+    },
+    updateCandidate: (id, changes) =>
+      updateCandidates((all) =>
+        all.map((candidate) =>
+          candidate.id === id ? { ...candidate, ...changes } : candidate,
+        ),
+      ),
+    removeCandidate: (id) =>
+      updateCandidates((all) => all.filter((candidate) => candidate.id !== id)),
+    joinCandidates: () =>
+      updateCandidates((all) => [
+        {
+          ...all[0],
+          draft: joinDrafts(all.map(({ draft }) => draft)),
+          originals: all.flatMap(({ originals }) => originals),
+          identicalSongId: null,
+          isSelected: true,
+          isCorrected: all.some(({ isCorrected }) => isCorrected),
+        },
+      ]),
+    clear() {
+      controller.abort()
+      controller = new AbortController()
+      queue = []
+      fingerprints = new Set()
+      store.setState(EMPTY_REVIEW)
+      const { fileSystem } = services
+      // Only the app's own copies are removed. The system reclaims any that resist.
+      for (const path of temporaryPaths) {
+        if (path.startsWith(`${fileSystem.cacheDirectory}/`))
+          fileSystem.remove(path).catch(console.warn)
+      }
+      temporaryPaths.clear()
+    },
+  }
+}

@@ -1,0 +1,153 @@
+import {
+  detectFileFormat,
+  findPageAddress,
+  isHtml,
+} from '@/domain/import/detectFormat'
+import {
+  importBytes,
+  importHtml,
+  type ImportResult,
+} from '@/domain/import/importBytes'
+import { ImportError } from '@/domain/import/importError'
+import { importText, toImportedSheet } from '@/domain/import/importText'
+import { assertWithinLimit } from '@/domain/import/limits'
+import type { RecognizedWord } from '@/domain/import/ocr/recognizedWord'
+import { decodeSongLink, findSongLink } from '@/domain/sharing/songLink'
+import { generateId } from '@/services/generateId'
+import type { InboxItem } from '@/services/inbox'
+import type { Services } from '@/services/types'
+
+/** The file that a sheet was read from, to show beside it. */
+export interface Original {
+  kind: 'image' | 'pdf'
+  path: string
+}
+
+export interface ReadResult extends ImportResult {
+  original: Original | null
+}
+
+export interface PdfPageCapture {
+  path: string
+  pageIndex: number
+  aspectRatio: number
+  outputPath: string
+}
+
+export interface ReadContext {
+  services: Services
+  signal: AbortSignal
+  capturePdfPage: (capture: PdfPageCapture) => Promise<void>
+  /** Lets the screen redraw, and throws once the import is cancelled. */
+  reportProgress: (fraction: number) => Promise<void>
+  /** Registers a file to remove when the import ends. */
+  addTemporaryFile: (path: string) => void
+}
+
+function createTemporaryPath(
+  { services, addTemporaryFile }: ReadContext,
+  extension: string,
+): string {
+  const path = `${services.fileSystem.cacheDirectory}/import/${generateId()}${extension}`
+  addTemporaryFile(path)
+  return path
+}
+
+async function recognizeImage(
+  path: string,
+  { services }: ReadContext,
+): Promise<RecognizedWord[]> {
+  try {
+    return await services.textRecognizer.recognizeImage(path)
+  } catch (error) {
+    throw new ImportError('unreadableImage', String(error))
+  }
+}
+
+/** The code on an Earsheet printout holds the song exactly, which OCR cannot match. */
+async function readSongCodes(
+  path: string,
+  { services }: ReadContext,
+): Promise<ImportResult['sheets']> {
+  // An image that the scanner cannot open still goes to OCR, which reports the failure.
+  const texts = await services.codeScanner.scanImage(path).catch(() => [])
+  return texts.flatMap((text) => {
+    const link = findSongLink(text)
+    const decoded = link ? decodeSongLink(link) : null
+    return decoded?.status === 'decoded' ? toImportedSheet(decoded.draft) : []
+  })
+}
+
+async function readFile(
+  path: string,
+  context: ReadContext,
+): Promise<ReadResult> {
+  const { fileSystem } = context.services
+  assertWithinLimit(await fileSystem.getSize(path), 'fileSize')
+  const bytes = await fileSystem.readBytes(path)
+  const format = detectFileFormat(bytes)
+  const original =
+    format === 'image' || format === 'pdf' ? { kind: format, path } : null
+  const printedSheets =
+    format === 'image' ? await readSongCodes(path, context) : []
+  if (printedSheets.length > 0)
+    return { source: 'photo', sheets: printedSheets, original }
+
+  const result = await importBytes(bytes, {
+    onProgress: context.reportProgress,
+    recognizeImage: () => recognizeImage(path, context),
+    async recognizePage(pageIndex, aspectRatio) {
+      const outputPath = createTemporaryPath(context, '.png')
+      await context.capturePdfPage({ path, pageIndex, aspectRatio, outputPath })
+      return recognizeImage(outputPath, context)
+    },
+  })
+  // Only the first page is shown, and that belongs to the first song.
+  return { ...result, original: result.sheets.length === 1 ? original : null }
+}
+
+async function readAddress(
+  address: string,
+  context: ReadContext,
+): Promise<ReadResult> {
+  const { network, pageFetcher, fileSystem } = context.services
+  if (network.getConnectionType() === 'offline') {
+    throw new ImportError('offline', 'Fetching a page needs a connection')
+  }
+  const path = createTemporaryPath(context, '')
+  await fileSystem.writeBytes(
+    path,
+    await pageFetcher.fetchPage(address, context.signal),
+  )
+  return { ...(await readFile(path, context)), source: 'web' }
+}
+
+/** The web address that `item` consists of, unless it is a song link. */
+export function getPageAddress(item: InboxItem): string | null {
+  return item.kind === 'text' && !findSongLink(item.text)
+    ? findPageAddress(item.text)
+    : null
+}
+
+/** The file name or web address by which the user knows `item`; empty for text. */
+export function getInputName(item: InboxItem): string {
+  if (item.kind === 'file') return item.file.name
+  return item.kind === 'unreadableFile'
+    ? item.name
+    : (getPageAddress(item) ?? '')
+}
+
+export async function readInput(
+  item: InboxItem,
+  context: ReadContext,
+): Promise<ReadResult> {
+  if (item.kind === 'unreadableFile')
+    throw new ImportError('unreadableFile', 'The file could not be copied')
+  if (item.kind === 'file') return readFile(item.file.path, context)
+  const address = getPageAddress(item)
+  if (address) return readAddress(address, context)
+  const text = item.kind === 'html' ? item.html : item.text
+  return item.kind === 'html' || isHtml(text)
+    ? { source: 'web', sheets: importHtml(text), original: null }
+    : { source: 'paste', sheets: importText(text), original: null }
+}

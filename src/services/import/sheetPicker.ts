@@ -1,0 +1,14 @@
+import type { InboxItem } from '../inbox'
+
+export type PickedItem = Extract<InboxItem, { kind: 'file' | 'unreadableFile' }>
+
+export type PickResult =
+  | { status: 'picked'; items: PickedItem[] }
+  | { status: 'cancelled' | 'denied' | 'unavailable' }
+
+/** The system's camera, photo picker and file picker. */
+export interface SheetPicker {
+  takePhoto: () => Promise<PickResult>
+  pickImages: (maxCount: number) => Promise<PickResult>
+  pickFiles: () => Promise<PickResult>
+}

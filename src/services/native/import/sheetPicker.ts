@@ -1,0 +1,122 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker'
+import { PermissionsAndroid, Platform } from 'react-native'
+import {
+  type ImagePickerResponse,
+  launchCamera,
+  launchImageLibrary,
+  type OptionsCommon,
+} from 'react-native-image-picker'
+import type {
+  PickedItem,
+  PickResult,
+  SheetPicker,
+} from '@/services/import/sheetPicker'
+import { convertFileUriToPath } from '../fileUri'
+
+/** Enough for small print on a whole page, and far less memory than a full photo. */
+const MAX_PHOTO_SIZE = 3000
+
+const IMAGE_OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  // Gives JPEG in place of HEIC.
+  assetRepresentationMode: 'compatible',
+}
+
+function toPickResult({
+  didCancel,
+  errorCode,
+  errorMessage,
+  assets = [],
+}: ImagePickerResponse): PickResult {
+  if (didCancel) return { status: 'cancelled' }
+  if (errorCode === 'permission') return { status: 'denied' }
+  if (errorCode === 'camera_unavailable') return { status: 'unavailable' }
+  if (errorCode) throw new Error(`Image picker failed: ${errorMessage}`)
+  const items = assets.map(({ uri, fileName: name = '', type }): PickedItem =>
+    uri
+      ? {
+          kind: 'file',
+          file: {
+            path: convertFileUriToPath(uri),
+            name,
+            mimeType: type ?? null,
+          },
+        }
+      : { kind: 'unreadableFile', name },
+  )
+  return { status: 'picked', items }
+}
+
+async function takePhoto(): Promise<PickResult> {
+  // The manifest declares the camera, so Android refuses the intent without the permission.
+  if (Platform.OS === 'android') {
+    const result = await PermissionsAndroid.request(
+      PermissionsAndroid.PERMISSIONS.CAMERA,
+    )
+    if (result !== PermissionsAndroid.RESULTS.GRANTED)
+      return { status: 'denied' }
+  }
+  return toPickResult(
+    await launchCamera({
+      ...IMAGE_OPTIONS,
+      maxWidth: MAX_PHOTO_SIZE,
+      maxHeight: MAX_PHOTO_SIZE,
+      quality: 0.9,
+    }),
+  )
+}
+
+async function copyDocument({
+  uri,
+  name,
+  type,
+}: DocumentPickerResponse): Promise<PickedItem> {
+  // Each copy gets its own directory, and the provider's name is never used as a path.
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'sheet' }],
+    destination: 'cachesDirectory',
+  })
+  return copy.status === 'success'
+    ? {
+        kind: 'file',
+        file: {
+          path: convertFileUriToPath(copy.localUri),
+          name: name ?? '',
+          mimeType: type,
+        },
+      }
+    : { kind: 'unreadableFile', name: name ?? '' }
+}
+
+async function pickFiles(): Promise<PickResult> {
+  try {
+    // ChordPro has no registered type, so a filter would grey out its files.
+    const documents = await pick({
+      type: [types.allFiles],
+      allowMultiSelection: true,
+    })
+    const items: PickedItem[] = []
+    for (const document of documents) items.push(await copyDocument(document))
+    return { status: 'picked', items }
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED)
+      return { status: 'cancelled' }
+    throw error
+  }
+}
+
+export const sheetPicker: SheetPicker = {
+  takePhoto,
+  pickImages: async (maxCount) =>
+    toPickResult(
+      await launchImageLibrary({ ...IMAGE_OPTIONS, selectionLimit: maxCount }),
+    ),
+  pickFiles,
+}
