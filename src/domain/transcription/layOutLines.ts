@@ -1,0 +1,157 @@
+import type { SungWord } from '../lyrics/mergeTranscripts'
+import type { ChordPlacement, IdGenerator, Line } from '../sheet/model'
+import { INDEX_STEP } from '../sheet/order'
+import { type BarGrid, createBarGrid } from './bars'
+import { breakLines } from './breakLines'
+import { countValuesBelow } from './countValuesBelow'
+import { findWordIndex } from './findWordIndex'
+
+export interface TimedPlacement {
+  placement: ChordPlacement
+  timeSec: number
+}
+
+/** A line that has no place in a sheet yet. */
+export type TimedLine = Pick<Line, 'kind' | 'words' | 'placements'> & {
+  startSec: number
+  endSec: number
+}
+
+interface LayoutInput {
+  /** In time order. */
+  placements: TimedPlacement[]
+  words: SungWord[]
+  barTimesSec: number[]
+  durationSec: number
+  generateId: IdGenerator
+}
+
+const BARS_PER_LINE = 4
+
+function createLyricLine(
+  sungWords: SungWord[],
+  placementsByWord: Map<SungWord, TimedPlacement[]>,
+  generateId: IdGenerator,
+): TimedLine {
+  const words = sungWords.map(({ text, startSec, endSec }, position) => ({
+    id: generateId(),
+    index: position * INDEX_STEP,
+    text,
+    startSec,
+    endSec,
+  }))
+  const placements = sungWords.flatMap((sungWord, position) =>
+    (placementsByWord.get(sungWord) ?? []).map(({ placement, timeSec }) => ({
+      ...placement,
+      wordId: words[position].id,
+      // A change in the pause after a word stands at that word's end.
+      characterOffset: timeSec > sungWord.endSec ? sungWord.text.length : 0,
+      barIndex: null,
+    })),
+  )
+  return {
+    kind: 'lyric',
+    words,
+    placements,
+    startSec: words[0].startSec,
+    endSec: words[words.length - 1].endSec,
+  }
+}
+
+function countBarsBetween(
+  startSec: number,
+  endSec: number,
+  barGrid: BarGrid | null,
+): number | null {
+  return (
+    barGrid && barGrid.getBarNumber(endSec) - barGrid.getBarNumber(startSec)
+  )
+}
+
+function dividePassage(
+  passage: TimedPlacement[],
+  barGrid: BarGrid | null,
+): TimedPlacement[][] {
+  const rows: TimedPlacement[][] = []
+  for (const timed of passage) {
+    // Where the bars are unknown, each chord counts as one.
+    const row = rows[rows.length - 1]
+    const hasRoom =
+      row &&
+      (countBarsBetween(row[0].timeSec, timed.timeSec, barGrid) ?? row.length) <
+        BARS_PER_LINE
+    if (hasRoom) row.push(timed)
+    else rows.push([timed])
+  }
+  return rows
+}
+
+function createChordLines(
+  passage: TimedPlacement[],
+  endSec: number,
+  barGrid: BarGrid | null,
+): TimedLine[] {
+  return dividePassage(passage, barGrid).map((row, position, rows) => ({
+    kind: 'chords',
+    words: [],
+    placements: row.map(({ placement, timeSec }) => ({
+      ...placement,
+      wordId: null,
+      characterOffset: 0,
+      barIndex: countBarsBetween(row[0].timeSec, timeSec, barGrid),
+    })),
+    startSec: row[0].timeSec,
+    endSec: rows[position + 1]?.[0].timeSec ?? endSec,
+  }))
+}
+
+function appendToList<Key, Item>(
+  lists: Map<Key, Item[]>,
+  key: Key,
+  item: Item,
+): void {
+  const list = lists.get(key)
+  if (list) list.push(item)
+  else lists.set(key, [item])
+}
+
+/** Puts each chord above its word, and the others on chord-only lines between the lyric lines. */
+export function layOutLines({
+  placements,
+  words,
+  barTimesSec,
+  durationSec,
+  generateId,
+}: LayoutInput): TimedLine[] {
+  const barGrid = createBarGrid(barTimesSec)
+  const wordStartsSec = words.map(({ startSec }) => startSec)
+  const placementsByWord = new Map<SungWord, TimedPlacement[]>()
+  /** By the index of the word that follows the passage; `words.length` for the outro. */
+  const passages = new Map<number, TimedPlacement[]>()
+  for (const timed of placements) {
+    const wordIndex = findWordIndex(
+      wordStartsSec,
+      timed.timeSec,
+      barGrid?.barSec ?? null,
+    )
+    if (wordIndex === null)
+      appendToList(
+        passages,
+        countValuesBelow(wordStartsSec, timed.timeSec),
+        timed,
+      )
+    else appendToList(placementsByWord, words[wordIndex], timed)
+  }
+
+  const boundaries = [...new Set([0, ...passages.keys(), words.length])]
+  return boundaries.flatMap((wordIndex, position) => [
+    ...createChordLines(
+      passages.get(wordIndex) ?? [],
+      wordStartsSec[wordIndex] ?? durationSec,
+      barGrid,
+    ),
+    ...breakLines(words.slice(wordIndex, boundaries[position + 1])).map(
+      (lineWords) => createLyricLine(lineWords, placementsByWord, generateId),
+    ),
+  ])
+}
