@@ -57,7 +57,7 @@ function getEnvironment(sectionLabel: string): string {
   return /^bridge/i.test(sectionLabel) ? 'bridge' : 'verse'
 }
 
-function writeLine(line: DraftLine): string {
+export function writeLine(line: DraftLine): string {
   const text = line.text ?? ''
   if (line.kind === 'comment') return writeDirective('comment', text)
   if (line.kind === 'tablature') {
