@@ -61,6 +61,7 @@ export const QUICK_VARIANTS = ALL_VARIANTS.filter(({ name }) =>
 /** A browser has no system text size, so this scales each text as a phone would. */
 function scaleText(fontScale: number): void {
   interface Fiber {
+    type: unknown
     return: Fiber | null
     memoizedProps: {
       maxFontSizeMultiplier?: number
@@ -77,7 +78,8 @@ function scaleText(fontScale: number): void {
     )
     let scale = fontScale
     let fiber = (fiberEntry?.[1] ?? null) as Fiber | null
-    for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+    // The props stand on the components between this element and its parent element.
+    while ((fiber = fiber?.return ?? null) && typeof fiber.type !== 'string') {
       if (fiber.memoizedProps?.allowFontScaling === false) scale = 1
       scale = Math.min(
         scale,

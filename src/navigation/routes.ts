@@ -11,7 +11,6 @@ export type RouteParams = Record<TabName, undefined> & {
   Sheet: { songId: string }
   ImportPaste: undefined
   ImportReview: undefined
-  ImportPreview: { itemId: string }
   Scan: undefined
   ReceivedSong: { link: string }
   Sync: undefined

@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement } from 'react'
 import type { RouteParams } from '@/navigation/routes'
 import { ImportPasteScreen } from './ImportPasteScreen'
-import { ImportPreviewScreen } from './ImportPreviewScreen'
 import { ImportReviewScreen } from './ImportReviewScreen'
 import { ImportScreen } from './ImportScreen'
 import { LibraryScreen } from './LibraryScreen'
@@ -30,7 +29,6 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Sheet" component={SheetScreen} />
       <Stack.Screen name="ImportPaste" component={ImportPasteScreen} />
       <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
-      <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
       <Stack.Screen name="Scan" component={ScanScreen} />
       <Stack.Screen name="ReceivedSong" component={ReceivedSongScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
