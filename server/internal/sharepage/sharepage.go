@@ -11,8 +11,8 @@ import (
 	"github.com/gin-gonic/gin"
 )
 
-// The page may not make a request of its own, so the song in the fragment cannot leave the browser.
-const contentSecurityPolicy = "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self'; " +
+// The page loads only its own assets and may call nothing, so the song in the fragment stays in the browser.
+const contentSecurityPolicy = "default-src 'none'; style-src 'self'; script-src 'self'; img-src 'self'; font-src 'self'; " +
 	"base-uri 'none'; form-action 'none'; frame-ancestors 'none'"
 
 //go:embed page.html assets
@@ -42,7 +42,12 @@ func RegisterRoutes(router gin.IRoutes, config Config) error {
 		c.Header("Referrer-Policy", "no-referrer")
 		c.Data(http.StatusOK, "text/html; charset=utf-8", page.Bytes())
 	})
-	for _, path := range []string{"/assets/page.css", "/assets/page.js", "/assets/icon.svg"} {
+	assets, err := files.ReadDir("assets")
+	if err != nil {
+		return err
+	}
+	for _, asset := range assets {
+		path := "/assets/" + asset.Name()
 		router.StaticFileFS(path, path, http.FS(files))
 	}
 

@@ -1,3 +1,17 @@
+/* Inter's ASCII characters and apostrophe, under the license in OFL.txt. */
+@font-face {
+  font-family: Inter;
+  font-display: swap;
+  src: url('page.regular.woff2');
+}
+
+@font-face {
+  font-family: Inter;
+  font-weight: 700;
+  font-display: swap;
+  src: url('page.bold.woff2');
+}
+
 :root {
   --background: #ffffff;
   --surface: #f5f6fa;
@@ -68,7 +82,7 @@ h1 {
 h2 {
   margin-bottom: 12px;
   font-size: 1rem;
-  font-weight: 600;
+  font-weight: 700;
 }
 
 p,
@@ -96,7 +110,8 @@ footer {
   border-radius: 12px;
   background: var(--accent-tint);
   color: var(--accent);
-  font-weight: 600;
+  font-weight: 700;
+  text-align: center;
   text-decoration: none;
 }
 
