@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next'
+import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Download from 'lucide-react-native/icons/download'
 import Pause from 'lucide-react-native/icons/pause'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
@@ -8,6 +9,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
+import { AppText } from '@/components/AppText'
 import { IconButton } from '@/components/IconButton'
 import { ListRow } from '@/components/ListRow'
 import { ProgressBar } from '@/components/ProgressBar'
@@ -20,23 +22,21 @@ import { useColors } from '@/theme/useTheme'
 import { useModelManager } from './LyricsModelProvider'
 import { RemoveModelDialog } from './RemoveModelDialog'
 
-function getStatusText(t: TFunction<'lyricsModel'>, state: ModelState): string {
-  const { bytesDone, bytesTotal } = state
-  const sizes = {
-    done: prettyBytes(bytesDone),
-    total: prettyBytes(bytesTotal),
-    required: prettyBytes(getRequiredFreeByteCount(bytesDone, bytesTotal)),
-  }
-  switch (state.status) {
-    case 'notSupported':
-      return t(`status.notSupported.${state.reason}`)
-    case 'paused':
-      return t(`status.paused.${state.reason}`, sizes)
-    case 'failed':
-      return t(`status.failed.${state.reason}`, sizes)
-    default:
-      return t(`status.${state.status}`, sizes)
-  }
+function formatSize(byteCount: number): string {
+  return prettyBytes(byteCount, { nonBreakingSpace: true })
+}
+
+/** Why the model is in this state and what to do next, where the status does not say. */
+function getAdvice(
+  t: TFunction<'lyricsModel'>,
+  state: ModelState,
+): string | null {
+  if (state.status === 'notDownloaded') return t('advice.notDownloaded')
+  if (!('reason' in state) || state.reason === 'user') return null
+  const required = formatSize(
+    getRequiredFreeByteCount(state.bytesDone, state.bytesTotal),
+  )
+  return t(`advice.${state.reason}`, { required })
 }
 
 interface ModelActionsProps {
@@ -110,6 +110,7 @@ export function LyricsModelRow(): ReactElement {
   const state = useStore(store)
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false)
   const { status, bytesDone, bytesTotal } = state
+  const advice = getAdvice(t, state)
   const hasProgress =
     status === 'downloading' || (bytesDone > 0 && status !== 'ready')
 
@@ -117,7 +118,12 @@ export function LyricsModelRow(): ReactElement {
     <View>
       <ListRow
         title={t('title')}
-        subtitle={getStatusText(t, state)}
+        subtitle={t(`status.${status}`, {
+          done: formatSize(bytesDone),
+          total: formatSize(bytesTotal),
+        })}
+        icon={status === 'ready' ? CircleCheck : undefined}
+        iconColor="success"
         trailing={
           <ModelActions
             state={state}
@@ -142,6 +148,16 @@ export function LyricsModelRow(): ReactElement {
           />
         </View>
       )}
+      {advice && (
+        <AppText
+          aria-live="polite"
+          variant="caption"
+          color={status === 'failed' ? 'danger' : 'textMuted'}
+          style={styles.advice}
+        >
+          {advice}
+        </AppText>
+      )}
       {isConfirmingRemoval && (
         <RemoveModelDialog
           state={state}
@@ -156,5 +172,6 @@ export function LyricsModelRow(): ReactElement {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.xs },
   spinner: { width: layout.minTouchTarget },
+  advice: { paddingBottom: spacing.md },
   progress: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 })

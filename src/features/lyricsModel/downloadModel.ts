@@ -142,6 +142,8 @@ export async function downloadMissingRanges(download: Download): Promise<void> {
   let retryCount = 0
   try {
     while (offset < config.byteCount) {
+      // A cancelled native request may still hold the previous file open.
+      await services.fileSystem.remove(paths.range)
       await checkFreeSpace(download, offset)
       if (signal.aborted) return
       const length = Math.min(policy.rangeByteCount, config.byteCount - offset)

@@ -92,9 +92,9 @@ function createSupportedManager(
     if (bytesDone < bytesTotal) {
       if (!(await fileSystem.exists(paths.request))) {
         return setStatus(
-          bytesDone === 0
-            ? { status: 'notDownloaded' }
-            : { status: 'paused', reason: 'user' },
+          (await fileSystem.exists(paths.part))
+            ? { status: 'paused', reason: 'user' }
+            : { status: 'notDownloaded' },
           bytesDone,
         )
       }
@@ -173,7 +173,12 @@ function createSupportedManager(
         await modelTransfer.createDirectoryWithoutBackup(paths.directory)
         await fileSystem.writeText(paths.request, '')
       }),
-    pauseDownload: () => restart(() => fileSystem.remove(paths.request)),
+    pauseDownload: () =>
+      restart(async () => {
+        await fileSystem.remove(paths.request)
+        // Before the first range ends, an empty part file is what records the pause.
+        await fileSystem.appendBytes(paths.part, new Uint8Array())
+      }),
     removeModel: () => restart(() => fileSystem.remove(paths.directory)),
   }
 }
