@@ -8,9 +8,11 @@ import {
   updateSong,
 } from '@/database/songs'
 import type { Transaction } from '@/database/transaction'
-import { createSongDocument } from '@/domain/sheet/draft'
+import type { SungWord } from '@/domain/lyrics/mergeTranscripts'
 import type { Line, SongDocument, Word } from '@/domain/sheet/model'
 import { getIndexBetween } from '@/domain/sheet/order'
+import { arrangeSheet } from '@/domain/transcription/arrangeSheet'
+import { createTranscription } from '@/domain/transcription/createTranscription'
 
 export interface Chance {
   pickItem: <Item>(items: readonly Item[]) => Item
@@ -22,6 +24,7 @@ export interface Chance {
 type RandomEdit = (transaction: Transaction, chance: Chance) => Promise<void>
 
 const CREATED_AT = '2026-01-01T00:00:00.000Z'
+const BAR_TIMES_SEC = [0, 2, 4, 6, 8]
 
 function buildWord(index: number, chance: Chance): Word {
   return {
@@ -33,33 +36,41 @@ function buildWord(index: number, chance: Chance): Word {
   }
 }
 
-/** Returns a song of two lyric lines or, while its lyrics are pending, of one line of chords. */
+function buildSungWords(): SungWord[] {
+  return [0, 0.7, 1.4, 4, 4.7, 5.4].map((startSec, index) => ({
+    text: `word${index}`,
+    startSec,
+    endSec: startSec + 0.6,
+    startsPhrase: index % 3 === 0,
+  }))
+}
+
+/** Returns the sheet of a short recording, which has only chords while its lyrics are pending. */
 export function buildRandomSong(
   chance: Chance,
   hasLyrics: boolean,
 ): SongDocument {
-  const words = hasLyrics
-    ? [{ text: 'one' }, { text: 'two' }, { text: 'three' }]
-    : []
-  const chords = ['G', 'C'].map((symbol, index) => ({
-    symbol,
-    wordIndex: hasLyrics ? index : null,
+  const chords = ['G', 'C', 'D', 'G'].map((chord, index) => ({
+    chord,
+    startSec: BAR_TIMES_SEC[index],
+    endSec: BAR_TIMES_SEC[index + 1],
+    alternatives: [],
   }))
-  const line = {
-    kind: hasLyrics ? ('lyric' as const) : ('chords' as const),
-    words,
-    chords,
-  }
-  const { song, lines } = createSongDocument(
+  const { song, lines } = createTranscription(
+    {
+      chords,
+      key: 'G',
+      tempo: 120,
+      barTimesSec: BAR_TIMES_SEC,
+      durationSec: 8,
+    },
     {
       title: chance.createLabel(),
-      artist: '',
-      key: 'G',
-      capo: 0,
-      tempo: null,
-      lines: hasLyrics ? [line, line] : [line],
+      words: hasLyrics ? buildSungWords() : [],
+      source: 'listen',
+      createdAt: CREATED_AT,
+      generateId: chance.createLabel,
     },
-    { source: 'listen', createdAt: CREATED_AT, generateId: chance.createLabel },
   )
   return {
     song: { ...song, lyricsStatus: hasLyrics ? 'done' : 'pending' },
@@ -67,30 +78,21 @@ export function buildRandomSong(
   }
 }
 
-/** Writes what recognition does: a lyric line replaces the chord-only line and takes its chords. */
 export async function addLateLyrics(
   transaction: Transaction,
   songId: string,
   chance: Chance,
 ): Promise<void> {
   const document = await loadSongDocument(transaction, songId)
-  if (!document || document.lines.length === 0) return
-  const [chordLine, ...otherLines] = document.lines
-  const words = [buildWord(0, chance), buildWord(1, chance)]
-  const placements = chordLine.placements.map((placement) => ({
-    ...placement,
-    wordId: chance.pickItem(words).id,
-  }))
-  const lyricLine: Line = {
-    ...chordLine,
-    id: chance.createLabel(),
-    kind: 'lyric',
-    words,
-    placements,
-  }
+  if (!document) return
+  const { song, lines } = arrangeSheet(document, {
+    words: buildSungWords(),
+    barTimesSec: BAR_TIMES_SEC,
+    generateId: chance.createLabel,
+  })
   await saveDocumentChanges(transaction, document, {
-    song: { ...document.song, lyricsStatus: 'done' },
-    lines: [lyricLine, ...otherLines],
+    song: { ...song, lyricsStatus: 'done' },
+    lines,
   })
 }
 

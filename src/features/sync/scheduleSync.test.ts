@@ -94,3 +94,9 @@ test('stopping leaves no timer', () => {
 
   expect(jest.getTimerCount()).toBe(0)
 })
+
+test('a full account is not polled', () => {
+  startSchedule({ kind: 'rejected', names: [], isStorageFull: true })
+
+  expect(jest.getTimerCount()).toBe(0)
+})

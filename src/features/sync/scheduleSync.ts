@@ -1,5 +1,6 @@
 import type { Database } from '@/database/database'
 import { getBackoffDelayMs } from '@/domain/sync/backoff'
+import type { SyncStatus } from '@/domain/sync/status'
 import type { CoreServices } from '@/services/types'
 import type { SyncEngine } from './syncEngine'
 
@@ -7,6 +8,14 @@ import type { SyncEngine } from './syncEngine'
 export const EDIT_DELAY_MS = 2_000
 /** Brings another device's edits to an open sheet. Timers pause in the background. */
 export const POLL_INTERVAL_MS = 60_000
+
+/** A full account is not polled, because each sync would offer it the whole outbox again. */
+function shouldPoll(status: SyncStatus): boolean {
+  return (
+    status.kind === 'upToDate' ||
+    (status.kind === 'rejected' && !status.isStorageFull)
+  )
+}
 
 /**
  * Syncs now, on each return to the foreground, on a change of connection, after
@@ -57,7 +66,7 @@ export function scheduleSync(
           syncNow,
           getBackoffDelayMs(failureCount, Math.random()),
         )
-      } else if (status.kind === 'upToDate' || status.kind === 'rejected') {
+      } else if (shouldPoll(status)) {
         repeatTimer = setTimeout(
           () => void engine.syncLibrary({ isSilent: true }),
           POLL_INTERVAL_MS,
