@@ -4,6 +4,13 @@ export interface PcmBlock {
   sampleRate: number
 }
 
+/** Mono audio that is read in ranges, so that no step handles a whole song at once. */
+export interface SampleSource {
+  sampleCount: number
+  /** A range that passes the end is cut short. */
+  readSamples: (startIndex: number, endIndex: number) => Float32Array
+}
+
 const INT16_MAX = 32767
 
 /** Clips samples outside -1 to 1, which would otherwise wrap around. */
@@ -17,15 +24,7 @@ export function convertToInt16(samples: Float32Array): Int16Array {
   return output
 }
 
-export function convertToFloat32(samples: Int16Array): Float32Array {
-  const output = new Float32Array(samples.length)
-  for (let index = 0, count = samples.length; index < count; index++) {
-    output[index] = samples[index] / INT16_MAX
-  }
-  return output
-}
-
-export function mixToMono(channels: Float32Array[]): Float32Array {
+function mixToMono(channels: Float32Array[]): Float32Array {
   if (channels.length === 1) return channels[0]
   const output = new Float32Array(channels[0].length)
   const gain = 1 / channels.length
@@ -35,6 +34,16 @@ export function mixToMono(channels: Float32Array[]): Float32Array {
     }
   }
   return output
+}
+
+export function createSampleSource(channels: Float32Array[]): SampleSource {
+  return {
+    sampleCount: channels[0].length,
+    readSamples: (startIndex, endIndex) =>
+      mixToMono(
+        channels.map((channel) => channel.subarray(startIndex, endIndex)),
+      ),
+  }
 }
 
 export function concatenateSamples(blocks: Int16Array[]): Int16Array {

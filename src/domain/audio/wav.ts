@@ -36,13 +36,6 @@ export function getSampleBytes(samples: Int16Array): Uint8Array {
   return new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength)
 }
 
-/** Ignores a final half sample. */
-export function parseSampleBytes(bytes: Uint8Array): Int16Array {
-  const samples = new Int16Array(Math.floor(bytes.length / BYTES_PER_SAMPLE))
-  getSampleBytes(samples).set(bytes.subarray(0, samples.byteLength))
-  return samples
-}
-
 /** A mono 16-bit PCM file. */
 export function encodeWav(
   samples: Int16Array,

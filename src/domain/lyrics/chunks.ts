@@ -1,4 +1,4 @@
-import { convertToInt16 } from '../audio/pcm'
+import { convertToInt16, type SampleSource } from '../audio/pcm'
 import { type AudioChunk, CHUNK_SAMPLE_RATE } from './recognizer'
 
 export const CHUNK_SEC = 30
@@ -22,13 +22,10 @@ export function countCompleteChunks(elapsedSec: number): number {
   return Math.max(0, Math.floor((elapsedSec - OVERLAP_SEC) / STRIDE_SEC))
 }
 
-/** `songSamples` is the whole recording at `CHUNK_SAMPLE_RATE`. */
-export function extractChunk(
-  songSamples: Float32Array,
-  index: number,
-): AudioChunk {
+/** `audio` is the whole recording at `CHUNK_SAMPLE_RATE`. */
+export function extractChunk(audio: SampleSource, index: number): AudioChunk {
   const offsetSec = getChunkOffsetSec(index)
-  const samples = songSamples.subarray(
+  const samples = audio.readSamples(
     offsetSec * CHUNK_SAMPLE_RATE,
     (offsetSec + CHUNK_SEC) * CHUNK_SAMPLE_RATE,
   )

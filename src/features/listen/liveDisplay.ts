@@ -1,0 +1,77 @@
+import type { Analyzer, LiveState } from '@/domain/analysis/types'
+import { measureLevel } from '@/domain/audio/pcm'
+import type { SungWord } from '@/domain/lyrics/mergeTranscripts'
+import type { SongDocument } from '@/domain/sheet/model'
+import { createTranscription } from '@/domain/transcription/createTranscription'
+import { generateId } from '@/services/generateId'
+
+/** What the screen shows of a recording in progress. */
+export interface LiveDisplay extends LiveState {
+  elapsedSec: number
+  /** From 0 to 1, newest first. */
+  levels: number[]
+  /** When the microphone last heard more than a quiet room. */
+  lastSoundSec: number
+  /** Oldest first. */
+  recentChords: string[]
+  /** The lyric lines so far. Null until a word is recognized. */
+  sheet: SongDocument | null
+}
+
+const LEVEL_COUNT = 9
+const RECENT_CHORD_COUNT = 4
+const QUIET_LEVEL = 0.1
+
+export const INITIAL_LIVE_DISPLAY: LiveDisplay = {
+  chord: null,
+  key: null,
+  tempo: null,
+  elapsedSec: 0,
+  levels: Array<number>(LEVEL_COUNT).fill(0),
+  lastSoundSec: 0,
+  recentChords: [],
+  sheet: null,
+}
+
+export function advanceLiveDisplay(
+  display: LiveDisplay,
+  liveState: LiveState,
+  samples: Float32Array,
+  elapsedSec: number,
+): LiveDisplay {
+  const { chord } = liveState
+  const { recentChords, levels } = display
+  const level = measureLevel(samples)
+  const isNewChord =
+    chord !== null && chord !== recentChords[recentChords.length - 1]
+  return {
+    ...display,
+    ...liveState,
+    elapsedSec,
+    levels: [level, ...levels.slice(0, -1)],
+    lastSoundSec: level > QUIET_LEVEL ? elapsedSec : display.lastSoundSec,
+    recentChords: isNewChord
+      ? [...recentChords, chord].slice(-RECENT_CHORD_COUNT)
+      : recentChords,
+  }
+}
+
+export function buildLiveSheet(
+  analyzer: Analyzer,
+  words: SungWord[],
+  durationSec: number,
+): SongDocument | null {
+  if (words.length === 0) return null
+  const { key, tempo } = analyzer.getLiveState()
+  const { song, lines } = createTranscription(
+    {
+      chords: analyzer.getLiveChords(),
+      key,
+      tempo,
+      barTimesSec: [],
+      durationSec,
+    },
+    { title: '', words, source: 'listen', createdAt: '', generateId },
+  )
+  return { song, lines: lines.filter(({ kind }) => kind === 'lyric') }
+}
