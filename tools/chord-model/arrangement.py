@@ -155,6 +155,8 @@ def play_accompaniment(track: Track, score: Score, family: str, has_bass_part: b
     gate = choose(random, (1, random.uniform(0.25, 1)), (2, 1))
     string_delay_sec = random.uniform(0.002, 0.02) if family == "guitar" else random.uniform(0, 0.004)
     ornament_probability = choose(random, (0, 0.08, 0.25))
+    # Open strings and held notes that ring through the changes, which a sheet does not name.
+    pedal_tones = score.common_pitch_classes[: choose(random, (0, 1, 2), (8, 1.5, 0.5))]
     tilt = random.normal(0, 0.25)
     order = random.integers(1, 7, 8) if random.random() < 0.5 else np.arange(8)
     times = score.step_times_sec
@@ -163,6 +165,8 @@ def play_accompaniment(track: Track, score: Score, family: str, has_bass_part: b
         if chord != voiced_chord:
             voiced_chord, hit_index = chord, 0
             voicing = voice_chord(chord, style, register, random)[int(omits_bass) :]
+            colors = [tone for tone in pedal_tones if (tone - chord.root) % 12 in (2, 5, 7, 9)]
+            voicing = sorted({*voicing, *(find_note_from(register + 4, tone) for tone in colors)})
         notes = list(voicing)
         if hit_index > 0 and random.random() < ornament_probability:
             index = int(random.integers(1, len(notes))) if len(notes) > 1 else 0
@@ -204,6 +208,16 @@ def play_bass(track: Track, score: Score, random: Random) -> None:
         track.play(note, times[step], (times[end] - times[step]) * gate, random.uniform(0.7, 1))
 
 
+def play_riff(track: Track, score: Score, random: Random) -> None:
+    """One figure that repeats whatever the chord."""
+    lowest = int(random.integers(55, 74))
+    tones = score.common_pitch_classes[:5] or [0]
+    figure = [find_note_from(lowest, choose(random, tones)) for _ in range(choose(random, (1, 4, 8, 16)))]
+    times = score.step_times_sec
+    for step, end, _ in list_hits(score, create_rhythm(score, random), random):
+        track.play(figure[step // 2 % len(figure)], times[step], times[end] - times[step], 1)
+
+
 def play_drums(track: Track, score: Score, random: Random) -> None:
     snare = choose(random, (SNARE, SNARE, 40, SIDE_STICK, CLAP))
     cymbal = choose(random, (CLOSED_HAT, CLOSED_HAT, RIDE, TAMBOURINE, 46, 70))
@@ -232,6 +246,10 @@ def compose_melody(score: Score, center: int, random: Random) -> list[Note]:
     """A random walk in phrases that favors chord tones on beats and on long notes."""
     chord_tone_weight = random.uniform(1.2, 4)
     lengths = choose(random, ((1, 2, 2, 2, 4, 6), (2, 2, 2, 4, 4, 8), (2, 4, 4, 6, 8, 12)))
+    # Blues and rock melodies sing the minor pentatonic scale over major chords.
+    roots = Counter(chord.root for chord in score.beat_chords if chord and chord.triad_index == 0)
+    blues_roots = roots.most_common(int(random.random() < 0.15))
+    blues_scale = [(root + interval) % 12 for root, _ in blues_roots for interval in (0, 3, 5, 7, 10)]
     notes: list[Note] = []
     pitch, step = center, int(random.integers(0, 8)) * 2
     while step < score.step_count:
@@ -239,7 +257,7 @@ def compose_melody(score: Score, center: int, random: Random) -> list[Note]:
         if chord := score.get_chord(step):
             candidates = np.arange(center - 8, center + 10)
             weights = np.exp(-abs(candidates - pitch) / 2.2)
-            weights *= np.where(np.isin(candidates % 12, score.get_scale(chord)), 1, 0.02)
+            weights *= np.where(np.isin(candidates % 12, blues_scale or score.get_scale(chord)), 1, 0.02)
             if step % 4 == 0 or end - step > 3:
                 weights[np.isin(candidates % 12, chord.pitch_classes)] *= chord_tone_weight
             pitch = int(random.choice(candidates, p=weights / weights.sum()))

@@ -17,14 +17,21 @@ from arrangement import Score
 from common import FRAME_RATE, SAMPLE_RATE, Audio, Random, choose, run_exporter, set_level
 from harmony import IGNORED_CLASS, NO_CHORD_CLASS, Chord, Song, load_songs, parse_label
 from instruments import Track, build_note_bank
-from voices import synthesize_singing, synthesize_speech
+from voices import synthesize_babble, synthesize_singing, synthesize_speech
 
 CLIP_DURATION_SEC = 26
 MAX_DETUNE_SEMITONES = 0.35
-NON_MUSIC_SHARE = 0.06
+MELODIC_FAMILIES = ("lead", "guitar", "piano", "distorted", "keys", "pad")
+NON_MUSIC_SHARE = 0.09
+LOOP_SHARE = 0.3
 QUALITY_WEIGHTS = {
     "maj": 8, "min": 8, "7": 4, "maj7": 3, "min7": 3, "sus2": 2, "sus4": 2, "dim": 2, "hdim7": 2.5,
     "aug": 2, "dim7": 1, "maj/3": 2, "maj/5": 1.5, "min/b3": 1.5, "min/5": 1, "7/3": 1, "9": 1, "min9": 0.5,
+}  # fmt: skip
+LOOP_CHORD_WEIGHTS = {
+    "C": 10, "F": 10, "G": 10, "A:min": 10, "D:min": 4, "E:min": 4, "E": 2, "E:7": 1, "D": 1.2, "Bb": 0.8,
+    "A": 0.7, "F:min": 0.5, "F:maj7": 1.5, "A:min7": 1.5, "D:min7": 1, "G:7": 1, "G/3": 1.5, "C/3": 1,
+    "C/5": 0.5, "D/3": 0.4, "G:sus4": 0.5,
 }  # fmt: skip
 
 
@@ -50,15 +57,30 @@ def create_random_chord(random: Random) -> Chord:
     return chord.transpose(int(random.integers(12)))
 
 
+def create_loop(song: Song, random: Random) -> Song:
+    """Replace a song's chords with a short loop, as recent pop has more often than the Billboard songs."""
+    labels, weights = list(LOOP_CHORD_WEIGHTS), list(LOOP_CHORD_WEIGHTS.values())
+    bars = choose(
+        random, ((1, 1, 1, 1), (2, 2, 2, 2), (0.5, 0.5, 1), (1, 1), (1, 1, 2), (1,) * 8, (0.5,) * 4)
+    )
+    chords: list[Chord | None] = []
+    for bar_count in bars:
+        chord = parse_label(choose(random, labels, weights))
+        chords += [chord] * (int(4 * bar_count) if song.beats_per_bar != 3 else 3 * max(1, int(bar_count)))
+    return replace(song, beat_chords=chords)
+
+
 def compose_score(songs: list[Song], random: Random) -> Score:
     """A transposed excerpt of a song. Some get random chords, which balances the rare classes."""
     song = choose(random, songs, [2 if song.is_minor else 1 for song in songs])
+    if random.random() < LOOP_SHARE:
+        song = create_loop(song, random)
     tempo = float(np.clip(song.tempo * random.uniform(0.85, 1.2), 56, 205))
     beat_count = int(CLIP_DURATION_SEC * tempo / 60)
     beats_per_bar = 3 if song.beats_per_bar == 3 else 4
     first_beat = int(random.integers(len(song.beat_chords) // beats_per_bar)) * beats_per_bar
     semitones = int(random.integers(12))
-    substitution_probability = choose(random, (0, 0.2, 1), (7, 2, 1))
+    substitution_probability = choose(random, (0, 0.2, 1), (7.7, 1.5, 0.8))
     stride = 2 if random.random() < 0.12 else 1
     chords: list[Chord | None] = []
     previous = None
@@ -78,18 +100,22 @@ def compose_score(songs: list[Song], random: Random) -> Score:
 
 
 def render_part(sources: Sources, score: Score, part: str, sample_count: int, random: Random) -> Audio:
-    """Render 'speech', 'singing', 'lead', 'bass' or 'drums'."""
+    """Render 'speech', 'singing', 'harmony', 'lead', 'riff', 'bass' or 'drums'."""
+    if part == "speech" and random.random() < 0.5:
+        return synthesize_babble(sample_count, random)
     if part == "speech":
         return synthesize_speech(sources.words, sample_count, random)
-    if part == "singing":
+    if part in ("singing", "harmony"):
         melody = arrangement.compose_melody(score, int(random.integers(50, 72)), random)
         return synthesize_singing(melody, sample_count, random)
-    family = choose(random, ("lead", "guitar", "piano", "distorted")) if part == "lead" else part
+    family = choose(random, MELODIC_FAMILIES) if part in ("lead", "riff") else part
     track = Track(sources.bank_directory, family, sample_count, random)
     if part == "bass":
         arrangement.play_bass(track, score, random)
     elif part == "drums":
         arrangement.play_drums(track, score, random)
+    elif part == "riff":
+        arrangement.play_riff(track, score, random)
     else:
         for note in arrangement.compose_melody(score, int(random.integers(58, 78)), random):
             track.play(note.pitch, note.start_sec, note.duration_sec, random.uniform(0.5, 1))
@@ -100,10 +126,12 @@ def add_parts(
     sources: Sources, score: Score, accompaniment: Audio, parts: list[str], random: Random
 ) -> Audio:
     level_ranges_db = {
-        "bass": (-5, 7),
-        "drums": (-8, 5),
+        "bass": (-4, 9),
+        "drums": (-7, 8),
         "singing": (-4, 10),
         "lead": (-8, 4),
+        "harmony": (-8, 2),
+        "riff": (-9, 3),
         "speech": (-10, 6),
     }
     mix = set_level(accompaniment)
@@ -111,6 +139,10 @@ def add_parts(
         audio = render_part(sources, score, part, len(mix), random)
         if part == "singing" and random.random() < 0.5:
             audio = effects.add_reverb(audio, random.uniform(-14, -2), random)
+        if part == "bass" and random.random() < 0.25:
+            audio = effects.distort(audio, random.uniform(0.5, 3))
+        if part in ("bass", "drums"):
+            audio = effects.equalize(audio, 5, random)
         mix += set_level(audio, random.uniform(*level_ranges_db[part]))
     return mix
 
@@ -123,8 +155,8 @@ def create_synthetic_clip(sources: Sources, random: Random) -> Clip:
     score = compose_score(sources.songs, random)
     sample_count = int((score.beat_times_sec[-1] + random.uniform(0, 1.5)) * SAMPLE_RATE)
     is_band = random.random() < 0.55
-    rhythm_section = {"bass": 0.92, "drums": 0.85} if is_band else {}
-    parts = choose_parts({**rhythm_section, "singing": 0.7, "lead": 0.25, "speech": 0.07}, random)
+    rhythm_section = {"bass": 0.92, "drums": 0.85, "riff": 0.3, "harmony": 0.25} if is_band else {}
+    parts = choose_parts({**rhythm_section, "singing": 0.7, "lead": 0.25, "speech": 0.1}, random)
     accompaniment = np.zeros(sample_count, np.float32)
     for _ in range(choose(random, (1, 2, 3)) if is_band else 1):
         weights = (4, 2, 2, 1.5, 3) if is_band else (5, 0.3, 4, 0.7, 0.5)
@@ -135,7 +167,8 @@ def create_synthetic_clip(sources: Sources, random: Random) -> Clip:
         audio = effects.distort(track.audio, random.uniform(1, 10)) if is_overdriven else track.audio
         if random.random() < 0.2:
             audio = effects.add_chorus(audio, random)
-        accompaniment += set_level(effects.vary_level(audio, 2.5, random), random.uniform(-8, 0))
+        audio = effects.equalize(audio, 4, random)
+        accompaniment += set_level(effects.vary_level(audio, 3, random), random.uniform(-8, 0))
     return Clip(add_parts(sources, score, accompaniment, parts, random), score)
 
 
@@ -143,7 +176,10 @@ def create_non_music_clip(sources: Sources, random: Random) -> Clip:
     score = compose_score(sources.songs, random)
     sample_count = CLIP_DURATION_SEC * SAMPLE_RATE
     mix = set_level(effects.create_noise(sample_count, random), random.uniform(-50, -10))
-    for part in choose(random, ([], ["speech"], ["speech"], ["speech"] * 3, ["drums"], ["drums", "speech"])):
+    for part in choose(
+        random,
+        ([], ["speech"], ["speech"], ["speech"], ["speech"], ["speech"] * 3, ["drums"], ["drums", "speech"]),
+    ):
         mix += set_level(render_part(sources, score, part, sample_count, random))
     return Clip(mix, replace(score, beat_chords=[None] * len(score.beat_chords)))
 
@@ -165,7 +201,7 @@ def create_guitarset_clip(sources: Sources, entry: dict[str, Any], random: Rando
     midpoints = [(beat + 0.5) * beat_sec for beat in range(beat_count)]
     chords = read_beat_chords(sources.data_directory / entry["labels"], midpoints)
     score = Score(chords, [beat * beat_sec for beat in range(beat_count + 1)], 4, 0.5)
-    band_probability = 0.8 if random.random() < 0.25 else 0
+    band_probability = 0.8 if random.random() < 0.3 else 0
     parts = choose_parts({"bass": band_probability, "drums": band_probability, "singing": 0.3}, random)
     audio = resample_poly(audio, SAMPLE_RATE, sample_rate)
     if random.random() < 0.08:
@@ -216,7 +252,7 @@ def main() -> None:
     parser.add_argument("work_directory", type=Path)
     parser.add_argument("--soundfonts", type=Path, nargs="+", required=True)
     parser.add_argument("--seed", type=int, default=0, help="each seed adds one shard of clips")
-    parser.add_argument("--synthetic-clips", type=int, default=600)
+    parser.add_argument("--synthetic-clips", type=int, default=800)
     parser.add_argument("--guitarset-variants", type=int, default=3)
     arguments = parser.parse_args()
 

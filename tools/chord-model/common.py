@@ -32,7 +32,7 @@ def set_level(audio: Audio, decibels: float = 0) -> Audio:
     return audio * np.float32(10 ** (decibels / 20) / (np.sqrt(np.mean(audio**2)) + 1e-9))
 
 
-def add_at(output: Audio, audio: Audio, start_sec: float) -> None:
+def add_at(output: Audio, audio: NDArray[np.floating], start_sec: float) -> None:
     start = max(0, int(start_sec * SAMPLE_RATE))
     target = output[start : start + len(audio)]
     target += audio[: len(target)]

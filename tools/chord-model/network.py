@@ -81,7 +81,7 @@ class PitchLayer(nn.Module):
 class ChordNetwork(nn.Module):
     """Returns the outputs of a causal head for the live display and of a final head that looks ahead."""
 
-    def __init__(self, channel_count: int = 24, context_decay: float = 0.985) -> None:
+    def __init__(self, channel_count: int = 24, context_decay: float = 0.97) -> None:
         super().__init__()
         self.notes = NoteLayer()
         self.fold = nn.Linear(OCTAVE_COUNT * NOTE_CHANNEL_COUNT, channel_count)
@@ -93,17 +93,20 @@ class ChordNetwork(nn.Module):
         )
         self.live_head = nn.Linear(channel_count, HEAD_CHANNEL_COUNT)
         self.final_layers = nn.Sequential(
-            TemporalLayer(channel_count, 2, 2),
-            TemporalLayer(channel_count, 5, 5),
+            TemporalLayer(channel_count, 1, 1),
+            TemporalLayer(channel_count, 3, 3),
             PitchLayer(channel_count, context_decay),
-            TemporalLayer(channel_count, 10, 10),
+            TemporalLayer(channel_count, 6, 6),
             PitchLayer(channel_count),
         )
         self.final_head = nn.Linear(channel_count, HEAD_CHANNEL_COUNT)
 
     def forward(self, features: Tensor) -> tuple[Tensor, Tensor]:
         live = self.live_layers(self.fold(self.notes(features)))
-        return self.live_head(live.relu()), self.final_head(self.final_layers(live).relu())
+        # The final layers run at half the frame rate, and what they add applies to both frames.
+        coarse = live[:, ::2].contiguous()
+        correction = (self.final_layers(coarse) - coarse).repeat_interleave(2, 1)[:, : live.shape[1]]
+        return self.live_head(live.relu()), self.final_head((live + correction).relu())
 
 
 def get_triad_logits(output: Tensor) -> Tensor:

@@ -9,13 +9,14 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-from common import PITCH_BIN_COUNT, Random
+from common import PITCH_BIN_COUNT, Random, choose
 from harmony import IGNORED_CLASS, NO_CHORD_CLASS, TRIADS
 from network import BASS_CHANNEL, CHANGE_CHANNEL, SEVENTH_CHANNELS, ChordNetwork, get_triad_logits
 
 BATCH_SIZE = 12
 CROP_FRAME_COUNT = 160
 LIVE_LOSS_WEIGHT = 0.4
+ENVELOPE_SPREAD = 0.12
 REPORT_INTERVAL = 500
 
 Example = tuple[Tensor, Tensor]
@@ -27,6 +28,15 @@ def load_example(features_path: Path) -> Example:
     return features.half(), labels[: len(features)]
 
 
+def shuffle_chords(example: Example, random: Random) -> Example:
+    """Reorder a clip's chords, so that the network cannot rely on GuitarSet's three progressions."""
+    features, labels = example
+    boundaries = labels[:, 0].diff().nonzero().flatten() + 1
+    spans = torch.arange(len(labels)).tensor_split(boundaries)
+    frames = torch.cat([spans[index] for index in random.permutation(len(spans))])
+    return features[frames], labels[frames]
+
+
 def sample_batch(examples: list[Example], random: Random) -> Example:
     features = torch.zeros(len(examples), CROP_FRAME_COUNT, PITCH_BIN_COUNT)
     labels = torch.tensor([NO_CHORD_CLASS, IGNORED_CLASS, IGNORED_CLASS]).repeat(*features.shape[:2], 1)
@@ -36,7 +46,9 @@ def sample_batch(examples: list[Example], random: Random) -> Example:
         count = min(CROP_FRAME_COUNT, len(clip_features))
         features[row, :count] = clip_features[start : start + count]
         labels[row, :count] = clip_labels[start : start + count]
-    return features, labels
+    # A fresh spectral envelope for each crop, since the recorded clips repeat many times.
+    gains = 1 + ENVELOPE_SPREAD * torch.randn(len(examples), 1, 8)
+    return features * functional.interpolate(gains, PITCH_BIN_COUNT, mode="linear"), labels
 
 
 def compute_loss(output: Tensor, labels: Tensor) -> Tensor:
@@ -51,7 +63,7 @@ def compute_loss(output: Tensor, labels: Tensor) -> Tensor:
     return (
         cross_entropy(get_triad_logits(output), triads)
         + 0.5 * cross_entropy(seventh_logits, sevenths)
-        + 0.25 * cross_entropy(output[..., BASS_CHANNEL], basses)
+        + 0.35 * cross_entropy(output[..., BASS_CHANNEL], basses)
         + functional.binary_cross_entropy_with_logits(output[..., CHANGE_CHANNEL].mean(-1), changes)
     )
 
@@ -82,9 +94,10 @@ def main() -> None:
     parser.add_argument("--validation-performer", help="a GuitarSet performer to leave out: guitarset-04")
     parser.add_argument("--steps", type=int, default=30000)
     parser.add_argument("--guitarset-share", type=float, default=0.3)
-    parser.add_argument("--learning-rate", type=float, default=0.01)
+    parser.add_argument("--shuffled-share", type=float, default=0.5)
+    parser.add_argument("--learning-rate", type=float, default=0.025)
     parser.add_argument("--channels", type=int, default=24)
-    parser.add_argument("--context-decay", type=float, default=0.985)
+    parser.add_argument("--context-decay", type=float, default=0.97)
     parser.add_argument("--initial-checkpoint", type=Path)
     arguments = parser.parse_args()
 
@@ -99,6 +112,12 @@ def main() -> None:
         group = {"synthetic": synthetic, arguments.validation_performer: validation}.get(source, recorded)
         group.append(load_example(path))
 
+    def sample_example() -> Example:
+        if random.random() >= arguments.guitarset_share:
+            return choose(random, synthetic)
+        example = choose(random, recorded)
+        return shuffle_chords(example, random) if random.random() < arguments.shuffled_share else example
+
     network = ChordNetwork(arguments.channels, arguments.context_decay)
     if arguments.initial_checkpoint:
         network.load_state_dict(torch.load(arguments.initial_checkpoint))
@@ -111,10 +130,7 @@ def main() -> None:
     ]
     loss_sum = 0.0
     for step in range(1, arguments.steps + 1):
-        groups = [
-            recorded if random.random() < arguments.guitarset_share else synthetic for _ in range(BATCH_SIZE)
-        ]
-        features, labels = sample_batch([group[random.integers(len(group))] for group in groups], random)
+        features, labels = sample_batch([sample_example() for _ in range(BATCH_SIZE)], random)
         live_output, final_output = network(features)
         loss = compute_loss(final_output, labels) + LIVE_LOSS_WEIGHT * compute_loss(live_output, labels)
         network.zero_grad()

@@ -8,7 +8,7 @@ import soundfile
 from scipy.signal import lfilter, resample_poly
 
 from arrangement import Note
-from common import SAMPLE_RATE, Audio, Random, add_at, choose
+from common import SAMPLE_RATE, Audio, Random, add_at, choose, sample_log_uniform
 
 VOWEL_FORMANTS_HZ = (
     (730, 1090, 2440),
@@ -64,6 +64,25 @@ def synthesize_singing(notes: list[Note], sample_count: int, random: Random) -> 
         consonant = np.diff(random.normal(0, random.uniform(0, 0.12), 500)).astype(np.float32)
         add_at(output, consonant, note.start_sec - 0.04)
         previous_pitch = note.pitch
+    return output
+
+
+def synthesize_babble(sample_count: int, random: Random) -> Audio:
+    """Syllables at unrelated pitches, from nearly level to steeply gliding."""
+    output = np.zeros(sample_count, np.float32)
+    speaker_hz, pitch_spread = sample_log_uniform(random, 85, 280), random.uniform(0.03, 0.2)
+    formant_scale, tilt = random.uniform(0.85, 1.25), random.uniform(0.6, 2.2)
+    start_sec = random.uniform(0, 1)
+    while start_sec < sample_count / SAMPLE_RATE:
+        duration_sec = sample_log_uniform(random, 0.1, 0.45)
+        progress = np.linspace(0, 1, int(duration_sec * SAMPLE_RATE), dtype=np.float32)
+        frequency_hz = speaker_hz * random.lognormal(0, pitch_spread)
+        contour = np.polyval(random.normal(0, pitch_spread / 2, 3), progress)
+        indexes = np.cumsum(frequency_hz * np.exp(contour) * WAVETABLE_SIZE / SAMPLE_RATE).astype(np.int64)
+        wavetable = create_vowel_wavetable(frequency_hz, formant_scale, tilt, random)
+        envelope = np.abs(np.sin(np.pi * progress)) ** random.uniform(0.3, 1.2) * random.uniform(0.3, 1)
+        add_at(output, wavetable[indexes % WAVETABLE_SIZE] * envelope, start_sec)
+        start_sec += duration_sec + choose(random, (0, 0.06, 0.3, 1.2), (10, 6, 2, 1))
     return output
 
 

@@ -16,20 +16,32 @@ export function createAutocorrelation(
   const sums = createZeros(lagCount)
   const values: number[] = []
   let average = 0
+
+  /** Adds the products of the newest four values in one pass, which saves array reads. */
+  function accumulateBlock(): void {
+    const first = values.length - 4
+    const [a, b, c, d] = values.slice(first)
+    let [laggedB, laggedC, laggedD] = [b, c, d]
+    for (
+      let lag = 0, end = Math.min(lagCount, values.length);
+      lag < end;
+      lag++
+    ) {
+      const laggedA = lag <= first ? values[first - lag] : 0
+      sums[lag] += a * laggedA + b * laggedB + c * laggedC + d * laggedD
+      laggedD = laggedC
+      laggedC = laggedB
+      laggedB = laggedA
+    }
+  }
+
   return {
     values,
     push(value) {
-      const newest = values.length
-      average += (value - average) / Math.min(newest + 1, averageFrameCount)
-      const centered = value - average
-      values.push(centered)
-      for (
-        let lag = 0, end = Math.min(lagCount, newest + 1);
-        lag < end;
-        lag++
-      ) {
-        sums[lag] += centered * values[newest - lag]
-      }
+      average +=
+        (value - average) / Math.min(values.length + 1, averageFrameCount)
+      values.push(value - average)
+      if (values.length % 4 === 0) accumulateBlock()
     },
     getCoefficients: () => sums.map((sum) => sum / (sums[0] || 1)),
   }

@@ -5,7 +5,7 @@ import { findBestPath } from './viterbi'
 
 const REGISTER_WEIGHTS = [1, 1, 0.6]
 /** Chord changes fall on beats, which keeps the tracker off a loud off-beat. */
-const CHANGE_WEIGHT = 4
+const CHANGE_WEIGHT = 20
 /** The cost of a beat interval is this times its squared log ratio to the tempo's interval. */
 const TEMPO_TIGHTNESS = 300
 const MAX_INTERVAL_RATIO = 1.3

@@ -21,7 +21,7 @@ const SLASH_INTERVALS: Record<string, number[]> = {
 }
 /** A seventh must be this many times as probable as the plain triad. */
 const SEVENTH_MARGIN = 1.3
-const MIN_SLASH_PROBABILITY = 0.65
+const MIN_SLASH_PROBABILITY = 0.5
 const ALTERNATIVE_COUNT = 4
 
 interface Candidate {
@@ -70,7 +70,7 @@ export function nameChord(
   const rivals = evidence.triads
     .slice(0, NO_CHORD_CLASS)
     .map((_, index) => index)
-    .filter((index) => index !== triadClass && evidence.triads[index] > 0.001)
+    .filter((index) => index !== triadClass)
     .sort((a, b) => evidence.triads[b] - evidence.triads[a])
     .slice(0, ALTERNATIVE_COUNT)
     .map((index) => rankExtensions(index, evidence)[0])

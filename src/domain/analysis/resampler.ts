@@ -49,20 +49,51 @@ function applyKernel(
   return sum
 }
 
-/** Streaming polyphase resampler. Output sample n lies at time n / outputRate of the input. */
-export function createResampler(
+function concatenate(first: Float32Array, second: Float32Array): Float32Array {
+  const joined = new Float32Array(first.length + second.length)
+  joined.set(first)
+  joined.set(second, first.length)
+  return joined
+}
+
+/** A half-band filter is symmetric and every other tap is zero, which makes it 3 times as fast. */
+function createHalvingResampler(): Resampler {
+  const kernel = createKernel(4 * ZERO_CROSSING_COUNT, 0.5, 0)
+  const radius = kernel.length / 2 - 1
+  const taps = [0, 1, 3, 5, 7, 9, 11].map(
+    (distance) => kernel[radius + distance],
+  )
+  let pending = new Float32Array(radius)
+  return {
+    process(samples) {
+      const [tap0, tap1, tap3, tap5, tap7, tap9, tap11] = taps
+      const input = concatenate(pending, samples)
+      const count = Math.max(0, Math.ceil(input.length / 2) - radius)
+      const output = new Float32Array(count)
+      for (
+        let index = 0, center = radius;
+        index < count;
+        index++, center += 2
+      ) {
+        output[index] =
+          tap0 * input[center] +
+          tap1 * (input[center - 1] + input[center + 1]) +
+          tap3 * (input[center - 3] + input[center + 3]) +
+          tap5 * (input[center - 5] + input[center + 5]) +
+          tap7 * (input[center - 7] + input[center + 7]) +
+          tap9 * (input[center - 9] + input[center + 9]) +
+          tap11 * (input[center - 11] + input[center + 11])
+      }
+      pending = input.slice(2 * count)
+      return output
+    },
+  }
+}
+
+function createPolyphaseResampler(
   inputRate: number,
   outputRate: number,
 ): Resampler {
-  if (
-    ![inputRate, outputRate].every((rate) => Number.isFinite(rate) && rate >= 1)
-  ) {
-    throw new RangeError(
-      `Sample rates must be positive: inputRate=${inputRate}, outputRate=${outputRate}`,
-    )
-  }
-  if (inputRate === outputRate) return { process: (samples) => samples }
-
   const divisor = getGreatestCommonDivisor(
     Math.round(inputRate),
     Math.round(outputRate),
@@ -83,9 +114,7 @@ export function createResampler(
 
   return {
     process(samples) {
-      const input = new Float32Array(pending.length + samples.length)
-      input.set(pending)
-      input.set(samples, pending.length)
+      const input = concatenate(pending, samples)
       const endPosition = (input.length - tapCount + 1) * unitsPerSample
       const output = new Float32Array(
         Math.max(0, Math.ceil((endPosition - position) / step)),
@@ -106,4 +135,28 @@ export function createResampler(
       return output
     },
   }
+}
+
+/**
+ * Streaming, anti-aliased resampler. Output sample n lies at time n / outputRate of the input.
+ * With equal rates, `process` returns its argument.
+ */
+export function createResampler(
+  inputRate: number,
+  outputRate: number,
+): Resampler {
+  if (
+    ![inputRate, outputRate].every((rate) => Number.isFinite(rate) && rate >= 1)
+  ) {
+    throw new RangeError(
+      `Sample rates must be positive: inputRate=${inputRate}, outputRate=${outputRate}`,
+    )
+  }
+  if (inputRate === outputRate) return { process: (samples) => samples }
+  if (inputRate < 2 * outputRate || inputRate % 2 !== 0) {
+    return createPolyphaseResampler(inputRate, outputRate)
+  }
+  const first = createHalvingResampler()
+  const rest = createResampler(inputRate / 2, outputRate)
+  return { process: (samples) => rest.process(first.process(samples)) }
 }

@@ -31,10 +31,11 @@ export function createSpectrogram(
   function emitFrame(): void {
     const { sqrt } = Math
     for (let index = 0; index < windowSize; index++) {
-      // `|| 0` drops NaN, which would otherwise persist in every running average.
-      windowed[index] = buffer[index] * hannWindow[index] || 0
+      windowed[index] = buffer[index] * hannWindow[index]
     }
     fft.realTransform(spectrum, windowed)
+    // One NaN or infinite sample would otherwise persist in every running average.
+    if (!Number.isFinite(spectrum[0])) spectrum.fill(0)
     for (let bin = 0, binCount = magnitudes.length; bin < binCount; bin++) {
       const real = spectrum[2 * bin]
       const imaginary = spectrum[2 * bin + 1]

@@ -131,6 +131,33 @@ function chainLayers(layers: LayerWeights[], last: FrameSink): FrameSink {
   )
 }
 
+/** Runs `layers` on every other frame, and adds what they add to that frame and the next. */
+function createHalfRateStage(
+  layers: LayerWeights[],
+  next: FrameSink,
+): FrameSink {
+  const waitingFrames: number[][] = []
+  let frameCount = 0
+  const stage = chainLayers(layers, {
+    push(output) {
+      const [even, odd] = waitingFrames.splice(0, 2)
+      next.push(output)
+      if (odd)
+        next.push(
+          odd.map((value, index) => value + output[index] - even[index]),
+        )
+    },
+    flush: next.flush,
+  })
+  return {
+    push(frame) {
+      waitingFrames.push(frame)
+      if (frameCount++ % 2 === 0) stage.push(frame)
+    },
+    flush: stage.flush,
+  }
+}
+
 function createHead(
   weights: QuantizedLinear,
   onOutput: (output: number[]) => void,
@@ -192,7 +219,7 @@ function createInputLayer(next: FrameSink): FrameSink {
 /** Takes frames of pitch features. */
 export function createChordNetwork(listener: ChordNetworkListener): FrameSink {
   const { liveLayers, liveHead, finalLayers, finalHead } = CHORD_WEIGHTS
-  const finalStage = chainLayers(
+  const finalStage = createHalfRateStage(
     finalLayers,
     createHead(finalHead, listener.onFinalOutput),
   )
