@@ -1,0 +1,224 @@
+import Move from 'lucide-react-native/icons/move'
+import Trash from 'lucide-react-native/icons/trash'
+import Volume2 from 'lucide-react-native/icons/volume-2'
+import { type ReactElement, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { BottomSheet } from '@/components/BottomSheet'
+import { Button } from '@/components/Button'
+import { Chip } from '@/components/Chip'
+import { ChipRow } from '@/components/ChipRow'
+import { IconButton } from '@/components/IconButton'
+import { SwitchRow } from '@/components/SwitchRow'
+import { findMatchingPlacementIds } from '@/domain/editing/chords'
+import { findPlacement, findWord } from '@/domain/editing/document'
+import { suggestChords } from '@/domain/editing/suggestChords'
+import { isSameChord } from '@/domain/music/chord'
+import type { Instrument } from '@/domain/music/instrument'
+import { toTypographicSymbol } from '@/domain/music/pitch'
+import { getDefaultVoicing } from '@/domain/music/voicings/voicings'
+import { getDisplayedKey, getDisplayedSymbol } from '@/domain/sheet/display'
+import type { SongDocument } from '@/domain/sheet/model'
+import { VoicingFigure } from '@/features/diagrams/VoicingFigure'
+import { useServices } from '@/runtime/hooks'
+import { layout, spacing } from '@/theme/tokens'
+import { ChordWheels } from './ChordWheels'
+import type { ChordDraft, EditorController } from './editorController'
+
+interface ChordEditorProps {
+  document: SongDocument
+  draft: ChordDraft
+  editor: EditorController
+  instrument: Instrument | null
+  onHear: (draft: ChordDraft) => void
+  onHeightChange: (height: number) => void
+}
+
+const FIGURE_WIDTHS = { guitar: 68, ukulele: 68, piano: 92 }
+/** Below this width the diagram would squeeze the chord's name. */
+const MIN_WIDTH_FOR_FIGURE = 350
+
+/** Leaves the sheet usable behind it, so that a tap on another chord saves this one and opens that. */
+export function ChordEditor({
+  document,
+  draft,
+  editor,
+  instrument,
+  onHear,
+  onHeightChange,
+}: ChordEditorProps): ReactElement {
+  const { t } = useTranslation('editing')
+  const { haptics } = useServices()
+  const { width, fontScale } = useWindowDimensions()
+  const { placementId, symbol } = draft
+  const { placement, suggestions, matchCount } = useMemo(() => {
+    const found = findPlacement(document, placementId ?? '')?.placement ?? null
+    return {
+      placement: found,
+      suggestions: suggestChords(document, found),
+      matchCount: findMatchingPlacementIds(document, placementId ?? '').length,
+    }
+  }, [document, placementId])
+
+  const word = findWord(document, draft.wordId ?? '')?.word
+  const savedSymbol = placement && getDisplayedSymbol(placement, document.song)
+  const savedLabel = toTypographicSymbol(savedSymbol ?? '')
+  const caption = [
+    word ? t('chord.over', { word: word.text }) : t('chord.instrumental'),
+    !savedSymbol && t('chord.new'),
+    savedSymbol &&
+      !isSameChord(savedSymbol, symbol) &&
+      t('chord.was', { chord: savedLabel }),
+  ]
+  const hasRoomForFigure = width / fontScale >= MIN_WIDTH_FOR_FIGURE
+  const voicing =
+    instrument && hasRoomForFigure && getDefaultVoicing(symbol, instrument)
+
+  function changeSymbol(nextSymbol: string): void {
+    haptics.trigger('selection')
+    editor.updateDraft({ symbol: nextSymbol })
+  }
+
+  return (
+    <BottomSheet
+      title={t('chord.title')}
+      isTitleHidden
+      isModal={false}
+      onClose={() => editor.endActivity()}
+      onHeightChange={onHeightChange}
+      footer={<ChordButtons placementId={placementId} editor={editor} />}
+    >
+      <View>
+        <View style={styles.summary}>
+          <View style={styles.name}>
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={layout.maxBarFontScale}
+            >
+              {caption.filter(Boolean).join(' · ')}
+            </AppText>
+            <AppText
+              role="heading"
+              aria-live="polite"
+              variant="screenTitle"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {toTypographicSymbol(symbol)}
+            </AppText>
+          </View>
+          {voicing ? (
+            <VoicingFigure
+              symbol={symbol}
+              voicing={voicing}
+              width={FIGURE_WIDTHS[instrument]}
+            />
+          ) : null}
+          <Button
+            variant="secondary"
+            isCompact
+            icon={Volume2}
+            label={t('chord.hear')}
+            onPress={() => onHear(draft)}
+          />
+        </View>
+        <ChipRow>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={layout.maxBarFontScale}
+            style={styles.suggestionsLabel}
+          >
+            {t('chord.suggestions')}
+          </AppText>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              label={toTypographicSymbol(suggestion)}
+              isSelected={isSameChord(suggestion, symbol)}
+              onPress={() => changeSymbol(suggestion)}
+            />
+          ))}
+        </ChipRow>
+        <View style={styles.wheels}>
+          <ChordWheels
+            symbol={symbol}
+            keyName={getDisplayedKey(document.song)}
+            onChange={changeSymbol}
+          />
+        </View>
+        {matchCount > 1 && (
+          <SwitchRow
+            title={t('chord.applyToAll', {
+              chord: savedLabel,
+              count: matchCount,
+            })}
+            isOn={draft.appliesToAll}
+            onChange={(appliesToAll) => editor.updateDraft({ appliesToAll })}
+          />
+        )}
+      </View>
+    </BottomSheet>
+  )
+}
+
+function ChordButtons({
+  placementId,
+  editor,
+}: {
+  placementId: string | null
+  editor: EditorController
+}): ReactElement {
+  const { t } = useTranslation(['editing', 'common'])
+  return (
+    <View style={styles.buttons}>
+      {placementId ? (
+        <>
+          <IconButton
+            variant="dangerSecondary"
+            icon={Trash}
+            label={t('chord.delete')}
+            onPress={() => editor.deleteChord(placementId)}
+            style={styles.deleteButton}
+          />
+          <Button
+            variant="secondary"
+            icon={Move}
+            label={t('chord.move')}
+            onPress={() => editor.startMove(placementId)}
+          />
+        </>
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('common:cancel')}
+          onPress={() => editor.endActivity()}
+        />
+      )}
+      <Button
+        label={placementId ? t('common:done') : t('chord.add')}
+        onPress={() => editor.startActivity(null)}
+        style={styles.mainButton}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 60,
+    marginBottom: spacing.xs,
+  },
+  name: { flex: 1 },
+  suggestionsLabel: { alignSelf: 'center' },
+  wheels: { marginTop: spacing.sm },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  deleteButton: { width: layout.buttonHeight, height: 'auto' },
+  mainButton: { flex: 1 },
+})

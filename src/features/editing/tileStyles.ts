@@ -1,0 +1,81 @@
+import { fonts, layout, spacing, typography } from '@/theme/tokens'
+import { createUseStyles } from '@/theme/useTheme'
+
+export type TileStyles = ReturnType<typeof useTileStyles>
+
+const TILE_RADIUS = 9
+const TILE_INSET = 2
+
+/** In edit mode each word and chord is a tile, drawn smaller than its target. */
+export const useTileStyles = createUseStyles((colors) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    marginLeft: -TILE_INSET,
+    marginRight: -spacing.md,
+    paddingVertical: 2,
+  },
+  content: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    maxWidth: '100%',
+  },
+  reversedRow: { flexDirection: 'row-reverse' },
+  unit: { maxWidth: '100%', alignItems: 'flex-start' },
+  reversedUnit: { alignItems: 'flex-end' },
+  chordsOverWord: { marginTop: -spacing.sm, marginBottom: -spacing.sm },
+  target: {
+    minWidth: layout.minTouchTarget,
+    minHeight: layout.minTouchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: TILE_INSET,
+  },
+  chord: {
+    ...typography.chord,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: TILE_RADIUS,
+    overflow: 'hidden',
+    textAlign: 'center',
+    backgroundColor: colors.accentTint,
+    color: colors.accent,
+  },
+  selectedChord: { backgroundColor: colors.accent, color: colors.onAccent },
+  emptySlot: {
+    ...typography.chord,
+    fontFamily: fonts.regular,
+    paddingVertical: 3,
+    textAlign: 'center',
+    color: colors.textMuted,
+  },
+  word: {
+    ...typography.lyric,
+    paddingHorizontal: 7,
+    paddingVertical: 5,
+    borderRadius: TILE_RADIUS,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    overflow: 'hidden',
+    textAlign: 'center',
+    backgroundColor: colors.surface,
+    color: colors.text,
+  },
+  moveTarget: { borderStyle: 'dashed', borderColor: colors.accent },
+  bar: {
+    minWidth: '25%',
+    marginVertical: 2,
+    marginLeft: TILE_INSET,
+    paddingLeft: spacing.xs,
+    borderLeftWidth: 1.5,
+    borderLeftColor: colors.border,
+  },
+  text: {
+    flex: 1,
+    minHeight: layout.minTouchTarget,
+    justifyContent: 'center',
+    paddingLeft: TILE_INSET,
+  },
+}))

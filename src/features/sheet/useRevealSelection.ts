@@ -1,0 +1,60 @@
+import {
+  type RefCallback,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react'
+import type { HostInstance, View } from 'react-native'
+import type { SheetScroll } from './useSheetScroll'
+
+/** Room for the word under a selected chord. */
+const MARGIN_BELOW = 56
+const MARGIN_ABOVE = 8
+
+interface SelectionRefs {
+  /** For the view around the list. */
+  viewportRef: RefObject<View | null>
+  /** For the selected chord or word. */
+  markRef: RefCallback<HostInstance>
+}
+
+/**
+ * Scrolls the selected chord or word clear of the editor and the keyboard, when
+ * `selectionKey` or the free space changes.
+ */
+export function useRevealSelection(
+  { viewport, scrollBy }: SheetScroll,
+  selectionKey: string | null,
+  coveredHeight: number,
+): SelectionRefs {
+  const viewportRef = useRef<View>(null)
+  const mark = useRef<HostInstance | null>(null)
+  const markRef = useCallback((view: HostInstance | null) => {
+    mark.current = view
+  }, [])
+
+  useEffect(() => {
+    if (selectionKey === null) return
+    const frame = requestAnimationFrame(() =>
+      viewportRef.current?.measureInWindow((_x, top, _width, height) =>
+        mark.current?.measureInWindow(
+          (_markX, markTop, _markWidth, markHeight) => {
+            const roomAbove = markTop - top - MARGIN_ABOVE
+            const hiddenBelow =
+              markTop +
+              markHeight +
+              MARGIN_BELOW -
+              (top + height - coveredHeight)
+            if (roomAbove < 0 || hiddenBelow > 0) {
+              scrollBy(Math.min(roomAbove, Math.max(0, hiddenBelow)))
+            }
+          },
+        ),
+      ),
+    )
+    return () => cancelAnimationFrame(frame)
+  }, [selectionKey, coveredHeight, viewport.height, scrollBy])
+
+  return { viewportRef, markRef }
+}
