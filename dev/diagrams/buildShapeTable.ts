@@ -133,6 +133,7 @@ function isComfortable(
   const [lowestFret, highestFret] = getFretRange(frets)
   return (
     highestFret - lowestFret <= FRETBOARDS[instrument].maxFretSpan &&
+    highestFret <= FRETBOARDS[instrument].lastFret &&
     countInnerMutedStrings(frets) <= 1 &&
     frets.filter((fret) => fret !== MUTED).length >= 4
   )

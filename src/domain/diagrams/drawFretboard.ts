@@ -93,7 +93,7 @@ export function drawFretboard(
     dots.push(traceCapsule(left + 0.5, right - 0.5, GRID_TOP - 0.4, nutRadius))
   } else {
     const fontSize = isDetailed ? 5 : firstFret < 10 ? 9.5 : 7.5
-    const x = left - DOT_RADIUS - 4.8
+    const x = (left - DOT_RADIUS) / 2
     labels.push(
       centerLabel(String(firstFret), x, getY(firstFret), fontSize, 'ink'),
     )

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { ScrollView, View } from 'react-native'
+import { getDiagramSize } from '@/domain/diagrams/layout'
 import { NO_CHORD } from '@/domain/music/chord'
 import type { Instrument } from '@/domain/music/instrument'
 import type { DisplayedChord } from '@/domain/sheet/display'
@@ -16,6 +17,22 @@ interface DiagramStripProps {
   wrap?: boolean
 }
 
+const MIN_GAPS = { guitar: 0, ukulele: 0, piano: spacing.xs }
+
+/** Spaces a row that overflows so that its edge cuts a diagram in half, to show that it scrolls. */
+function getColumnGap(
+  instrument: Instrument,
+  diagramCount: number,
+  cardWidth: number,
+): number {
+  const { width } = getDiagramSize(instrument)
+  const minGap = MIN_GAPS[instrument]
+  const rowWidth = cardWidth - spacing.xs
+  if (diagramCount * (width + minGap) <= rowWidth) return minGap
+  const wholeCount = Math.floor((rowWidth - width / 2) / (width + minGap))
+  return wholeCount < 1 ? minGap : (rowWidth - width / 2) / wholeCount - width
+}
+
 export function DiagramStrip({
   chords,
   instrument,
@@ -23,6 +40,7 @@ export function DiagramStrip({
   wrap = false,
 }: DiagramStripProps): ReactElement | null {
   const styles = useStyles()
+  const [cardWidth, setCardWidth] = useState(0)
   const labelsBySymbol = new Map(
     chords.map(({ symbol, label }) => [symbol, label]),
   )
@@ -40,14 +58,21 @@ export function DiagramStrip({
     />
   ))
   return (
-    <View style={styles.card}>
+    <View
+      onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
+      style={styles.card}
+    >
       {wrap ? (
         <View style={[styles.row, styles.wrapped]}>{diagrams}</View>
       ) : (
         <ScrollView
           horizontal
           alwaysBounceHorizontal={false}
-          contentContainerStyle={styles.row}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={[
+            styles.row,
+            { columnGap: getColumnGap(instrument, diagrams.length, cardWidth) },
+          ]}
         >
           {diagrams}
         </ScrollView>

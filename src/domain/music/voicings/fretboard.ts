@@ -14,6 +14,8 @@ export interface Fretboard {
   hasBassStrings: boolean
   /** The largest distance between two fingered frets. */
   maxFretSpan: number
+  /** Where the neck meets the body, beyond which chords are out of reach. */
+  lastFret: number
 }
 
 export const FRETBOARDS: Record<FrettedInstrument, Fretboard> = {
@@ -22,12 +24,14 @@ export const FRETBOARDS: Record<FrettedInstrument, Fretboard> = {
     toneCapacity: 5,
     hasBassStrings: true,
     maxFretSpan: 3,
+    lastFret: 14,
   },
   ukulele: {
     tuning: [67, 60, 64, 69],
     toneCapacity: 4,
     hasBassStrings: false,
     maxFretSpan: 4,
+    lastFret: 12,
   },
 }
 

@@ -7,7 +7,6 @@ import {
 import { type Fretboard, type FretShape, MUTED } from './fretboard'
 import type { ToneRequirements } from './toneRequirements'
 
-const HIGHEST_FRET = 15
 const MIN_SOUNDING_STRING_COUNT = 4
 /** Above this fret an open string sounds out of place, and is hard to leave ringing. */
 const HIGHEST_OPEN_POSITION_FRET = 5
@@ -38,9 +37,13 @@ function countBits(mask: number): number {
   )
 }
 
-function listAllowedFrets(openPitch: number, allowedMask: number): number[] {
+function listAllowedFrets(
+  openPitch: number,
+  allowedMask: number,
+  lastFret: number,
+): number[] {
   const frets = []
-  for (let fret = 0; fret <= HIGHEST_FRET; fret += 1) {
+  for (let fret = 0; fret <= lastFret; fret += 1) {
     if (allowedMask & (1 << ((openPitch + fret) % 12))) frets.push(fret)
   }
   return frets
@@ -48,7 +51,7 @@ function listAllowedFrets(openPitch: number, allowedMask: number): number[] {
 
 /** Every choice of frets within reach that meets the requirements. */
 function listCandidates(
-  { tuning }: Fretboard,
+  { tuning, lastFret }: Fretboard,
   { allowed, usual, required, bass }: ToneRequirements,
   { maxFretSpan, minSoundingCount }: SearchLimits,
 ): Candidate[] {
@@ -56,7 +59,7 @@ function listCandidates(
     toMask,
   )
   const fretsByString = tuning.map((pitch) =>
-    listAllowedFrets(pitch, allowedMask),
+    listAllowedFrets(pitch, allowedMask, lastFret),
   )
   const maxMutedCount = tuning.length - minSoundingCount
   const frets = tuning.map(() => MUTED)
@@ -114,7 +117,7 @@ function listCandidates(
     }
   }
 
-  chooseFret(0, 0, 0, 0, HIGHEST_FRET, 0)
+  chooseFret(0, 0, 0, 0, lastFret, 0)
   return candidates
 }
 

@@ -29,6 +29,8 @@ export interface PianoVoicing {
 export type Voicing = FrettedVoicing | PianoVoicing
 
 const MAX_VOICING_COUNT = 5
+/** With this many book shapes, a searched one would only add an awkward grip. */
+const SUFFICIENT_KNOWN_SHAPE_COUNT = 3
 /** How many search results the other voicings are picked from. */
 const SEARCH_RESULT_COUNT = 40
 
@@ -97,7 +99,11 @@ export function listVoicings(
       .map((pitches) => ({ instrument, pitches }))
   }
   const shapes = getKnownShapes(chord, instrument)
-  for (const shape of searchShapes(chord, instrument, SEARCH_RESULT_COUNT)) {
+  const searchedShapes =
+    shapes.length < SUFFICIENT_KNOWN_SHAPE_COUNT
+      ? searchShapes(chord, instrument, SEARCH_RESULT_COUNT)
+      : []
+  for (const shape of searchedShapes) {
     const isNewPosition = shapes.every(
       (other) => Math.abs(getPosition(other) - getPosition(shape)) > 1,
     )
