@@ -1,12 +1,78 @@
-import type { ReactElement } from 'react'
+import ListMusic from 'lucide-react-native/icons/list-music'
+import { type ReactElement, useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useWindowDimensions, View } from 'react-native'
+import { EmptyState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
-import { ScreenHeader } from '@/components/ScreenHeader'
+import { LibraryPane } from '@/features/library/LibraryPane'
+import { useSongCount } from '@/features/library/queries'
+import { SongSheet } from '@/features/sheet/SongSheet'
+import type { ScreenProps } from '@/navigation/routes'
 import { TabBar } from '@/navigation/TabBar'
+import { layout } from '@/theme/tokens'
+import { createUseStyles } from '@/theme/useTheme'
 
-export function LibraryScreen(): ReactElement {
+export function LibraryScreen({
+  navigation,
+}: ScreenProps<'Library'>): ReactElement {
+  const styles = useStyles()
+  const { width, height } = useWindowDimensions()
+  const hasSongs = useSongCount() !== 0
+  const isSplit = hasSongs && Math.min(width, height) >= layout.tabletMinSize
+  const [selectedSongId, setSelectedSongId] = useState<string | null>(null)
+  const pushSheet = useCallback(
+    (songId: string) => navigation.navigate('Sheet', { songId }),
+    [navigation],
+  )
+
+  // One tree for both layouts, so that resizing the window keeps the search and any open dialog.
   return (
-    <Screen bottomBar={<TabBar activeTab="Library" />}>
-      <ScreenHeader title="Library" />
-    </Screen>
+    <View style={styles.split}>
+      <View style={isSplit ? styles.listColumn : styles.wideColumn}>
+        <Screen bottomBar={<TabBar activeTab="Library" />}>
+          <LibraryPane
+            selectedSongId={isSplit ? selectedSongId : null}
+            onOpenSong={isSplit ? setSelectedSongId : pushSheet}
+          />
+        </Screen>
+      </View>
+      {isSplit && (
+        <View style={styles.wideColumn}>
+          <Screen isFullSize>
+            {selectedSongId ? (
+              <SongSheet
+                key={selectedSongId}
+                songId={selectedSongId}
+                onClose={() => setSelectedSongId(null)}
+              />
+            ) : (
+              <NoSelection />
+            )}
+          </Screen>
+        </View>
+      )}
+    </View>
   )
 }
+
+function NoSelection(): ReactElement {
+  const { t } = useTranslation('library')
+  return (
+    <EmptyState
+      icon={ListMusic}
+      title={t('noSelection.title')}
+      message={t('noSelection.message')}
+    />
+  )
+}
+
+const useStyles = createUseStyles((colors) => ({
+  split: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  listColumn: {
+    width: '32%',
+    minWidth: 320,
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+  },
+  wideColumn: { flex: 1 },
+}))

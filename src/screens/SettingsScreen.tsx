@@ -12,6 +12,7 @@ import { Section } from '@/components/Section'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { showError } from '@/components/toast'
 import { DIAGRAM_MODES } from '@/domain/music/instrument'
+import { OnlineLyricsRow } from '@/features/lyrics/OnlineLyricsRow'
 import { LyricsModelRow } from '@/features/lyricsModel/LyricsModelRow'
 import { SyncSettingsSection } from '@/features/sync/SyncSettingsSection'
 import { UnlockCard } from '@/features/unlock/UnlockCard'
@@ -33,6 +34,7 @@ export function SettingsScreen({
         <Section title={t('lyrics')}>
           <Card>
             <LyricsModelRow />
+            <OnlineLyricsRow />
           </Card>
         </Section>
         <SyncSettingsSection />
