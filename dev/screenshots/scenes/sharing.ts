@@ -6,7 +6,6 @@ import {
   buildGeneratedSong,
   buildRisingSun,
 } from '../../../test/fixtures/links/songs'
-import { setSwitches } from '../../browser/openApp'
 import type { Scene } from '../scene'
 
 const risingSun = buildRisingSun()
@@ -82,10 +81,20 @@ export const scenes: Scene[] = [
     async run(page, capture) {
       await pressButton(page, 'Scan a song code')
       await capture('scan-camera-denied')
-      await page.keyboard.press('Escape')
-      await setSwitches(page, { permissions: 'granted' })
-      await pressButton(page, 'Scan a song code')
+      await pressButton(page, 'Open Settings')
+      await page.getByText('Point the camera').waitFor()
       await capture('scan-scanning')
+      const chooser = page.waitForEvent('filechooser')
+      await pressButton(page, 'Pick image')
+      await (
+        await chooser
+      ).setFiles({
+        name: 'photo.png',
+        mimeType: 'image/png',
+        buffer: await page.screenshot(),
+      })
+      await page.getByText('No code found').waitFor()
+      await capture('scan-no-code')
     },
   },
   {

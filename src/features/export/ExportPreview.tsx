@@ -1,6 +1,12 @@
 import { type ReactElement, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, Text, useWindowDimensions, View } from 'react-native'
+import {
+  FlatList,
+  ScrollView,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native'
 import { AppText } from '@/components/AppText'
 import { LETTER } from '@/domain/export/options'
 import { INK_COLORS, type Page } from '@/domain/export/songbook/page'
@@ -14,19 +20,31 @@ const MAX_PAGE_HEIGHT = 400
 
 /** The sheet's title, switches and button, which share the window with the preview. */
 const RESERVED_HEIGHT = 500
+const NOTICE_HEIGHT = 72
 
 const EXCERPT_WIDTH = 248
-const EXCERPT_LINE_COUNT = 40
+const EXCERPT_LINE_COUNT = 200
 
-/** Shows each PDF page whole, and the beginning of an image or a ChordPro file. */
+/** In points of the page. Drawing all of a very long image would delay the sheet. */
+const MAX_EXCERPT_HEIGHT = 2400
+
+interface ExportPreviewProps {
+  content: ExportContent
+  /** Makes room for a notice under the switches. */
+  isCompact: boolean
+}
+
+/** Shows each PDF page whole. An image or a ChordPro file scrolls, as far as a usual song goes. */
 export function ExportPreview({
   content,
-}: {
-  content: ExportContent
-}): ReactElement {
+  isCompact,
+}: ExportPreviewProps): ReactElement {
   const { t } = useTranslation('export')
   const styles = useStyles()
-  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT
+  const freeHeight =
+    useWindowDimensions().height -
+    RESERVED_HEIGHT -
+    (isCompact ? NOTICE_HEIGHT : 0)
   const height = Math.min(
     Math.max(freeHeight, MIN_PAGE_HEIGHT),
     MAX_PAGE_HEIGHT,
@@ -54,15 +72,19 @@ export function ExportPreview({
       {content.format === 'pdf' ? (
         <PageList pages={content.pages} height={height} />
       ) : (
-        <View style={[styles.paper, styles.excerpt, { height }]}>
+        <ScrollView
+          key={content.format}
+          nestedScrollEnabled
+          style={[styles.paper, styles.excerpt, { height }]}
+        >
           {content.format === 'image' ? (
-            <ImageExcerpt page={content.pages[0]} height={height} />
+            <ImageExcerpt page={content.pages[0]} />
           ) : (
             <Text allowFontScaling={false} style={styles.source}>
               {content.text.split('\n', EXCERPT_LINE_COUNT).join('\n')}
             </Text>
           )}
-        </View>
+        </ScrollView>
       )}
       <AppText variant="caption" color="textMuted" isCentered>
         {summary}
@@ -97,23 +119,16 @@ function PageList({
   )
 }
 
-function ImageExcerpt({
-  page,
-  height,
-}: {
-  page: Page
-  height: number
-}): ReactElement {
-  const scale = EXCERPT_WIDTH / page.width
-  const excerpt = useMemo(
-    () => ({
+function ImageExcerpt({ page }: { page: Page }): ReactElement {
+  const excerpt = useMemo(() => {
+    const height = Math.min(page.height, MAX_EXCERPT_HEIGHT)
+    return {
       ...page,
-      height: height / scale,
-      items: page.items.filter((item) => item.y * scale < height),
-    }),
-    [page, height, scale],
-  )
-  return <PageView page={excerpt} scale={scale} />
+      height,
+      items: page.items.filter((item) => item.y < height),
+    }
+  }, [page])
+  return <PageView page={excerpt} scale={EXCERPT_WIDTH / page.width} />
 }
 
 const useStyles = createUseStyles((colors) => ({
@@ -135,7 +150,7 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: INK_COLORS.paper,
     boxShadow: `0 1px 6px ${colors.shadow}`,
   },
-  excerpt: { width: EXCERPT_WIDTH, alignSelf: 'center', overflow: 'hidden' },
+  excerpt: { width: EXCERPT_WIDTH, flexGrow: 0, alignSelf: 'center' },
   source: {
     padding: spacing.md,
     fontFamily: PRINT_FONTS.monospace,

@@ -67,9 +67,10 @@ export function ExportSheet({
     ],
   )
 
+  const hasFailed = mutation.isError && mutation.variables === content
   const footer = (
     <>
-      {mutation.isError && mutation.variables === content && (
+      {hasFailed && (
         <Notice
           icon={TriangleAlert}
           tone="danger"
@@ -99,7 +100,7 @@ export function ExportSheet({
           getLabel={(value) => t(`formats.${value}`)}
           onChange={setFormat}
         />
-        <ExportPreview content={content} />
+        <ExportPreview content={content} isCompact={hasFailed} />
         <View>
           <SwitchRow
             title={t('lyrics')}

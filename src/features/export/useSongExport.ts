@@ -43,7 +43,7 @@ export function useSongExport(title: string): SongExport {
     const path = getExportPath(fileSystem, title, content.format)
     if (content.format === 'pdf') {
       await pdfPrinter.print(
-        renderHtml(title, content.pages),
+        renderHtml(title, content.pages, content.paper),
         content.paper,
         path,
       )

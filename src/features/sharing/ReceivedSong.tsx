@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { type ReactElement, type ReactNode, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { FlatList, View } from 'react-native'
 import { BottomBar } from '@/components/BottomBar'
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
@@ -19,7 +19,8 @@ import { useSongAllowance } from '@/features/unlock/useSongAllowance'
 import { useRuntime } from '@/runtime/hooks'
 import { queryKeys } from '@/runtime/queryClient'
 import { generateId } from '@/services/generateId'
-import { layout, spacing } from '@/theme/tokens'
+import { layout, radii, spacing } from '@/theme/tokens'
+import { createUseStyles } from '@/theme/useTheme'
 
 interface ReceivedSongProps {
   draft: SheetDraft
@@ -34,6 +35,7 @@ export function ReceivedSong({
   onOpenSong,
 }: ReceivedSongProps): ReactElement {
   const { t } = useTranslation('sharing')
+  const styles = useStyles()
   const runtime = useRuntime()
   const { requestAllowance } = useSongAllowance()
   const document = useMemo(
@@ -110,7 +112,12 @@ export function ReceivedSong({
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles((colors) => ({
   content: { paddingHorizontal: layout.gutter, paddingBottom: spacing.xxl },
-  songHeader: { paddingBottom: spacing.sm },
-})
+  songHeader: {
+    marginBottom: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.accentTint,
+  },
+}))

@@ -87,6 +87,12 @@ test('prints one diagram for each distinct chord', () => {
   expect(getItems(pages, 'svg')).toHaveLength(2)
 })
 
+test('a short song is enlarged to fill its page', () => {
+  const [page] = layOut(buildSong('[C]Hello'))
+
+  expect(A4.width / page.width).toBeCloseTo(1.3)
+})
+
 test('numbers every page', () => {
   const pageNumbers = getTexts(layOut(buildGeneratedSong(50)), 'footer').filter(
     (text) => text.includes('/'),
@@ -169,10 +175,11 @@ test('any sheet stays within the margins', () => {
 })
 
 test('a right-to-left line ends at the right margin', () => {
-  const [row] = getItems(layOut(buildSong('[Am]שלום [C]עולם')), 'lyric')
+  const [page] = layOut(buildSong('[Am]שלום [C]עולם'))
+  const [row] = getItems([page], 'lyric')
 
   expect(row.isRightToLeft).toBe(true)
-  expect(row.x + row.width).toBeCloseTo(A4.width - 42)
+  expect(row.x + row.width).toBeCloseTo(page.width - 42)
 })
 
 describe('the QR code', () => {
@@ -211,5 +218,5 @@ test('title, artist, labels and lyrics stay text in the HTML', () => {
     artist: markup,
   })
 
-  expect(renderHtml(markup, layOut(document))).not.toMatch(/<img|<script/i)
+  expect(renderHtml(markup, layOut(document), A4)).not.toMatch(/<img|<script/i)
 })

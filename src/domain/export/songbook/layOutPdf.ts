@@ -1,6 +1,6 @@
 import type { SongDocument } from '../../sheet/model'
 import type { PaperSize } from '../options'
-import { layOutSheet, type SheetOptions } from './layOutSheet'
+import { layOutSheet, type SheetLayout, type SheetOptions } from './layOutSheet'
 import { createLinkBlock, type LinkBlock, type LinkLabels } from './linkBlock'
 import { wrapText } from './measureText'
 import { type Box, moveItems, type Page, type PageItem } from './page'
@@ -13,6 +13,9 @@ const FOOTER_OFFSET = 42
 
 /** Two columns save page turns, but not at the cost of many broken lines. */
 const MAX_WRAPPED_FRACTION = 0.25
+
+/** Largest first. Larger type is easier to read from a music stand. */
+const ZOOM_FACTORS = [1.3, 1.2, 1.1]
 
 export interface PdfOptions extends SheetOptions {
   paper: PaperSize
@@ -54,9 +57,9 @@ function appendLinkBlock(pages: Page[], block: LinkBlock): Page[] {
 function createFooter(
   title: string,
   pageNumber: string,
-  paper: PaperSize,
+  page: Page,
 ): PageItem[] {
-  const width = paper.width - 2 * MARGIN
+  const width = page.width - 2 * MARGIN
   const [firstRow = '', ...otherRows] = wrapText(title, 'footer', width * 0.7)
   const shortTitle = otherRows.length > 0 ? `${firstRow}…` : firstRow
   return moveItems(
@@ -65,16 +68,23 @@ function createFooter(
       createTextItem(pageNumber, 'footer', width, 'right'),
     ],
     MARGIN,
-    paper.height - FOOTER_OFFSET,
+    page.height - FOOTER_OFFSET,
   )
 }
 
-/** The numbered pages of a song's PDF. The last one carries its QR code. */
-export function layOutPdf(document: SongDocument, options: PdfOptions): Page[] {
+/** Columns run from left to right, which would misorder a Hebrew or Arabic song. */
+function canUseColumns({ lines }: SongDocument): boolean {
+  const firstWord = lines.find((line) => line.words.length > 0)?.words[0]
+  return !isRightToLeft(firstWord?.text ?? '')
+}
+
+/** Larger type for a song that leaves room on one page; two columns for a long one. */
+function chooseLayout(document: SongDocument, options: PdfOptions): Page[] {
   const linkBlock = createLinkBlock(options.link, options.linkLabels)
-  const layOutColumns = (columnCount: number) => {
+  const layOut = (columnCount: number, zoom: number): SheetLayout => {
     const layout = layOutSheet(document, options, {
-      ...options.paper,
+      width: options.paper.width / zoom,
+      height: options.paper.height / zoom,
       margin: MARGIN,
       bottomMargin: BOTTOM_MARGIN,
       columnCount,
@@ -82,23 +92,30 @@ export function layOutPdf(document: SongDocument, options: PdfOptions): Page[] {
     return { ...layout, pages: appendLinkBlock(layout.pages, linkBlock) }
   }
 
-  let { pages } = layOutColumns(1)
-  // Columns run from left to right, which would misorder a Hebrew or Arabic song.
-  const firstWord = document.lines.find((line) => line.words.length > 0)
-    ?.words[0]
-  if (pages.length > 1 && !isRightToLeft(firstWord?.text ?? '')) {
-    const twoColumns = layOutColumns(2)
-    if (
-      twoColumns.pages.length < pages.length &&
-      twoColumns.wrappedFraction <= MAX_WRAPPED_FRACTION
-    ) {
-      pages = twoColumns.pages
-    }
+  const { pages, wrappedFraction } = layOut(1, 1)
+  if (pages.length === 1) {
+    const enlarged = ZOOM_FACTORS.map((zoom) => layOut(1, zoom)).find(
+      (layout) =>
+        layout.pages.length === 1 && layout.wrappedFraction <= wrappedFraction,
+    )
+    return enlarged?.pages ?? pages
   }
+  if (!canUseColumns(document)) return pages
+  const twoColumns = layOut(2, 1)
+  const isBetter =
+    twoColumns.pages.length < pages.length &&
+    twoColumns.wrappedFraction <= MAX_WRAPPED_FRACTION
+  return isBetter ? twoColumns.pages : pages
+}
 
-  return pages.map((page, index) => {
+/**
+ * The numbered pages of a song's PDF, the last with its QR code. They have the
+ * paper's proportions, and a smaller page is printed enlarged.
+ */
+export function layOutPdf(document: SongDocument, options: PdfOptions): Page[] {
+  return chooseLayout(document, options).map((page, index, pages) => {
     const pageNumber = `${index + 1} / ${pages.length}`
-    const footer = createFooter(document.song.title, pageNumber, options.paper)
+    const footer = createFooter(document.song.title, pageNumber, page)
     return { ...page, items: [...page.items, ...footer] }
   })
 }

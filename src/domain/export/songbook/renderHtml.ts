@@ -1,3 +1,4 @@
+import type { PaperSize } from '../options'
 import {
   type Box,
   CHORD_GAP,
@@ -45,7 +46,7 @@ function escapeHtml(text: string): string {
   )
 }
 
-function createStylesheet({ width, height }: Page): string {
+function createStylesheet({ width, height }: PaperSize): string {
   const fontFaces = Object.entries(FONT_FILES).map(
     ([weight, fileName]) =>
       `@font-face{font-family:Inter;font-weight:${weight};font-display:swap;src:url(${fileName})}`,
@@ -60,7 +61,8 @@ function createStylesheet({ width, height }: Page): string {
     'body{margin:0;white-space:pre;-webkit-text-size-adjust:none;-webkit-print-color-adjust:exact;print-color-adjust:exact}',
     `.page{position:relative;overflow:hidden;width:${width}pt;height:${height - PAGE_HEIGHT_TOLERANCE}pt}`,
     '.page+.page{break-before:page;page-break-before:always}',
-    '.page>*{position:absolute;display:flex}',
+    '.content{transform-origin:0 0}',
+    '.content>*{position:absolute;display:flex}',
     '.page svg{width:100%;height:100%}',
     '.cell{flex:none}',
     `.cell .chord{padding-inline-end:${CHORD_GAP}pt}`,
@@ -119,13 +121,17 @@ function renderItem(item: PageItem): string {
   }
 }
 
+function renderPage(page: Page, paper: PaperSize): string {
+  const items = page.items.map(renderItem).join('')
+  return `<div class="page"><div class="content" style="transform:scale(${paper.width / page.width})">${items}</div></div>`
+}
+
 /** A document that prints to exactly `pages`. It has no script and loads only fonts. */
-export function renderHtml(title: string, pages: Page[]): string {
-  const body = pages
-    .map(
-      (page) =>
-        `<div class="page">${page.items.map(renderItem).join('')}</div>`,
-    )
-    .join('')
-  return `<!doctype html><html><head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${createStylesheet(pages[0])}</style></head><body>${body}</body></html>`
+export function renderHtml(
+  title: string,
+  pages: Page[],
+  paper: PaperSize,
+): string {
+  const body = pages.map((page) => renderPage(page, paper)).join('')
+  return `<!doctype html><html><head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${createStylesheet(paper)}</style></head><body>${body}</body></html>`
 }
