@@ -96,8 +96,7 @@ function applyModifier(tones: ToneMap, modifier: string): void {
   }
 }
 
-/** The tones of a quality, lowest first. Throws outside the canonical grammar. */
-export function getChordTones(quality: string): ChordTone[] {
+function buildChordTones(quality: string): ChordTone[] {
   const parts = parseQuality(quality)
   if (!parts) throw new Error(`quality "${quality}" is not canonical`)
   const tones: ToneMap = new Map(
@@ -113,10 +112,19 @@ export function getChordTones(quality: string): ChordTone[] {
   })).sort((first, second) => first.semitones - second.semitones)
 }
 
+const tonesByQuality = new Map<string, readonly ChordTone[]>()
+
+/** The tones of a quality, lowest first. Throws outside the canonical grammar. */
+export function getChordTones(quality: string): readonly ChordTone[] {
+  const tones = tonesByQuality.get(quality) ?? buildChordTones(quality)
+  tonesByQuality.set(quality, tones)
+  return tones
+}
+
 /** The distinct pitch classes of `tones` above `root`, in the tones' order. */
 export function getTonePitchClasses(
   root: PitchClass,
-  tones: ChordTone[],
+  tones: readonly ChordTone[],
 ): PitchClass[] {
   const pitchClasses = tones.map((tone) => toPitchClass(root + tone.semitones))
   return Array.from(new Set(pitchClasses))

@@ -1,4 +1,4 @@
-import { type PitchClass, toPitchClass } from '../pitch'
+import type { PitchClass } from '../pitch'
 import {
   assignFingers,
   countInnerMutedStrings,
@@ -71,7 +71,8 @@ function listCandidates(
     highest: number,
   ): void {
     const hasOpenString = frets.includes(0)
-    const lacksTreble = frets.slice(-2).every((fret) => fret === MUTED)
+    const lacksTreble =
+      frets[frets.length - 1] === MUTED && frets[frets.length - 2] === MUTED
     const cost =
       (lacksTreble ? 2.5 : 0) +
       highest * 0.5 +
@@ -95,9 +96,9 @@ function listCandidates(
     if (string === tuning.length) return addCandidate(mask, mutedCount, highest)
     const isBassString = bass !== null && mask === 0
     for (const fret of fretsByString[string]) {
+      if (fret > lowest + maxFretSpan) break
       const pitch = tuning[string] + fret
-      if (isBassString ? toPitchClass(pitch) !== bass : pitch <= bassPitch)
-        continue
+      if (isBassString ? pitch % 12 !== bass : pitch <= bassPitch) continue
       const nextLowest = fret > 0 && fret < lowest ? fret : lowest
       const nextHighest = fret > highest ? fret : highest
       if (nextHighest - nextLowest > maxFretSpan) continue

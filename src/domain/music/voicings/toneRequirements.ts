@@ -32,7 +32,7 @@ export function getToneRequirements(
 ): ToneRequirements {
   const tones = getChordTones(chord.quality)
   const bass = chord.bass ?? chord.root
-  const getPitchClasses = (selected: ChordTone[]): PitchClass[] =>
+  const getPitchClasses = (selected: readonly ChordTone[]): PitchClass[] =>
     getTonePitchClasses(chord.root, selected)
   const usual = getPitchClasses(
     tones.filter((tone) => tone.presence !== 'permitted'),
