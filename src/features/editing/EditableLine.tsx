@@ -42,7 +42,6 @@ export const EditableLine = memo(function EditableLine({
         return (
           <Touchable
             aria-label={t('word.edit', { word: line.text })}
-            disabled={isMoving}
             onPress={() =>
               editor.startActivity({ kind: 'lineText', lineId: line.id })
             }
@@ -55,16 +54,19 @@ export const EditableLine = memo(function EditableLine({
   }
 
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, line.kind === 'section' && styles.sectionLine]}>
       {renderContent()}
-      <IconButton
-        icon={EllipsisVertical}
-        label={t('line.options', { number: lineNumber })}
-        disabled={isMoving}
-        onPress={() =>
-          editor.startActivity({ kind: 'lineMenu', lineId: line.id })
-        }
-      />
+      {!isMoving && (
+        <IconButton
+          style={styles.menuButton}
+          icon={EllipsisVertical}
+          label={t('line.options', { number: lineNumber })}
+
+          onPress={() =>
+            editor.startActivity({ kind: 'lineMenu', lineId: line.id })
+          }
+        />
+      )}{' '}
     </View>
   )
 })

@@ -12,9 +12,12 @@ export const useTileStyles = createUseStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     marginLeft: -TILE_INSET,
-    marginRight: -spacing.md,
-    paddingVertical: 2,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
+  sectionLine: { paddingVertical: 0, borderBottomWidth: 0 },
+  menuButton: { marginRight: -spacing.md },
   content: { flex: 1 },
   row: {
     flexDirection: 'row',
@@ -25,7 +28,7 @@ export const useTileStyles = createUseStyles((colors) => ({
   reversedRow: { flexDirection: 'row-reverse' },
   unit: { maxWidth: '100%', alignItems: 'flex-start' },
   reversedUnit: { alignItems: 'flex-end' },
-  chordsOverWord: { marginTop: -spacing.sm, marginBottom: -spacing.sm },
+  chordsOverWord: { marginTop: -6, marginBottom: -spacing.sm },
   target: {
     minWidth: layout.minTouchTarget,
     minHeight: layout.minTouchTarget,
@@ -35,6 +38,7 @@ export const useTileStyles = createUseStyles((colors) => ({
   },
   chord: {
     ...typography.chord,
+    marginVertical: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: TILE_RADIUS,
@@ -47,12 +51,14 @@ export const useTileStyles = createUseStyles((colors) => ({
   emptySlot: {
     ...typography.chord,
     fontFamily: fonts.regular,
+    marginVertical: spacing.sm,
     paddingVertical: 3,
     textAlign: 'center',
     color: colors.textMuted,
   },
   word: {
     ...typography.lyric,
+    marginVertical: spacing.xs,
     paddingHorizontal: 7,
     paddingVertical: 5,
     borderRadius: TILE_RADIUS,

@@ -138,6 +138,7 @@ function PositionSlider({
       <BarSlider
         accessibilityLabel={t('playback.position')}
         maximumValue={durationSec}
+        step={1}
         // A new value would pull the thumb from under the finger.
         value={drag?.startSec ?? positionSec}
         onSlidingStart={() =>

@@ -2,7 +2,12 @@ import type { ReactElement, ReactNode } from 'react'
 import { Text, View } from 'react-native'
 import type { ChordPlacement, Line } from '@/domain/sheet/model'
 import type { LineStyles } from './lineStyles'
-import { type LyricSegment, splitIntoUnits } from './lyricUnits'
+import {
+  extendUnderChords,
+  type LyricSegment,
+  type LyricUnit,
+  splitIntoUnits,
+} from './lyricUnits'
 
 interface LyricWordsProps {
   line: Line
@@ -49,15 +54,19 @@ export function LyricWords({
     )
   }
 
-  return splitIntoUnits(line).map(({ key, segments, isWordEnd }) =>
-    segments.length === 1 ? (
-      renderSegment(segments[0], isWordEnd, key)
+  const units = extendUnderChords(splitIntoUnits(line))
+  const isSpaced = (unit: LyricUnit): boolean =>
+    unit.isWordEnd && unit !== units[units.length - 1]
+  return units.map((unit) =>
+    unit.segments.length === 1 ? (
+      renderSegment(unit.segments[0], isSpaced(unit), unit.key)
     ) : (
-      <View key={key} style={rowStyle}>
-        {segments.map((segment, position) =>
+      <View key={unit.key} style={rowStyle}>
+        {' '}
+        {unit.segments.map((segment, position, { length }) =>
           renderSegment(
             segment,
-            isWordEnd && position === segments.length - 1,
+            isSpaced(unit) && position === length - 1,
             position,
           ),
         )}

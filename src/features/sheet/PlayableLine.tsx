@@ -34,7 +34,7 @@ export const PlayableLine = memo(function PlayableLine({
             time: formatDuration(timedLine.startSec),
           })}
           aria-selected={isCurrent}
-          hitSlop={4}
+          hitSlop={5}
           onPress={() => onSelect(timedLine)}
           style={[styles.background, isCurrent && styles.current]}
         />

@@ -1,10 +1,12 @@
 import { Fragment, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Text, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { toTypographicSymbol } from '@/domain/music/pitch'
 import { getDisplayedKey, getSoundingKey } from '@/domain/sheet/display'
 import type { Song } from '@/domain/sheet/model'
+import { fonts } from '@/theme/tokens'
+import { createUseStyles } from '@/theme/useTheme'
 
 /** Keeps a detail such as "Capo 2" on one line. */
 function joinWords(text: string): string {
@@ -14,15 +16,16 @@ function joinWords(text: string): string {
 /** The title over "Artist · Key G · 116 BPM · Capo 2 · sounds in A". */
 export function SheetHeader({ song }: { song: Song }): ReactElement {
   const { t } = useTranslation(['sheet', 'common'])
+  const styles = useStyles()
   const { title, artist, tempo, capo } = song
   const key = getDisplayedKey(song)
   const soundingKey = capo > 0 ? getSoundingKey(song) : null
   const details = [
     artist,
     key && (
-      <AppText weight="semibold">
+      <Text style={styles.key}>
         {joinWords(t('header.key', { key: toTypographicSymbol(key) }))}
-      </AppText>
+      </Text>
     ),
     tempo && joinWords(t('header.tempo', { tempo: Math.round(tempo) })),
     joinWords(capo > 0 ? t('capo.fret', { capo }) : t('capo.none')),
@@ -48,4 +51,7 @@ export function SheetHeader({ song }: { song: Song }): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ header: { gap: 2 } })
+const useStyles = createUseStyles((colors) => ({
+  header: { gap: 2 },
+  key: { fontFamily: fonts.semibold, color: colors.text },
+}))

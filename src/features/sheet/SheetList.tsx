@@ -70,7 +70,7 @@ export function SheetList({
   coveredHeight,
   autoscrollProps,
 }: SheetListProps): ReactElement {
-  const { listRef, listProps, followLine } = scroll
+  const { listRef, listProps, followLine, viewport } = scroll
   const rows = useMemo(() => mergeTablature(lines), [lines])
   const { isEditMode, activity } = useStore(editor.store)
   const { viewportRef, markRef } = useRevealSelection(
@@ -99,7 +99,7 @@ export function SheetList({
   const markedIndex = rows.findIndex(({ id }) => id === mark.lineId)
   useEffect(() => {
     if (markedIndex >= 0) followLine(markedIndex)
-  }, [markedIndex, followLine])
+  }, [markedIndex, followLine, viewport.height])
 
   function renderLine({
     item: line,

@@ -6,7 +6,7 @@ import Share2 from 'lucide-react-native/icons/share-2'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import Animated, {
   Extrapolation,
   interpolate,
@@ -16,6 +16,7 @@ import Animated, {
 import { AppText } from '@/components/AppText'
 import { IconButton } from '@/components/IconButton'
 import { layout, spacing } from '@/theme/tokens'
+import { createUseStyles } from '@/theme/useTheme'
 import type { Panel } from './SheetPanel'
 
 interface SheetTopBarProps {
@@ -41,6 +42,7 @@ export function SheetTopBar({
   onBack,
 }: SheetTopBarProps): ReactElement {
   const { t } = useTranslation(['sheet', 'editing', 'common'])
+  const styles = useStyles()
   const titleFade = useAnimatedStyle(() => ({
     opacity: interpolate(
       scrollOffset.get(),
@@ -50,61 +52,65 @@ export function SheetTopBar({
     ),
   }))
   return (
-    <View style={styles.bar}>
-      {onBack && (
-        <IconButton
-          icon={ChevronLeft}
-          label={t('common:back')}
-          onPress={onBack}
-        />
-      )}
-      <Animated.View
-        aria-hidden
-        style={[styles.title, !onBack && styles.leadingTitle, titleFade]}
-      >
-        <AppText
-          variant="rowTitle"
-          numberOfLines={1}
-          maxFontSizeMultiplier={layout.maxBarFontScale}
+    <View>
+      <View style={styles.bar}>
+        {onBack && (
+          <IconButton
+            icon={ChevronLeft}
+            label={t('common:back')}
+            onPress={onBack}
+          />
+        )}
+        <Animated.View
+          aria-hidden
+          style={[styles.title, !onBack && styles.leadingTitle, titleFade]}
         >
-          {title}
-        </AppText>
-      </Animated.View>
-      {onUndo && (
+          <AppText
+            variant="rowTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={layout.maxBarFontScale}
+          >
+            {title}
+          </AppText>
+        </Animated.View>
+        {onUndo && (
+          <IconButton
+            variant="link"
+            icon={Undo2}
+            label={t('editing:undo')}
+            onPress={onUndo}
+          />
+        )}
         <IconButton
-          variant="link"
-          icon={Undo2}
-          label={t('editing:undo')}
-          onPress={onUndo}
+          variant={isEditMode ? 'secondary' : 'plain'}
+          icon={Pencil}
+          label={t('actions.edit')}
+          aria-selected={isEditMode}
+          onPress={onToggleEditMode}
         />
-      )}
-      <IconButton
-        variant={isEditMode ? 'secondary' : 'plain'}
-        icon={Pencil}
-        label={t('actions.edit')}
-        aria-selected={isEditMode}
-        onPress={onToggleEditMode}
-      />
-      <IconButton
-        icon={Share2}
-        label={t('actions.share')}
-        onPress={() => onOpenPanel('share')}
-      />
-      <IconButton
-        icon={FileDown}
-        label={t('actions.export')}
-        onPress={() => onOpenPanel('export')}
-      />
-      <IconButton
-        icon={Ellipsis}
-        label={t('actions.more')}
-        onPress={() => onOpenPanel('menu')}
-      />
+        <IconButton
+          icon={Share2}
+          label={t('actions.share')}
+          onPress={() => onOpenPanel('share')}
+        />
+        <IconButton
+          icon={FileDown}
+          label={t('actions.export')}
+          onPress={() => onOpenPanel('export')}
+        />
+        <IconButton
+          icon={Ellipsis}
+          label={t('actions.more')}
+          onPress={() => onOpenPanel('menu')}
+        />
+      </View>
+      <Animated.View style={[styles.rule, titleFade]} />
     </View>
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles((colors) => ({
+  rule: { height: 1, backgroundColor: colors.border },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -114,6 +120,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingRight: spacing.xs },
   leadingTitle: { paddingLeft: spacing.md },
-})
+}))

@@ -34,7 +34,7 @@ export function SongSheet({ songId, onClose }: SongSheetProps): ReactElement {
   )
 
   function renderContent(): ReactElement {
-    if (document)
+    if (document && status === 'loaded')
       return (
         <OpenSong
           key={songId}

@@ -89,7 +89,7 @@ export function createLineStyles(colors: Colors, textSize: number) {
       minWidth: '25%',
       alignItems: 'center',
       paddingLeft: 10,
-      paddingVertical: spacing.xs,
+      paddingVertical: 6,
       borderLeftWidth: 1.5,
       borderLeftColor: colors.border,
     },

@@ -76,6 +76,39 @@ export function splitIntoUnits({ words, placements }: Line): LyricUnit[] {
   )
 }
 
+/** Three full-width characters are as wide as most chords. */
+const CHARACTERS_UNDER_CHORD = 3
+
+/** Lets a chord reach over the next characters of its word, where it would otherwise open a gap. */
+export function extendUnderChords(units: LyricUnit[]): LyricUnit[] {
+  const extended: LyricUnit[] = []
+  for (const unit of units) {
+    const previous = extended[extended.length - 1]
+    const chordSegment =
+      unit.characterOffset > 0 &&
+      previous.segments[previous.segments.length - 1]
+    if (
+      !chordSegment ||
+      chordSegment.placements.length === 0 ||
+      chordSegment.text.length >= CHARACTERS_UNDER_CHORD ||
+      unit.segments.some(({ placements }) => placements.length > 0)
+    ) {
+      extended.push(unit)
+      continue
+    }
+    extended[extended.length - 1] = {
+      ...previous,
+      text: previous.text + unit.text,
+      isWordEnd: unit.isWordEnd,
+      segments: [
+        ...previous.segments.slice(0, -1),
+        { ...chordSegment, text: chordSegment.text + unit.text },
+      ],
+    }
+  }
+  return extended
+}
+
 export function getLyricText({ words }: Line): string {
   return words.map((word) => word.text).join(' ')
 }
