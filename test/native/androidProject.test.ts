@@ -1,6 +1,6 @@
 import path from 'node:path'
 import { listFiles } from '../../dev/native/listFiles'
-import { readSources, readText, readXml } from './projectFiles'
+import { readAppSources, readSources, readText, readXml } from './projectFiles'
 
 const RESOURCE_DIRECTORY = 'android/app/src/main/res'
 
@@ -42,4 +42,14 @@ test('both platforms carry the version of package.json', () => {
     /versionName "(.+)"/.exec(readText('android/app/build.gradle'))[1],
     /MARKETING_VERSION = (.+)/.exec(readText('ios/Config.xcconfig'))[1],
   ]).toEqual([version, version])
+})
+
+test('a phone-to-phone transfer leaves out the directory of the lyrics model', () => {
+  const [rules] = readXml(
+    `${RESOURCE_DIRECTORY}/xml/data_extraction_rules.xml`,
+  )['data-extraction-rules']
+  const [{ path: excludedPath }] = rules['device-transfer'][0].exclude
+  expect(readAppSources('src/features/lyricsModel')).toContain(
+    `/${excludedPath}`,
+  )
 })

@@ -11,6 +11,12 @@ export const readSources = (...pathspecs) =>
     .map(readText)
     .join('\n')
 
+export const readAppSources = (directory) =>
+  listFiles(directory)
+    .filter((filePath) => !filePath.includes('.test.'))
+    .map(readText)
+    .join('\n')
+
 export const readPropertyList = (filePath) =>
   parsePropertyList(readText(filePath))
 

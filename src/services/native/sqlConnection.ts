@@ -4,6 +4,7 @@ import type { SqlConnection, SqlRow } from '@/services/sqlConnection'
 export async function openSqlConnection(): Promise<SqlConnection> {
   // Each op-sqlite connection has one worker thread, which keeps statements in order.
   const database = open({ name: 'earsheet.sqlite' })
+  await database.execute('PRAGMA journal_mode = WAL')
   return {
     async execute(sql, parameters) {
       const { rows } = await database.execute(sql, parameters)

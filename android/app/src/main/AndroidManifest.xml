@@ -60,13 +60,14 @@
         <data android:path="/s" />
       </intent-filter>
 
-      <!-- Android knows no MIME type for ChordPro, so those files are application/octet-stream. -->
+      <!-- Android knows no MIME type for ChordPro, so most apps send application/octet-stream. -->
       <intent-filter>
         <action android:name="android.intent.action.VIEW" />
         <category android:name="android.intent.category.DEFAULT" />
         <data android:scheme="content" />
         <data android:mimeType="text/plain" />
         <data android:mimeType="application/pdf" />
+        <data android:mimeType="application/vnd.chordpro" />
         <data android:mimeType="application/octet-stream" />
       </intent-filter>
 
@@ -77,6 +78,7 @@
         <data android:mimeType="text/*" />
         <data android:mimeType="image/*" />
         <data android:mimeType="application/pdf" />
+        <data android:mimeType="application/vnd.chordpro" />
         <data android:mimeType="application/octet-stream" />
       </intent-filter>
     </activity>
