@@ -36,3 +36,34 @@ export function summarizeSheet({
       })),
   }
 }
+
+function listPlacements(lines: SummaryLine[]): string[] {
+  return lines.flatMap(({ words, chords }) =>
+    chords.map(
+      ([wordIndex, symbol]) =>
+        `${symbol} ${wordIndex === null ? '' : words[wordIndex]}`,
+    ),
+  )
+}
+
+/** How many expected chords stand on the expected word, spelled right and in order. */
+export function countPlacedChords(
+  expected: SummaryLine[],
+  actual: SummaryLine[],
+): number {
+  const actualPlacements = listPlacements(actual)
+  // The longest common subsequence, one row of its table at a time.
+  let lengths = new Array<number>(actualPlacements.length + 1).fill(0)
+  for (const placement of listPlacements(expected)) {
+    const next = [0]
+    actualPlacements.forEach((other, index) =>
+      next.push(
+        placement === other
+          ? lengths[index] + 1
+          : Math.max(next[index], lengths[index + 1]),
+      ),
+    )
+    lengths = next
+  }
+  return lengths[actualPlacements.length]
+}

@@ -27,7 +27,7 @@ import { layout, spacing } from '@/theme/tokens'
 
 /** A longer text would make the field sluggish, so it goes straight to review. */
 const MAX_EDITABLE_LENGTH = 50_000
-const FIELD_HEIGHT_FRACTION = 0.5
+const FIELD_HEIGHT_FRACTION = 0.58
 
 export function ImportPasteScreen({
   navigation,

@@ -30,6 +30,8 @@ const MAX_WORD_GAP = 2.2
 const MAX_CHORD_ASPECT_RATIO = 7
 const MIN_CONFIDENCE = 30
 const SINGLE_LINE_MODE = '7' as PSM
+/** Skips the layout analysis, which can mistake a short bold word for a picture. */
+const RAW_LINE_MODE = '13' as PSM
 const CHORD_CHARACTERS = 'ABCDEFGMN abdgijmsu#/.()+12345679'
 
 export function getScaledSize({
@@ -72,9 +74,10 @@ async function recognizeLine(
   worker: Worker,
   bitmap: Bitmap,
   allowedCharacters: string,
+  mode = SINGLE_LINE_MODE,
 ): Promise<TesseractWord[]> {
   await worker.setParameters({
-    tessedit_pageseg_mode: SINGLE_LINE_MODE,
+    tessedit_pageseg_mode: mode,
     tessedit_char_whitelist: allowedCharacters,
     user_defined_dpi: '300',
   })
@@ -108,11 +111,13 @@ async function recognizeChord(
   worker: Worker,
   bitmap: Bitmap,
   segment: Box,
+  mode: PSM,
 ): Promise<string | null> {
   const words = await recognizeLine(
     worker,
     cropBox(bitmap, segment, 3),
     CHORD_CHARACTERS,
+    mode,
   )
   const texts = words.map(({ text }) => correctTesseractWord(text, false))
   const joined = texts.join('')
@@ -140,7 +145,9 @@ async function recognizeSegment(
     !isConfidentWord &&
     segment.width < MAX_CHORD_ASPECT_RATIO * segment.height
   ) {
-    const text = await recognizeChord(worker, bitmap, segment)
+    const text =
+      (await recognizeChord(worker, bitmap, segment, SINGLE_LINE_MODE)) ??
+      (await recognizeChord(worker, bitmap, segment, RAW_LINE_MODE))
     if (text) return [{ ...segment, text, confidence: 100 }]
   }
   if (

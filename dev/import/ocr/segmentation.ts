@@ -114,23 +114,20 @@ function unite(first: Box, second: Box): Box {
 /** Runs of letters that have no gap wider than `maxGap` letter heights. */
 export function findSegments(bitmap: Bitmap, maxGap: number): Box[] {
   const { letters, letterHeight } = findLetters(bitmap)
-  const segments: { box: Box; last: Box }[] = []
+  const segments: Box[] = []
   for (const letter of letters.sort(
     (first, second) => first.left - second.left,
   )) {
-    const segment = segments.find(({ box, last }) => {
-      const overlap =
-        Math.min(last.top + last.height, letter.top + letter.height) -
-        Math.max(last.top, letter.top)
-      const gap = letter.left - box.left - box.width
-      return (
-        overlap > 0.5 * Math.min(last.height, letter.height) &&
-        gap < maxGap * Math.max(letterHeight, 0.75 * letter.height)
-      )
-    })
-    if (segment)
-      Object.assign(segment, { box: unite(segment.box, letter), last: letter })
-    else segments.push({ box: letter, last: letter })
+    const middle = letter.top + letter.height / 2
+    const index = segments.findIndex(
+      ({ left, top, width, height }) =>
+        middle > top &&
+        middle < top + height &&
+        letter.left - left - width <
+          maxGap * Math.max(letterHeight, 0.75 * letter.height),
+    )
+    if (index < 0) segments.push(letter)
+    else segments[index] = unite(segments[index], letter)
   }
-  return segments.map(({ box }) => box)
+  return segments
 }

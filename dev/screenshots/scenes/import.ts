@@ -14,13 +14,13 @@ Key: G   Tempo: 84
 Intro: G  C  G  D
 
 [Verse 1]
-  G              G7        C         G
+ G      G7         C         G
 Amazing grace, how sweet the sound
-     G                    D
+     G                   D
 That saved a wretch like me
-  G            G7       C      G
+  G        G7        C      G
 I once was lost, but now am found
-     Em         D     G
+    Em         D     G
 Was blind, but now I see
 `
 const SONGBOOK = `{title: Scarborough Fair}
@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
       await page.getByLabel('Chords and lyrics').fill(SHEET)
       await capture('import-paste')
       await pressButton(page, 'Preview')
-      await page.getByText('Check the sheet').waitFor()
+      await page.getByText(/chords found\. Tap/).waitFor()
       await capture('import-preview')
       await pressButton(page, /^Correct .*saved a wretch/)
       await capture('import-correct-line')
@@ -91,7 +91,7 @@ export const scenes: Scene[] = [
       await chooseFiles(page, 'Pick image', [
         getFixturePath('photo-monospace-rotated.jpg'),
       ])
-      await page.getByText('Check the sheet').waitFor({ timeout: 120_000 })
+      await page.getByText(/chords found\. Tap/).waitFor({ timeout: 120_000 })
       await capture('import-preview-photo')
       await pressButton(page, 'Back')
       await chooseFiles(page, 'Open file', [

@@ -1,4 +1,4 @@
-import { writeChordPro } from '../export/chordPro'
+import { writeLine } from '../export/chordPro'
 import type { DraftLine, SheetDraft } from '../sheet/draft'
 import { inferKey } from '../music/inferKey'
 import { listSymbols } from './buildSheet'
@@ -23,27 +23,32 @@ export interface Correction {
 
 export type CorrectionResult = { lines: DraftLine[] } | { unknownChord: string }
 
-export function toCorrection(line: DraftLine): Correction {
-  return line.kind === 'section' ||
-    line.kind === 'comment' ||
-    line.kind === 'tablature'
-    ? { kind: line.kind, text: line.text ?? '' }
-    : {
-        kind: 'lyric',
-        text:
-          writeChordPro([
-            {
-              title: '',
-              artist: '',
-              key: null,
-              capo: 0,
-              tempo: null,
-              lines: [line],
-            },
-          ])
-            .split('\n')
-            .at(-2) ?? '',
-      }
+/** The lines from `start` up to `end`, which are corrected together. */
+export interface LineRange {
+  start: number
+  end: number
+}
+
+/** One range a line, except that the strings of a tablature stay together. */
+export function listLineRanges(lines: DraftLine[]): LineRange[] {
+  const ranges: LineRange[] = []
+  lines.forEach(({ kind }, index) => {
+    if (kind === 'tablature' && lines[index - 1]?.kind === kind)
+      ranges[ranges.length - 1].end += 1
+    else ranges.push({ start: index, end: index + 1 })
+  })
+  return ranges
+}
+
+export function toCorrection(
+  draft: SheetDraft,
+  { start, end }: LineRange,
+): Correction {
+  const lines = draft.lines.slice(start, end)
+  const { kind } = lines[0]
+  return kind === 'section' || kind === 'comment' || kind === 'tablature'
+    ? { kind, text: lines.map(({ text }) => text).join('\n') }
+    : { kind: 'lyric', text: writeLine(lines[0]) }
 }
 
 function readTypedChord(text: string): string | null {
@@ -84,15 +89,15 @@ export function readCorrection({ kind, text }: Correction): CorrectionResult {
     : { lines: canonicalText.split('\n').map(readExportedLine) }
 }
 
-export function replaceLine(
+export function replaceLines(
   draft: SheetDraft,
-  lineIndex: number,
+  { start, end }: LineRange,
   replacement: DraftLine[],
 ): SheetDraft {
   const lines = [
-    ...draft.lines.slice(0, lineIndex),
+    ...draft.lines.slice(0, start),
     ...replacement,
-    ...draft.lines.slice(lineIndex + 1),
+    ...draft.lines.slice(end),
   ]
   return { ...draft, lines, key: draft.key ?? inferKey(listSymbols(lines)) }
 }
@@ -108,5 +113,6 @@ export function joinDrafts([first, ...rest]: SheetDraft[]): SheetDraft {
       .map((text) => placeChords(text, [])),
     ...lines,
   ])
-  return replaceLine(first, first.lines.length, laterLines)
+  const end = first.lines.length
+  return replaceLines(first, { start: end, end }, laterLines)
 }

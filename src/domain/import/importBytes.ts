@@ -1,13 +1,9 @@
 import type { SongSource } from '../sheet/model'
-import { buildSheets } from './buildSheet'
 import { detectFileFormat, isHtml } from './detectFormat'
-import { readHtml } from './html/readHtml'
 import { ImportError } from './importError'
-import {
-  importPdf,
-  importRecognizedWords,
-  type PdfOptions,
-} from './importPages'
+import { importHtml } from './importHtml'
+import { importRecognizedWords } from './importPages'
+import { importPdf, type PdfOptions } from './importPdf'
 import { importText } from './importText'
 import { assertWithinLimit } from './limits'
 import type { RecognizedWord } from './ocr/recognizedWord'
@@ -22,11 +18,6 @@ export interface ImportResult {
 export interface ImportOptions extends PdfOptions {
   /** Runs OCR on the file, when it is an image. */
   recognizeImage?: () => Promise<RecognizedWord[]>
-}
-
-export function importHtml(html: string): ImportedSheet[] {
-  assertWithinLimit(html.length, 'htmlLength')
-  return buildSheets([readHtml(html)])
 }
 
 /** Reads a file of any supported format, which is detected from its content. */

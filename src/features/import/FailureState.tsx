@@ -1,18 +1,22 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Copy from 'lucide-react-native/icons/copy'
 import FileX from 'lucide-react-native/icons/file-x'
 import Globe from 'lucide-react-native/icons/globe'
 import Link from 'lucide-react-native/icons/link'
 import Paperclip from 'lucide-react-native/icons/paperclip'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
+import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
-import { Notice } from '@/components/Notice'
+import { Icon } from '@/components/Icon'
+import { IconButton } from '@/components/IconButton'
 import { showError, showToast } from '@/components/toast'
 import { useAppNavigation } from '@/navigation/routes'
 import { useServices } from '@/runtime/hooks'
-import { spacing } from '@/theme/tokens'
+import { layout, radii, spacing } from '@/theme/tokens'
+import { createUseStyles } from '@/theme/useTheme'
 import type { Failure } from './importSession'
 import { getInputName, getPageAddress } from './readInput'
 import { shortenName } from './shortenName'
@@ -21,6 +25,7 @@ import { useImportSession } from './useImportSession'
 
 export function FailureState({ failure }: { failure: Failure }): ReactElement {
   const { t } = useTranslation(['import', 'common'])
+  const styles = useStyles()
   const { clipboard } = useServices()
   const session = useImportSession()
   const navigation = useAppNavigation()
@@ -39,17 +44,25 @@ export function FailureState({ failure }: { failure: Failure }): ReactElement {
   return (
     <EmptyState icon={address ? pageIcon : FileX} tone="warning" {...text}>
       {name !== '' && (
-        <View style={styles.name}>
-          <Notice
-            tone="neutral"
-            icon={address ? Link : Paperclip}
-            message={name}
-            action={
-              address
-                ? { label: t('failure.copy'), onPress: copyAddress }
-                : undefined
-            }
-          />
+        <View style={styles.input}>
+          <Icon icon={address ? Link : Paperclip} color="textMuted" size={18} />
+          <AppText
+            variant="control"
+            color="textMuted"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+          {address && (
+            <IconButton
+              icon={Copy}
+              variant="link"
+              label={t('failure.copy')}
+              onPress={copyAddress}
+            />
+          )}
         </View>
       )}
       {address ? (
@@ -71,4 +84,17 @@ export function FailureState({ failure }: { failure: Failure }): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ name: { marginBottom: spacing.md } })
+const useStyles = createUseStyles((colors) => ({
+  input: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: layout.minTouchTarget,
+    marginBottom: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  name: { flex: 1 },
+}))

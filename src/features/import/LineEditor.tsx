@@ -14,6 +14,7 @@ import { TextField } from '@/components/TextField'
 import { listSymbols } from '@/domain/import/buildSheet'
 import {
   CORRECTION_KINDS,
+  type LineRange,
   readCorrection,
   toCorrection,
 } from '@/domain/import/correctLine'
@@ -25,7 +26,7 @@ import { createPreviewDocument } from './createPreviewDocument'
 
 interface LineEditorProps {
   draft: SheetDraft
-  lineIndex: number
+  range: LineRange
   /** Receives the lines that replace the line; none to delete it. */
   onReplace: (lines: DraftLine[]) => void
   onClose: () => void
@@ -36,14 +37,12 @@ const MAX_CHIP_COUNT = 20
 
 export function LineEditor({
   draft,
-  lineIndex,
+  range,
   onReplace,
   onClose,
 }: LineEditorProps): ReactElement {
   const { t } = useTranslation(['import', 'common'])
-  const [initialCorrection] = useState(() =>
-    toCorrection(draft.lines[lineIndex]),
-  )
+  const [initialCorrection] = useState(() => toCorrection(draft, range))
   const [correction, setCorrection] = useState(initialCorrection)
   const cursorIndex = useRef(correction.text.length)
   const result = readCorrection(correction)

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Touchable } from '@/components/Touchable'
 import { listSymbols } from '@/domain/import/buildSheet'
-import { replaceLine, toCorrection } from '@/domain/import/correctLine'
+import {
+  type LineRange,
+  listLineRanges,
+  replaceLines,
+  toCorrection,
+} from '@/domain/import/correctLine'
 import type { DraftLine } from '@/domain/sheet/draft'
 import { SheetHeader } from '@/features/sheet/SheetHeader'
 import { SheetLines } from '@/features/sheet/SheetLines'
@@ -32,7 +37,7 @@ export function SheetPreview({
   const { t } = useTranslation(['import', 'common'])
   const session = useImportSession()
   const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_MIN_WIDTH
-  const [editedIndex, setEditedIndex] = useState<number | null>(null)
+  const [editedRange, setEditedRange] = useState<LineRange | null>(null)
   const { id, draft, originals } = candidate
   const untitled = t('common:untitled')
   const { song, lines } = useMemo(
@@ -41,15 +46,12 @@ export function SheetPreview({
   )
   const chordCount = listSymbols(draft.lines).length
 
-  function replaceEditedLine(
-    lineIndex: number,
-    replacement: DraftLine[],
-  ): void {
+  function replaceEditedLine(range: LineRange, replacement: DraftLine[]): void {
     session.updateCandidate(id, {
-      draft: replaceLine(draft, lineIndex, replacement),
+      draft: replaceLines(draft, range, replacement),
       isCorrected: true,
     })
-    setEditedIndex(null)
+    setEditedRange(null)
   }
 
   return (
@@ -62,8 +64,8 @@ export function SheetPreview({
         </View>
       )}
       <FlatList
-        data={lines}
-        keyExtractor={(_, index) => String(index)}
+        data={listLineRanges(draft.lines)}
+        keyExtractor={({ start }) => String(start)}
         initialNumToRender={20}
         style={styles.list}
         contentContainerStyle={styles.content}
@@ -81,15 +83,19 @@ export function SheetPreview({
             />
           </View>
         }
-        renderItem={({ item: line, index }) => {
-          const view = <SheetLines document={{ song, lines: [line] }} />
-          if (line.kind === 'blank') return view
+        renderItem={({ item: range }) => {
+          const view = (
+            <SheetLines
+              document={{ song, lines: lines.slice(range.start, range.end) }}
+            />
+          )
+          if (lines[range.start].kind === 'blank') return view
           return (
             <Touchable
               aria-label={t('preview.correctLine', {
-                line: toCorrection(draft.lines[index]).text,
+                line: toCorrection(draft, range).text,
               })}
-              onPress={() => setEditedIndex(index)}
+              onPress={() => setEditedRange(range)}
               style={styles.line}
             >
               {view}
@@ -97,14 +103,14 @@ export function SheetPreview({
           )
         }}
       />
-      {editedIndex !== null && (
+      {editedRange !== null && (
         <LineEditor
           draft={draft}
-          lineIndex={editedIndex}
+          range={editedRange}
           onReplace={(replacement) =>
-            replaceEditedLine(editedIndex, replacement)
+            replaceEditedLine(editedRange, replacement)
           }
-          onClose={() => setEditedIndex(null)}
+          onClose={() => setEditedRange(null)}
         />
       )}
     </View>

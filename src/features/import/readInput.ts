@@ -3,12 +3,9 @@ import {
   findPageAddress,
   isHtml,
 } from '@/domain/import/detectFormat'
-import {
-  importBytes,
-  importHtml,
-  type ImportResult,
-} from '@/domain/import/importBytes'
+import { importBytes, type ImportResult } from '@/domain/import/importBytes'
 import { ImportError } from '@/domain/import/importError'
+import { importHtml } from '@/domain/import/importHtml'
 import { importText, toImportedSheet } from '@/domain/import/importText'
 import { assertWithinLimit } from '@/domain/import/limits'
 import type { RecognizedWord } from '@/domain/import/ocr/recognizedWord'

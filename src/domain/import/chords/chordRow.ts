@@ -65,6 +65,14 @@ function joinTokens(tokens: Token[]): string {
   return tokens.map((token) => token.text).join(' ')
 }
 
+/** As in "La La La", which is sung. */
+export function isOneRepeatedChord({ chords }: ChordRow): boolean {
+  return (
+    chords.length > 1 &&
+    chords.every(({ symbol }) => symbol === chords[0].symbol)
+  )
+}
+
 /** A fast rejection of the typical lyric row, before any notation is tried. */
 export function hasChordCandidate(tokens: Token[]): boolean {
   let score = 0
@@ -73,7 +81,7 @@ export function hasChordCandidate(tokens: Token[]): boolean {
     if (spellings) hasChord = true
     if (kind === 'word') score += spellings ? 2 : -1
   }
-  return hasChord && (score > -2 || tokens.some(({ text }) => text[0] === '('))
+  return hasChord && (score > -4 || tokens.some(({ text }) => text[0] === '('))
 }
 
 /** Returns null when the row is not a row of chords in `notation`. */

@@ -1,5 +1,5 @@
 import { NO_CHORD } from '../../music/chord'
-import { hasChordCandidate, readChordRow } from './chordRow'
+import { hasChordCandidate, isOneRepeatedChord, readChordRow } from './chordRow'
 import type { Notation, NoteSystem } from './spelling'
 import type { Token } from './tokenize'
 
@@ -29,9 +29,7 @@ function collectCertainChords(
     const isLoneCapital =
       tokens.length === 1 && /^[A-H]m?$/.test(tokens[0].text)
     const isOneRepeatedSyllable =
-      system === 'solfege' &&
-      row.chords.length > 1 &&
-      row.chords.every(({ symbol }) => symbol === row.chords[0].symbol)
+      system === 'solfege' && isOneRepeatedChord(row)
     const isEvidence =
       isMarked || isLoneCapital || (row.isCertain && !isOneRepeatedSyllable)
     return isEvidence

@@ -45,13 +45,9 @@ const SOLFEGE_LETTERS: Record<string, string> = {
 }
 const LOOKALIKES: Record<string, string> = {
   '♯': '#',
-  '＃': '#',
   '♭': 'b',
   '–': '-',
   '−': '-',
-  '⁶': '6',
-  '⁷': '7',
-  '⁹': '9',
 }
 /** Typed on a Cyrillic keyboard. Alone, these letters are Russian words. */
 const CYRILLIC_ROOTS: Record<string, string> = {
@@ -62,7 +58,7 @@ const CYRILLIC_ROOTS: Record<string, string> = {
   Н: 'H',
 }
 const NO_CHORD_PATTERN = /^n[./]?c\.?$/i
-const POSSIBLE_CHORD_PATTERN = /^[A-HLMNRSАВСЕН]/i
+const POSSIBLE_CHORD_PATTERN = /^[A-HLMNRSАВСЕНＡ-Ｇ]/i
 /** Rejects most words before the costlier rewriting of their ending. */
 const QUALITY_START_PATTERN =
   /^(?:$|[^a-z]|m(?:$|[^a-z]|a[jd\d]|i|o|s|m)|di|du|au|ad|al|su|[ojb](?:$|[^a-z])|no\d)/i
@@ -111,7 +107,8 @@ export function readSpellings(text: string): Spellings | null {
     return { letters: NO_CHORD_SPELLING, solfege: NO_CHORD_SPELLING }
   }
   const asciiText = text
-    .replace(/[♯＃♭–−⁶⁷⁹]/g, (character) => LOOKALIKES[character])
+    .replace(/[\uff01-\uff5e²⁴-⁹]/g, (character) => character.normalize('NFKC'))
+    .replace(/[♯♭–−]/g, (character) => LOOKALIKES[character])
     .replace(/^[АВСЕН](?=[m#\d])/, (character) => CYRILLIC_ROOTS[character])
   const letters = readSpelling(asciiText, 'letters')
   const solfege = readSpelling(asciiText, 'solfege')

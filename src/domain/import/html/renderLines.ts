@@ -30,6 +30,7 @@ const CHORD_NAME_PATTERN =
   /chord|acorde|akkord|accord|(?:^|\s)(?:ch|crd|c)(?:\s|$)/
 const LYRIC_NAME_PATTERN = /lyric|text|word|syllable/
 const LINE_NAME_PATTERN = /(?:^|[\s_-])(?:line|row|songline)(?:\s|$)/
+const FIELD_NAME_PATTERN = /_(?:tom|capo)\b|\b(?:artist|song-?title)\b/
 const PARAGRAPH_NAME_PATTERN = /paragraph|verse|chorus|stanza/
 const PREFORMATTED_STYLE_PATTERN = /white-space: ?(?:pre|break-spaces)/
 const HIDDEN_STYLE_PATTERN = /display: ?none/
@@ -214,7 +215,9 @@ export function renderLines(
     if (isSegment(element)) return renderSegment(element)
     const isBlock =
       BLOCK_TAGS.has(tag) ||
-      (tag === 'span' && LINE_NAME_PATTERN.test(names) && !isParentPreformatted)
+      (tag === 'span' &&
+        !isParentPreformatted &&
+        (LINE_NAME_PATTERN.test(names) || FIELD_NAME_PATTERN.test(names)))
     const symbol = readChordElement(element)
     if (symbol && !isBlock) {
       text += getTextContent(element).replace(

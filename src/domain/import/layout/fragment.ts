@@ -13,6 +13,9 @@ export interface Page {
   height: number | null
 }
 
+/** Type at least this much larger than the lyrics is a title. */
+export const TITLE_SIZE_RATIO = 1.2
+
 export function getLeft({ edges }: Fragment): number {
   return edges[0]
 }

@@ -1,3 +1,5 @@
+import { readSpellings } from '../chords/spelling'
+import { readSectionName } from '../rows/labels'
 import type { Row, RowGeometry } from '../types'
 import { type Fragment, getLeft, getMedian, getRight } from './fragment'
 
@@ -11,6 +13,22 @@ export interface PageRow extends Row {
 const SAME_ROW_DISTANCE = 0.5
 const SPACE_WIDTH = 0.13
 const WIDE_GAP_WIDTH = 0.9
+
+/** Without the asterisk by which a songbook marks a fingering of its own. */
+export function getWords({ text }: PageRow): string[] {
+  return text.split(/\*? +|\*$/).filter(Boolean)
+}
+
+export function isChordNameRow(row: PageRow): boolean {
+  return getWords(row).every(readSpellings)
+}
+
+export function isLyricRow({ text }: PageRow): boolean {
+  const words = text
+    .split(' ')
+    .filter((word) => /[^\d|/.():x-]{2}/.test(word) && !readSpellings(word))
+  return words.length > 1 && !text.includes(':') && !readSectionName(text)
+}
 
 function joinFragments(fragments: Fragment[]): PageRow {
   fragments.sort((first, second) => getLeft(first) - getLeft(second))

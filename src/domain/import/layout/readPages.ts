@@ -1,13 +1,12 @@
 import { assertWithinLimit } from '../limits'
 import type { Row, SheetSource } from '../types'
-import { getMedian, type Page } from './fragment'
+import { getMedian, type Page, TITLE_SIZE_RATIO } from './fragment'
 import type { PageRow } from './groupRows'
 import { removeDiagrams } from './removeDiagrams'
 import { removeMargins } from './removeMargins'
 import { splitColumns } from './splitColumns'
 
 const PARAGRAPH_SPACING_RATIO = 1.45
-const TITLE_SIZE_RATIO = 1.2
 
 /** Adds a blank row wherever the rows stand further apart than usual. */
 function insertBlankRows(blocks: PageRow[][]): Row[] {

@@ -1,6 +1,5 @@
-import { readSpellings } from '../chords/spelling'
 import { getLeft, getRight } from './fragment'
-import type { PageRow } from './groupRows'
+import { getWords, isChordNameRow, isLyricRow, type PageRow } from './groupRows'
 
 /** Distances in font sizes. */
 const MIN_DIAGRAM_WIDTH = 3
@@ -8,17 +7,9 @@ const MIN_DIAGRAM_HEIGHT = 2.5
 const DIAGRAM_MARK_PATTERN =
   /^(?:[\dxXoO×○●•]{1,6}|\d{0,2}(?:fr|Fr)\.?\d{0,2}|[IVX]{1,4})$/
 
-function getWords({ text }: PageRow): string[] {
-  return text.split(/ +/)
-}
-
 /** Finger numbers, fret numbers and the marks of open and muted strings. */
 function isMarkRow(row: PageRow): boolean {
   return getWords(row).every((word) => DIAGRAM_MARK_PATTERN.test(word))
-}
-
-function isChordNameRow(row: PageRow): boolean {
-  return getWords(row).every(readSpellings)
 }
 
 function isEvenlySpaced({ fragments, geometry }: PageRow): boolean {
@@ -43,8 +34,18 @@ function isEvenlySpaced({ fragments, geometry }: PageRow): boolean {
  * with room for a drawing beside them, which list the song's chords once each.
  */
 export function removeDiagrams(blocks: PageRow[][]): PageRow[][] {
-  const candidates = blocks.flatMap((block) => {
+  const candidates = blocks.flatMap((block, blockIndex) => {
     const rows = block.filter((row) => !isMarkRow(row))
+    const nextRow: PageRow | undefined = blocks[blockIndex + 1]?.[0]
+    // A page or column may end between a row of chords and its lyric.
+    if (
+      nextRow &&
+      isLyricRow(nextRow) &&
+      rows.length > 1 &&
+      !isChordNameRow(rows[rows.length - 2])
+    )
+      rows.push({ ...nextRow, baseline: rows[rows.length - 1].baseline })
+
     return rows.filter((row, index) => {
       const hasRoom = (neighbor: PageRow | undefined): boolean =>
         !neighbor ||

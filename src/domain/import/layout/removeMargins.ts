@@ -1,6 +1,5 @@
 import type { Fragment, Page } from './fragment'
-import { groupRows, type PageRow } from './groupRows'
-import { readSpellings } from '../chords/spelling'
+import { groupRows, isChordNameRow, type PageRow } from './groupRows'
 
 /** Fractions of the page height. */
 const MARGIN_HEIGHT = 0.1
@@ -34,9 +33,7 @@ function findMarginRows(rows: PageRow[], height: number | null): PageRow[] {
     !isDetached(bottomRows[0], rows[rows.length - bottomRows.length - 1])
   )
     bottomRows.shift()
-  return [...topRows, ...bottomRows].filter(
-    ({ text }) => !text.split(/ +/).every(readSpellings),
-  )
+  return [...topRows, ...bottomRows].filter((row) => !isChordNameRow(row))
 }
 
 /** Returns each page's fragments without running headers, footers and page numbers. */

@@ -1,19 +1,24 @@
-import { readSpellings } from '../chords/spelling'
-import { readSectionName } from '../rows/labels'
 import { type Fragment, getLeft, getMedian, getRight } from './fragment'
-import { groupRows, type PageRow } from './groupRows'
+import {
+  groupRows,
+  isChordNameRow,
+  isLyricRow,
+  type PageRow,
+} from './groupRows'
 
 /** Distances in font sizes. */
 const MIN_GUTTER_WIDTH = 1
 const MIN_COLUMN_WIDTH = 6
 const MAX_CANDIDATE_COUNT = 12
-const MIN_LYRIC_ROW_COUNT = 2
 
-function isLyricRow({ text }: PageRow): boolean {
-  const words = text
-    .split(' ')
-    .filter((word) => /[^\d|/.():x-]{2}/.test(word) && !readSpellings(word))
-  return words.length > 1 && !text.includes(':') && !readSectionName(text)
+/** A column has lyrics of its own, unlike labels or remarks in a margin. */
+function isColumn(rows: PageRow[]): boolean {
+  const lyricIndexes = rows.flatMap((row, index) =>
+    isLyricRow(row) && !row.text.startsWith('(') ? index : [],
+  )
+  const hasChordsAbove = (index: number): boolean =>
+    index > 0 && isChordNameRow(rows[index - 1])
+  return lyricIndexes.length > 1 || lyricIndexes.some(hasChordsAbove)
 }
 
 /** Where a column could begin: each x at which several rows resume after a gap. */
@@ -38,7 +43,7 @@ function findCandidateEdges(rows: PageRow[], fontSize: number): number[] {
     else clusters.push({ x, count: 1 })
   }
   return clusters
-    .filter(({ count }) => count > MIN_LYRIC_ROW_COUNT)
+    .filter(({ count }) => count > 1)
     .sort((first, second) => second.count - first.count)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ x }) => x)
@@ -83,16 +88,21 @@ export function splitColumns(fragments: Fragment[]): PageRow[][] {
     )
     if (end - start < rows.length / 2) continue
     const inside = rows.slice(start, end).flatMap((row) => row.fragments)
+    const leftEdge = inside.reduce(
+      (x, fragment) => Math.min(x, getLeft(fragment)),
+      edge,
+    )
     const sides = [
       inside.filter((fragment) => getLeft(fragment) < gutterRight),
-      inside.filter((fragment) => getLeft(fragment) >= gutterRight),
+      // Moved onto the left column, in case chords end that one and their lyric opens this one.
+      inside
+        .filter((fragment) => getLeft(fragment) >= gutterRight)
+        .map((fragment) => ({
+          ...fragment,
+          edges: fragment.edges.map((x) => x - edge + leftEdge),
+        })),
     ]
-    if (
-      sides.every(
-        (side) =>
-          groupRows(side).filter(isLyricRow).length >= MIN_LYRIC_ROW_COUNT,
-      )
-    ) {
+    if (sides.every((side) => isColumn(groupRows(side)))) {
       return [
         rows.slice(0, start),
         ...sides.flatMap(splitColumns),

@@ -3,6 +3,7 @@ import type { RowChord } from '../chords/chordRow'
 import type { ClassifiedRow } from './classifyRows'
 import { findIndexesBelow } from './columns'
 import { placeChords } from './placeChords'
+import { isFretsRow } from './tablature'
 
 const UNLISTED_LABEL_PATTERN = /^(?:[^\s:]{1,20} ){0,2}[^\s:]{1,20}:$/
 
@@ -68,6 +69,15 @@ function isUnlistedLabel(
   )
 }
 
+/** "[A]" above unbracketed chords names a part of the tune. */
+function isPartLetter(text: string, next?: ClassifiedRow): boolean {
+  return (
+    next?.kind === 'chords' &&
+    !next.row.text.includes('[') &&
+    /^\[[A-E]\]$/.test(text.trim())
+  )
+}
+
 /** Pairs each row of chords with the lyric below it, and makes the sheet's lines. */
 export function buildLines(classifiedRows: ClassifiedRow[]): DraftLine[] {
   const rows = removeDoubleSpacing(classifiedRows)
@@ -80,6 +90,14 @@ export function buildLines(classifiedRows: ClassifiedRow[]): DraftLine[] {
       if (previousKind !== 'blank' && previousKind !== 'section') {
         lines.push(createBlankLine())
       }
+    } else if (
+      row.kind === 'chords' &&
+      next?.kind === 'tablature' &&
+      isFretsRow(next.text)
+    ) {
+      lines.push(createTextLine('tablature', row.row.text.trimEnd()))
+    } else if (row.kind === 'chords' && isPartLetter(row.row.text, next)) {
+      lines.push(createTextLine('section', row.chords[0].symbol))
     } else if (row.kind === 'chords') {
       if (row.canPair && next?.kind === 'text') {
         const indexes = findIndexesBelow(

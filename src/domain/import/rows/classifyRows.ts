@@ -1,6 +1,7 @@
 import {
   type ChordRow,
   hasChordCandidate,
+  isOneRepeatedChord,
   readChordRow,
   type RowChord,
 } from '../chords/chordRow'
@@ -143,7 +144,8 @@ function isSungRatherThanPlayed(
   const hasSyllables =
     system === 'solfege' ||
     chordRow.chordTokens.some(({ text }) => !/^[A-H]m?$/.test(text))
-  return context.hasMarkedChords || (isBelowChords && hasSyllables)
+  const isRefrain = system === 'solfege' && isOneRepeatedChord(chordRow)
+  return context.hasMarkedChords || isRefrain || (isBelowChords && hasSyllables)
 }
 
 function classifyRow(
@@ -180,7 +182,13 @@ function classifyRow(
   }
   const labeled = label && classifyLabeledRow(row, label, context)
   if (labeled) return labeled
-  if (inline) return classifyInlineRow(row, inline, context)
+  if (
+    inline &&
+    (inline.chords.length > 0 ||
+      !readChordRow(row.text, tokens, notation)?.isCertain)
+  ) {
+    return classifyInlineRow(row, inline, context)
+  }
 
   const chordRow =
     (row.isTagged || hasChordCandidate(tokens)) &&

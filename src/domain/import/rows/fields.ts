@@ -52,7 +52,7 @@ const IGNORED_PATTERN = /^sounds in \S+$/i
 const FIELD_HINT_PATTERN =
   /[:：©♩]|key|[ck]apo|cejilla|капо|tempo|bpm|tuning| by|ccli|copyright|www\.|\(c\)|^to[mn]/i
 const SEPARATOR_PATTERN =
-  / [·•|] |(?:[,;]| [-–/]| ) ?(?=(?:key|capo|tempo|time|bpm|tuning)(?::| - | \d))|[,;] (?=\d+ ?bpm)|(?<=[^:\s]) {3,}/i
+  / [·•|] |(?:[,;]| [-–/]| ) ?(?=(?:key|capo|tempo|time|bpm|tuning)(?::| - | \d))|[,;] (?=\d+ ?bpm)|(?<=key.{1,20}) \((?=capo)| (?=capotraste)|(?<=[^:\s])(?<!key|capo|tempo) {3,}/i
 
 /** Reads "2", "2nd fret", "II", "on the third fret" or "none". */
 export function readCapo(text: string): number | undefined {

@@ -1,3 +1,4 @@
+import { getMedian, TITLE_SIZE_RATIO } from '../layout/fragment'
 import { MAX_LABEL_LENGTH } from '../limits'
 import type { SheetMetadata } from '../types'
 import type { ClassifiedRow } from './classifyRows'
@@ -5,6 +6,7 @@ import type { ClassifiedRow } from './classifyRows'
 const MINOR_WORD_PATTERN =
   /^(?:a|an|and|at|by|d[aeo]s?|for|from|in|la|of|on|or|the|to|with|chords|tabs?)$/
 const MAX_SHORT_TITLE_WORD_COUNT = 6
+const UNLISTED_FIELD_PATTERN = /^[\w -]{1,20}: \S/
 const BYLINE_PATTERN = /^(?:by|de|von|par) (?=[^a-z])(.+)$/i
 
 function isTitleCase(text: string): boolean {
@@ -61,62 +63,76 @@ export function mergeMetadata(
   }
 }
 
+function holdsChords({ kind }: ClassifiedRow): boolean {
+  return kind === 'chords' || kind === 'inline'
+}
+
 function getText(row: ClassifiedRow): string {
   return row.kind === 'text' ? row.row.text.trim().replace(/\s+/g, ' ') : ''
 }
 
-/** The rows at the top that name the song: the title, then the artist. */
-function findNameRows(
+function getFontSize(row: ClassifiedRow): number {
+  return row.kind === 'text' ? (row.row.geometry?.fontSize ?? 0) : 0
+}
+
+function isLargerThanLyrics(
+  row: ClassifiedRow,
   rows: ClassifiedRow[],
-  hasChords: boolean,
-): ClassifiedRow[] {
+): boolean {
+  const lyricSize = getMedian(
+    rows.filter(({ kind }) => kind === 'text').map(getFontSize),
+  )
+  return getFontSize(row) > TITLE_SIZE_RATIO * lyricSize
+}
+
+/** Whether `rows` are a blank row and then a name on its own, as an artist below a title is. */
+function isLoneName([blank, name, next]: ClassifiedRow[]): boolean {
+  if (blank?.kind !== 'blank' || name?.kind !== 'text' || next?.kind === 'text')
+    return false
+  const text = getText(name)
+  return (
+    next?.kind === 'fields' || isTitleCase(text) || BYLINE_PATTERN.test(text)
+  )
+}
+
+/** The rows at the top that name the song: the title, the artist, and at most one more. */
+function findNameRows(rows: ClassifiedRow[]): ClassifiedRow[] {
   const start = rows.findIndex(
     ({ kind }) => kind !== 'blank' && kind !== 'comment' && kind !== 'fields',
   )
-  if (rows[start]?.kind !== 'text') return []
   const end = rows.findIndex(
     (row, index) => index > start && row.kind !== 'text',
   )
-  if (end < 0) return []
+  if (rows[start]?.kind !== 'text' || end < 0) return []
   const block = rows.slice(start, end)
   const texts = block.map(getText)
   if (texts[0].length > MAX_LABEL_LENGTH) return []
+
+  const hasChords = rows.some(holdsChords)
   const followsFields = rows
     .slice(0, start)
     .some(({ kind }) => kind === 'fields')
-  const nextKind = rows[end].kind
-  if (nextKind === 'fields' && !followsFields) return block.slice(0, 3)
-
-  const touchesSong = nextKind === 'chords' || nextKind === 'inline'
-  const [first] = block
-  const isLargeType =
-    first.kind === 'text' &&
-    (first.row.geometry?.fontSize ?? 0) >
-      1.2 *
-        (rows.reduce(
-          (size, row) =>
-            row.kind === 'text' ? (row.row.geometry?.fontSize ?? 0) : size,
-          0,
-        ) || Infinity)
-  if (isLargeType)
-    return block.slice(0, touchesSong && block.length > 2 ? 2 : 3)
-  if (touchesSong || followsFields || block.length > 2) {
+  const touchesChords = holdsChords(rows[end])
+  if (
+    block.length === 1 &&
+    hasChords &&
+    !followsFields &&
+    isLoneName(rows.slice(end, end + 3))
+  ) {
+    return [block[0], rows[end + 1]]
+  }
+  if (rows[end].kind === 'fields' && !followsFields) return block.slice(0, 3)
+  if (isLargerThanLyrics(block[0], rows))
+    return block.slice(0, block.length > 3 ? 1 : 3)
+  // Here the rows could as well be the first lyrics, so they must look like names.
+  if (touchesChords || followsFields || block.length > 2) {
     return block.length <= 3 && texts.every(isTitleCase) && texts[0].length > 1
       ? block
       : []
   }
-  if (block.length === 2)
-    return hasChords && texts.every(isTitleLike) ? block : []
-
-  // An artist may stand alone in the paragraph after the title.
-  const next = rows[end + 1]
-  const isArtistNext =
-    nextKind === 'blank' &&
-    next?.kind === 'text' &&
-    rows[end + 2]?.kind !== 'text' &&
-    hasChords &&
-    (isTitleCase(getText(next)) || BYLINE_PATTERN.test(getText(next)))
-  return isArtistNext ? [first, next] : block
+  return block.length === 1 || (hasChords && texts.every(isTitleLike))
+    ? block
+    : []
 }
 
 /**
@@ -127,22 +143,27 @@ export function extractHeader(
   rows: ClassifiedRow[],
   statedMetadata: SheetMetadata,
 ): { metadata: SheetMetadata; body: ClassifiedRow[] } {
-  const hasChords = rows.some(
-    ({ kind }) => kind === 'chords' || kind === 'inline',
-  )
   const hasTitle =
     statedMetadata.title !== undefined ||
     rows.some((row) => row.kind === 'fields' && row.fields.metadata.title)
-  const nameRows = hasTitle ? [] : findNameRows(rows, hasChords)
+  const nameRows = hasTitle ? [] : findNameRows(rows)
   const names = nameRows.slice(0, 2).map(getText)
   let metadata = statedMetadata
   let isInHeader = true
 
-  const body = rows.flatMap((row): ClassifiedRow[] => {
+  const body = rows.flatMap((row, index): ClassifiedRow[] => {
     const nameIndex = nameRows.indexOf(row)
     if (nameIndex >= 0)
       return nameIndex < 2 ? [] : [{ kind: 'comment', text: getText(row) }]
-    if (row.kind === 'chords' || row.kind === 'inline') isInHeader = false
+    if (holdsChords(row)) isInHeader = false
+    const isBesideField =
+      rows[index - 1]?.kind === 'fields' || rows[index + 1]?.kind === 'fields'
+    if (
+      isInHeader &&
+      isBesideField &&
+      UNLISTED_FIELD_PATTERN.test(getText(row))
+    )
+      return [{ kind: 'comment', text: getText(row) }]
     if (row.kind !== 'fields') return [row]
     const { metadata: fields, notes, otherParts } = row.fields
     const isRestated = (Object.keys(fields) as (keyof SheetMetadata)[]).some(

@@ -20,7 +20,10 @@ const REPEAT_COUNT = '(?:[x×] ?\\d{1,2}|\\d{1,2} ?[x×])'
 const NOTE = `(?: ?(?:${REPEAT_COUNT}|\\([^()]{1,30}\\)))?`
 const SECTION = `${QUALIFIER}(?:${SECTION_NAMES})${NUMBER}${NOTE}`
 
-const SECTION_PATTERN = new RegExp(`^${SECTION}(?: ?[/&] ?${SECTION})?$`, 'i')
+const SECTION_PATTERN = new RegExp(
+  `^${SECTION}(?:(?: ?[/&] ?| )${SECTION})?$`,
+  'i',
+)
 const LEADING_LABEL_PATTERN =
   /^\s*(?:\[([^[\]]{1,40})\]:?|\(([^()]{1,40})\):?|([^:：[\]|]{1,40})[:：])/
 const BARE_LEADING_LABEL_PATTERN = new RegExp(
@@ -63,12 +66,16 @@ export function readSectionName(text: string): string | null {
   return SECTION_PATTERN.test(name.replace(/: /, ' ')) ? name : null
 }
 
+const TECHNIQUE_LEGEND_PATTERN =
+  /^\|? ?[hpbrsvx/\\~^] +(?:[-=:] +)?(?:hammer|pull|slide|bend|vibrato|mute|release|dead)/i
+
 /** Whether a whole row is an instruction: "Repeat chorus", "(fade out)". */
 export function isInstructionRow(text: string): boolean {
   if (text.length > 60) return false
   const isEnclosed = /^\([^()]*\)$|^\*[^*]*\*$/.test(text)
   return (
     REPEAT_INSTRUCTION_PATTERN.test(removeDecoration(text)) ||
+    TECHNIQUE_LEGEND_PATTERN.test(text) ||
     (isEnclosed &&
       isInstruction(text) &&
       !/\b(?:hold|stop|ring|times) (?:me|on|it|the)\b/i.test(text))

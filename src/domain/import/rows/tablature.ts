@@ -1,3 +1,4 @@
+import { readSpellings } from '../chords/spelling'
 import { MAX_LABEL_LENGTH } from '../limits'
 
 const RULE_PATTERN = /^[-=_*~#─━–—]{3,}$/
@@ -8,7 +9,7 @@ const STAFF_MARKS_PATTERN = /^[|v^][\s|v^'.]*$/
 const FRETS_PATTERN =
   /^[([]?(?:[\dxXo]{4,6}|(?:(?:\d{1,2}|[xX])[-.,]){3,5}(?:\d{1,2}|[xX]))[)\]]?[,;]?$/
 const SPACED_FRETS_PATTERN =
-  /(?:^|[\s([])(?:(?:\d{1,2}|[xX]) {1,2}){3,5}(?:\d{1,2}|[xX])[)\]]?$/
+  /^[([]?(?:(?:\d{1,2}|[xX]) ){3,5}(?:\d{1,2}|[xX])[)\]]?$/
 const STRING_NAMES_PATTERN = /^(?:e[ -]*a[ -]*d[ -]*g[ -]*[bh][ -]*e|GCEA)$/i
 const STRUMMING_PATTERN = /^[DUdux↓↑\s|-]*[Uu↑][DUdux↓↑\s|-]*$/
 
@@ -34,23 +35,24 @@ function isStringRow(text: string): boolean {
   )
 }
 
+/** "320003  x32010": the fingerings of the chords named in the row above. */
+export function isFretsRow(text: string): boolean {
+  return text
+    .trim()
+    .split(/\s+/)
+    .every((word) => FRETS_PATTERN.test(word) && !/^\d{4}$/.test(text))
+}
+
 /** "G 320003", "D/F#: 2-0-0-2-3-2" or "Am = x 0 2 2 1 0". */
 function isFingeringRow(text: string): boolean {
   if (!/[\dxX][-., ]{0,2}[\dxX]/.test(text)) return false
   const [name, ...rest] = text.split(/[\s:=]+/).filter((word) => word !== '-')
-  if (
-    !/^\[?(?:[A-H]|Do|Re|Mi|Sol|La|Si)/.test(name) ||
-    /^\w[a-z]{4,}$/.test(name.replace(/maj|sus|add|dim|aug/, ''))
-  ) {
-    return (
-      FRETS_PATTERN.test(name) &&
-      rest.length > 0 &&
-      rest.every((word) => FRETS_PATTERN.test(word))
-    )
-  }
+  if (!readSpellings(name.replace(/^\[|[\]*]$/g, ''))) return isFretsRow(text)
+  const isFollowedByLyric =
+    /^[a-z]{2}/.test(rest[1] ?? '') && /^\d{4}$/.test(rest[0])
   return (
-    (FRETS_PATTERN.test(rest[0] ?? '') && !/^(?:19|20)\d\d\b/.test(rest[0])) ||
-    SPACED_FRETS_PATTERN.test(text)
+    (FRETS_PATTERN.test(rest[0] ?? '') && !isFollowedByLyric) ||
+    SPACED_FRETS_PATTERN.test(rest.slice(0, 6).join(' '))
   )
 }
 

@@ -23,10 +23,12 @@ interface SongState extends SheetSource {
 export const LINE_BREAK_PATTERN = /\r\r\n|\r\n|[\n\r\f\v\u0085\u2028\u2029]/
 // eslint-disable-next-line no-control-regex -- removing control characters is the purpose
 const INVISIBLE_PATTERN =
-  /[\u0000-\u0008\u000e-\u001f\u007f\u200b\u2060\ufeff]/g
+  /\u001b\[[\d;]{0,20}m|[\u0000-\u0008\u000e-\u001f\u007f\u200b\u2060\ufeff]/g
 const MARKUP_PATTERN =
   /<\/?(?:[biu]|tt|big|small|su[bp]|span(?: [^<>]{0,200})?)>/g
 const INLINE_CHORD_PATTERN = /\[[A-G](?:[#bm\d/][^\s[\]]{0,8})?\][^\s[]/
+/** A backslash at the end of a line continues it on the next, indented one. */
+const CONTINUATION_PATTERN = / \\\r?\n[ \t]+/g
 const VERBATIM_ENVIRONMENTS = ['tab', 'abc', 'ly', 'svg']
 
 function createSongState(): SongState {
@@ -189,9 +191,11 @@ export function readText(text: string): SheetSource[] {
     (INLINE_CHORD_PATTERN.test(text) && !text.includes('[/ch]'))
   const songs = [createSongState()]
   let recalledRowCount = 0
-  for (const rawLine of text
-    .replace(INVISIBLE_PATTERN, '')
-    .split(LINE_BREAK_PATTERN)) {
+  const visibleText = text.replace(INVISIBLE_PATTERN, '')
+  const joinedText = isChordPro
+    ? visibleText.replace(CONTINUATION_PATTERN, ' ')
+    : visibleText
+  for (const rawLine of joinedText.split(LINE_BREAK_PATTERN)) {
     if (
       isChordPro &&
       rawLine.startsWith('#') &&

@@ -1,0 +1,173 @@
+import fc from 'fast-check'
+import { assertValidDraft } from '../../../dev/import/assertValidDraft'
+import { SYNTAX_SAMPLES } from '../../../dev/import/syntaxSamples'
+import { encodeSongLink } from '../sharing/songLink'
+import { getDisplayedSymbol } from '../sheet/display'
+import { createSongDocument } from '../sheet/draft'
+import { ImportError } from './importError'
+import { importHtml } from './importHtml'
+import { importText } from './importText'
+
+const importDraft = (text) => importText(text)[0].draft
+const listKinds = (text) =>
+  importDraft(text).lines.map(({ kind, text }) =>
+    text ? `${kind}: ${text}` : kind,
+  )
+
+test('keeps sections, remarks, tablature and paragraphs around the lyrics', () => {
+  expect(
+    listKinds(
+      '[Intro]\ne|--0--2--|\n\nChorus:\nG   C   x2\nSing it\n(Repeat chorus)',
+    ),
+  ).toEqual([
+    'section: Intro',
+    'tablature: e|--0--2--|',
+    'blank',
+    'section: Chorus',
+    'lyric',
+    'comment: x2',
+    'comment: (Repeat chorus)',
+  ])
+})
+
+test('keeps an unknown directive as a comment', () => {
+  expect(listKinds('{title: T}\n{mood: sunny}\n[G]Sing')).toEqual([
+    'comment: Mood: sunny',
+    'lyric',
+  ])
+})
+
+test('keeps unknown brackets in the lyric', () => {
+  expect(importDraft('[G]Sing [Xyz]it').lines[0].words).toEqual([
+    { text: 'Sing' },
+    { text: '[Xyz]it' },
+  ])
+})
+
+test('keeps an unknown symbol on a row of chords as a comment', () => {
+  expect(listKinds('G    Cxyz    D\nSing it all again')).toEqual([
+    'lyric',
+    'comment: Cxyz',
+  ])
+})
+
+test('keeps a change of key as a comment', () => {
+  expect(listKinds('Key: G\n[G]Low\nKey: A\n[A]High')).toEqual([
+    'lyric',
+    'comment: Key: A',
+    'lyric',
+  ])
+})
+
+test('records where in its word a chord begins', () => {
+  expect(importDraft('    C\nRemember').lines[0].chords).toEqual([
+    { symbol: 'C', wordIndex: 0, characterOffset: 4 },
+  ])
+})
+
+test('numbers the bars of a line of chords', () => {
+  expect(
+    importDraft('| G D | C |').lines[0].chords.map(({ barIndex }) => barIndex),
+  ).toEqual([0, 0, 1])
+})
+
+test('infers the key when the sheet states none', () => {
+  expect(importDraft('[D]One [G]two [A7]three [D]four').key).toBe('D')
+})
+
+test('gives the key of the shapes when a sheet with a capo states the sounding key', () => {
+  expect(
+    importDraft('Key: Bb\nCapo: 3\n[G]One [C]two [D]three [G]four').key,
+  ).toBe('G')
+})
+
+test('stores a capo sheet at sounding pitch and displays it as written', () => {
+  const { song, lines } = createSongDocument(importDraft('Capo 2\nG  C  D'), {
+    source: 'paste',
+    createdAt: '',
+    generateId: () => 'id',
+  })
+  expect(
+    lines[0].placements.map((placement) => [
+      placement.chord,
+      getDisplayedSymbol(placement, song),
+    ]),
+  ).toEqual([
+    ['A', 'G'],
+    ['D', 'C'],
+    ['E', 'D'],
+  ])
+})
+
+test('yields each song of a ChordPro file', () => {
+  const sheets = importText(
+    '{t: One}\n[G]a\n{new_song}\n{t: Two}\n[C]b\n{title: Three}\n[D]c',
+  )
+  expect(sheets.map(({ draft }) => draft.title)).toEqual([
+    'One',
+    'Two',
+    'Three',
+  ])
+})
+
+test('keeps every line of a text without chords as lyrics', () => {
+  expect(listKinds('Only words\nand more words\n\nand the end')).toEqual([
+    'lyric',
+    'lyric',
+    'blank',
+    'lyric',
+  ])
+})
+
+test('ignores terminal colour codes', () => {
+  expect(importDraft('\u001b[32mG  C\u001b[0m\nSing it')).toEqual(
+    importDraft('G  C\nSing it'),
+  )
+})
+
+test('reads a song link inside a message', () => {
+  const link = encodeSongLink(
+    importDraft('{title: Linked}\n[G]Sing'),
+    'https://share.test',
+  )
+  expect(importDraft(`Try this: ${link}`).title).toBe('Linked')
+})
+
+test.each([
+  ['empty', ' \n '],
+  ['unreadableLink', 'https://share.test/s#broken'],
+  ['textTooLarge', 'a'.repeat(2_000_001)],
+  ['songTooLong', 'la\n'.repeat(3001)],
+  [
+    'songTooLong',
+    `{soc}\n${'la\n'.repeat(1000)}{eoc}\n${'{chorus}\n'.repeat(10_000)}`,
+  ],
+  ['tooManySongs', '{ns}\n'.repeat(5001)],
+])('refuses input as %s', (code, text) => {
+  expect(() => importText(text)).toThrow(expect.objectContaining({ code }))
+})
+
+test.each([
+  ['text', importText],
+  ['HTML', importHtml],
+])('any %s yields valid sheets or an ImportError', (_, importInput) => {
+  const fragments = fc.array(
+    fc.oneof(
+      fc.constantFrom(...SYNTAX_SAMPLES),
+      fc.string({ unit: 'binary', maxLength: 2 }),
+    ),
+    { size: 'medium' },
+  )
+  fc.assert(
+    fc.property(fragments, (parts) => {
+      try {
+        importInput(parts.join('')).forEach(({ draft }) =>
+          assertValidDraft(draft),
+        )
+      } catch (error) {
+        expect(error).toBeInstanceOf(ImportError)
+      }
+    }),
+    { seed: 1, numRuns: 400 },
+  )
+})
