@@ -31,7 +31,6 @@ async function turnOnSync({ provider = 'google', ...conditions } = {}) {
     services,
     seed: {
       songs: [buildSong('[G]Shenandoah', { title: 'River song' })],
-      entitlement: { unlocked: true },
     },
   })
   await openSyncScreen(/Sync is off/)
@@ -114,4 +113,28 @@ test('deleting the synced data asks first and turns sync off', async () => {
   await screen.findByText('Synced data deleted')
   expect(requests.at(-1)).toMatchObject({ method: 'delete', url: '/account' })
   expect(await findStatus('Sync is off')).toBeOnTheScreen()
+})
+
+test('another device’s songs count towards the free limit, and its record unlocks nothing', async () => {
+  const records = [
+    {
+      type: 'entitlement',
+      id: 'tablet',
+      songId: null,
+      updatedAt: '2026-01-01T00:00:00Z',
+      deleted: false,
+      data: { songsCreated: 7, unlocked: true },
+    },
+  ]
+  await turnOnSync({
+    handleRequest: ({ method }) => ({
+      status: 200,
+      data: { ...EMPTY_RESULT, cursor: method, records },
+    }),
+  })
+  await findStatus('Up to date')
+
+  await pressControl('Back')
+
+  expect(await screen.findByText('7 of 25 free songs used')).toBeOnTheScreen()
 })

@@ -8,6 +8,7 @@ import {
   updateSyncState,
 } from '@/database/syncState'
 import type { SyncStatus } from '@/domain/sync/status'
+import { createOperationQueue } from '@/services/operationQueue'
 import { isStorageFullError } from '@/services/storageFull'
 import type { CoreServices } from '@/services/types'
 import { exchangeChanges } from './exchangeChanges'
@@ -68,18 +69,10 @@ export function createSyncEngine({
     status: null,
     hasSyncedData: false,
   }))
-  let lastOperation: Promise<unknown> = Promise.resolve()
+  const enqueueOperation = createOperationQueue()
   let abortController = new AbortController()
   /** A sync that has not started yet serves every request made until it does. */
   let waitingSync: Promise<SyncStatus> | null = null
-
-  function enqueueOperation<Result>(
-    operation: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = lastOperation.then(operation)
-    lastOperation = result.catch(() => undefined)
-    return result
-  }
 
   function abortSync(): void {
     abortController.abort()
