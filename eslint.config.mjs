@@ -131,5 +131,10 @@ export default defineConfig(
     files: ['*.config.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    // The `Scene` type gives each `run` method its signature.
+    files: ['dev/screenshots/scenes/*'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
   prettier,
 )

@@ -70,13 +70,17 @@ function scaleText(fontScale: number): void {
   }
   document.getElementById('font-scale')?.remove()
   if (fontScale === 1) return
+  const scaleByElement = new Map<Element | null, number>()
   const rules = [
-    ...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea'),
+    ...document.querySelectorAll<HTMLElement>(
+      '[dir="auto"], [dir="auto"] span, input, textarea',
+    ),
   ].map((element, index) => {
     const fiberEntry = Object.entries(element).find(([key]) =>
       key.startsWith('__reactFiber'),
     )
-    let scale = fontScale
+    // Nested text inherits its parent's limit.
+    let scale = scaleByElement.get(element.parentElement) ?? fontScale
     let fiber = (fiberEntry?.[1] ?? null) as Fiber | null
     // The props stand on the components between this element and its parent element.
     while ((fiber = fiber?.return ?? null) && typeof fiber.type !== 'string') {
@@ -86,6 +90,7 @@ function scaleText(fontScale: number): void {
         fiber.memoizedProps?.maxFontSizeMultiplier ?? scale,
       )
     }
+    scaleByElement.set(element, scale)
     const { fontSize, lineHeight } = getComputedStyle(element)
     element.dataset.textIndex = String(index)
     return `[data-text-index="${index}"] {

@@ -1,3 +1,4 @@
+import { createOperationQueue } from '@/services/operationQueue'
 import type { SqlConnection } from '@/services/sqlConnection'
 import { migrateDatabase } from './migrate'
 import { MIGRATIONS } from './migrations'
@@ -35,15 +36,7 @@ export async function openDatabase(
   await migrateDatabase(connection, MIGRATIONS)
 
   const listeners = new Set<(change: DatabaseChange) => void>()
-  let lastOperation: Promise<unknown> = Promise.resolve()
-
-  function enqueueOperation<Result>(
-    operation: () => Promise<Result>,
-  ): Promise<Result> {
-    const result = lastOperation.then(operation)
-    lastOperation = result.catch(() => undefined)
-    return result
-  }
+  const enqueueOperation = createOperationQueue()
 
   return {
     read: (operation) => enqueueOperation(() => operation(connection)),
