@@ -1,18 +1,30 @@
 import { readFileSync } from 'node:fs'
 import swift from '@ast-grep/lang-swift'
-import { parse, registerDynamicLanguage } from '@ast-grep/napi'
+import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi'
 import { listFiles } from './listFiles'
 
+registerDynamicLanguage({ swift })
+
+function findInvalidNodes(node: SgNode): SgNode[] {
+  // The parser recovers from a missing token by inserting it with no text.
+  const isMissingToken = node.isLeaf() && node.text() === ''
+  return node.kind() === 'ERROR' || isMissingToken
+    ? [node]
+    : node.children().flatMap(findInvalidNodes)
+}
+
+export function findSyntaxErrorLineNumbers(source: string): number[] {
+  return findInvalidNodes(parse('swift', source).root()).map(
+    (node) => node.range().start.line + 1,
+  )
+}
+
 export function checkSwiftSyntax(): string {
-  registerDynamicLanguage({ swift })
   const filePaths = listFiles('ios/*.swift')
   const errors = filePaths.flatMap((filePath) =>
-    parse('swift', readFileSync(filePath, 'utf8'))
-      .root()
-      .findAll({ rule: { kind: 'ERROR' } })
-      .map(
-        (node) => `${filePath}:${node.range().start.line + 1}: ${node.text()}`,
-      ),
+    findSyntaxErrorLineNumbers(readFileSync(filePath, 'utf8')).map(
+      (lineNumber) => `${filePath}:${lineNumber}: syntax error`,
+    ),
   )
   if (errors.length > 0) throw new Error(errors.join('\n'))
   return `${filePaths.length} files`
