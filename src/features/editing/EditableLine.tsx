@@ -61,12 +61,11 @@ export const EditableLine = memo(function EditableLine({
           style={styles.menuButton}
           icon={EllipsisVertical}
           label={t('line.options', { number: lineNumber })}
-
           onPress={() =>
             editor.startActivity({ kind: 'lineMenu', lineId: line.id })
           }
         />
-      )}{' '}
+      )}
     </View>
   )
 })
