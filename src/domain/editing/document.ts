@@ -34,7 +34,15 @@ export function listPlacements({ lines }: SongDocument): ChordPlacement[] {
   return lines.flatMap((line) => line.placements)
 }
 
-/** Puts `replacements` in place of `line`, each in the order in which it will load. */
+/** Compares by identity, which an edit keeps for the lines that it leaves alone. */
+export function hasSameLines(first: Line[], second: Line[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every((line, position) => line === second[position])
+  )
+}
+
+/** Puts `replacements` in place of `line`, if any, all in the order in which they will load. */
 export function replaceLine(
   document: SongDocument,
   line: Line | null,

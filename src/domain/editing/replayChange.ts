@@ -1,5 +1,6 @@
 import { assembleLines } from '../sheet/assemble'
 import type { ChordPlacement, Line, SongDocument, Word } from '../sheet/model'
+import { hasSameLines } from './document'
 
 /** One action, as the versions of the song before and after it. */
 export interface Change {
@@ -105,10 +106,9 @@ export function replayChange(
 ): SongDocument {
   return {
     song: replayFields(current.song, before.song, after.song),
-    lines:
-      current.lines === before.lines
-        ? after.lines
-        : replayLines(current.lines, before.lines, after.lines),
+    lines: hasSameLines(current.lines, before.lines)
+      ? after.lines
+      : replayLines(current.lines, before.lines, after.lines),
   }
 }
 

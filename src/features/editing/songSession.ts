@@ -1,4 +1,3 @@
-import { replaceEqualDeep } from '@tanstack/react-query'
 import { createStore, type StoreApi } from 'zustand'
 import type { Database } from '@/database/database'
 import {
@@ -13,6 +12,7 @@ import {
 } from '@/domain/editing/replayChange'
 import type { Song, SongDocument } from '@/domain/sheet/model'
 import type { SqlConnection } from '@/services/sqlConnection'
+import { shareUnchanged } from './shareUnchanged'
 
 export type Edit = (document: SongDocument) => SongDocument
 
@@ -43,30 +43,6 @@ export interface SongSession {
   updateSettings: (getChanges: (song: Song) => Partial<SongSettings>) => void
   undo: () => void
   redo: () => void
-}
-
-function reuseIfEqual<Value>(previous: Value | undefined, next: Value): Value {
-  return previous && replaceEqualDeep(previous, next) === previous
-    ? previous
-    : next
-}
-
-/** Keeps the identity of everything equal, so that only changed lines render and save. */
-function shareUnchanged(
-  previous: SongDocument | null,
-  next: SongDocument,
-): SongDocument {
-  if (!previous) return next
-  const previousById = new Map(previous.lines.map((line) => [line.id, line]))
-  const lines = next.lines.map((line) =>
-    reuseIfEqual(previousById.get(line.id), line),
-  )
-  const hasSameLines =
-    lines.length === previous.lines.length &&
-    lines.every((line, position) => line === previous.lines[position])
-  const song = reuseIfEqual(previous.song, next.song)
-  if (hasSameLines && song === previous.song) return previous
-  return { song, lines: hasSameLines ? previous.lines : lines }
 }
 
 export function createSongSession(

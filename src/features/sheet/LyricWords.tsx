@@ -62,7 +62,6 @@ export function LyricWords({
       renderSegment(unit.segments[0], isSpaced(unit), unit.key)
     ) : (
       <View key={unit.key} style={rowStyle}>
-        {' '}
         {unit.segments.map((segment, position, { length }) =>
           renderSegment(
             segment,

@@ -1,0 +1,135 @@
+import { expect, type Page, test } from '@playwright/test'
+import { openApp } from '../../dev/browser/openApp'
+import { DEVICE_SIZES } from '../../dev/preview/deviceSizes'
+import { buildSong } from '../../dev/samples/buildSong'
+import {
+  buildTimedSong,
+  createRecordingSeed,
+} from '../../dev/samples/recordedSong'
+
+test.use({ viewport: DEVICE_SIZES.phone })
+
+const longSong = buildTimedSong(
+  Array.from(
+    { length: 100 },
+    (_, index) => `[${index % 2 ? 'G' : 'C'}]line${index}`,
+  ).join('\n'),
+)
+
+const getButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true })
+
+async function openSheet(page: Page, seed) {
+  await openApp(page, { seed })
+  await page.getByText('Test song').click()
+  await getButton(page, 'Display options').waitFor()
+}
+
+async function getTop(page: Page, text: string) {
+  return (await page.getByText(text, { exact: true }).boundingBox()).y
+}
+
+test('chords never overlap or leave a narrow screen', async ({ page }) => {
+  await page.setViewportSize(DEVICE_SIZES.small)
+  await openSheet(page, {
+    songs: [
+      buildSong('[C#m7b5/G]O [F#7#9]a [Bmaj9][E7sus4]I [G]o [Am7]a [D]o'),
+    ],
+  })
+  const labels = page.getByRole('group').getByRole('button').locator('div')
+  await expect(labels).toHaveCount(7)
+  const boxes = await labels.evaluateAll((elements) =>
+    elements.map((element) => element.getBoundingClientRect()),
+  )
+  for (const [position, box] of boxes.entries()) {
+    const next = boxes[position + 1]
+    expect(box.right).toBeLessThan(DEVICE_SIZES.small.width)
+    if (next?.top === box.top)
+      expect(next.left).toBeGreaterThanOrEqual(box.right - 0.5)
+  }
+})
+
+test('the mark follows the real recording', async ({ page }) => {
+  await openSheet(page, createRecordingSeed(longSong))
+  await getButton(page, 'Play recording').click()
+  await expect(getButton(page, 'Play from 0:02')).toHaveAttribute(
+    'aria-selected',
+    'true',
+  )
+})
+
+test('tapping the words of a line plays from it', async ({ page }) => {
+  await openSheet(
+    page,
+    createRecordingSeed(
+      buildTimedSong('[C]one [F]two [G]three [F]four\n[G]five and six'),
+    ),
+  )
+  await getButton(page, 'Play recording').click()
+  await getButton(page, 'Pause recording').click()
+  await page.getByText('six').click({ force: true })
+  await expect(getButton(page, 'Play from 0:08')).toHaveAttribute(
+    'aria-selected',
+    'true',
+  )
+})
+
+test('a distant seek brings its line into view', async ({ page }) => {
+  await openSheet(page, createRecordingSeed(longSong))
+  await getButton(page, 'Play recording').click()
+  await getButton(page, 'Pause recording').click()
+  const slider = page.getByRole('slider')
+  await slider.click({
+    position: { x: (await slider.boundingBox()).width * 0.9, y: 22 },
+  })
+  await expect(
+    page
+      .getByRole('button', { name: /^Play from [23]:/ })
+      .and(page.locator('[aria-selected=true]')),
+  ).toBeInViewport()
+})
+
+test('autoscroll moves the sheet until a touch, which opens no chord', async ({
+  page,
+}) => {
+  await openSheet(page, { songs: [longSong], settings: { autoscrollSpeed: 3 } })
+  const initialTop = await getTop(page, 'line5')
+  await getButton(page, 'Autoscroll').click()
+  await expect.poll(() => getTop(page, 'line5')).toBeLessThan(initialTop - 30)
+  await page.mouse.click(28, (await getTop(page, 'line5')) - 12)
+  await expect(getButton(page, 'Resume autoscroll')).toBeVisible()
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+})
+
+test('the edited chord stays in view above the editor', async ({ page }) => {
+  await openSheet(page, { songs: [longSong] })
+  await getButton(page, 'G major').nth(3).click()
+  const editor = page.getByRole('dialog')
+  await expect(editor).toBeInViewport({ ratio: 1 })
+  await expect
+    .poll(
+      async () =>
+        (await editor.boundingBox()).y - (await getTop(page, 'line7')),
+    )
+    .toBeGreaterThan(24)
+})
+
+test('a wheel turns by a drag and by a tap', async ({ page }) => {
+  await openSheet(page, { songs: [buildSong('[C]one')] })
+  await getButton(page, 'C major').click()
+  await page
+    .getByRole('slider', { name: 'Quality' })
+    .click({ position: { x: 40, y: 90 } })
+  await expect(page.getByRole('heading', { name: 'Cm' })).toBeVisible()
+
+  const { x, y } = await page
+    .getByRole('slider', { name: 'Root' })
+    .boundingBox()
+  await page.mouse.move(x + 40, y + 100)
+  await page.mouse.down()
+  await page.mouse.move(x + 40, y + 20, { steps: 10 })
+  await page.mouse.up()
+  await expect(
+    page.getByRole('heading', { name: /^[ABD-G].?m$/ }),
+  ).toBeVisible()
+})
