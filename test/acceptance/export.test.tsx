@@ -26,7 +26,10 @@ async function openExportSheet({
 
 async function shareFile({ shareDialog }, buttonName) {
   await pressControl(buttonName)
-  await waitFor(() => expect(shareDialog.sharedFiles).toHaveLength(1))
+  await waitFor(() => {
+    expect(shareDialog.sharedFiles).toHaveLength(1)
+    expect(screen.queryByText('Preparing…')).toBeNull()
+  })
   return shareDialog.sharedFiles[0]
 }
 

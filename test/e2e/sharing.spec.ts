@@ -12,6 +12,9 @@ import { openApp } from '../../dev/browser/openApp'
 import { DEVICE_SIZES } from '../../dev/preview/deviceSizes'
 import { buildGeneratedSong, buildRisingSun } from '../fixtures/links/songs'
 
+/** The whole of the short song. A longer sheet renders its later lines only on scrolling. */
+const COMPARED_LINE_COUNT = 13
+
 /** A browser context has its own storage, so each is a separate device. */
 async function openDevice(browser: Browser, songs = []) {
   const page = await browser.newPage({
@@ -32,11 +35,11 @@ async function readLines(page: Page) {
   const lines = page
     .getByRole('group', { name: /major|minor/ })
     .filter({ visible: true })
-  await expect(lines.nth(9)).toBeAttached()
+  await expect(lines.nth(COMPARED_LINE_COUNT - 1)).toBeAttached()
   const labels = await lines.evaluateAll((elements) =>
     elements.map((element) => element.ariaLabel),
   )
-  return labels.slice(0, 13)
+  return labels.slice(0, COMPARED_LINE_COUNT)
 }
 
 async function shareSong(browser: Browser, document) {

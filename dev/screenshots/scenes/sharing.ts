@@ -37,6 +37,30 @@ async function openLink(page: Page, text: string): Promise<void> {
   )
 }
 
+/** Points the camera at a picture that is too blurred to scan, in place of Chromium's test pattern. */
+async function showToCamera(page: Page, picture: Buffer): Promise<void> {
+  await page.evaluate(async (base64) => {
+    const image = Object.assign(new Image(), {
+      src: `data:image/png;base64,${base64}`,
+    })
+    await image.decode()
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: 1080,
+      height: 1080,
+    })
+    const context = canvas.getContext('2d')!
+    setInterval(() => {
+      context.reset()
+      context.fillStyle = '#4A3F38'
+      context.fillRect(0, 0, canvas.width, canvas.height)
+      context.filter = 'blur(4px) brightness(0.75)'
+      context.rotate(0.06)
+      context.drawImage(image, 375, 160)
+    }, 200)
+    navigator.mediaDevices.getUserMedia = async () => canvas.captureStream()
+  }, picture.toString('base64'))
+}
+
 export const scenes: Scene[] = [
   {
     name: 'share',
@@ -77,8 +101,16 @@ export const scenes: Scene[] = [
   },
   {
     name: 'scan',
-    setup: { switches: { permissions: 'denied' } },
+    setup: {
+      seed: { songs: [risingSun] },
+      switches: { permissions: 'denied' },
+    },
     async run(page, capture) {
+      await chooseSongAction(page, risingSun.song.title, 'Share')
+      const shareSheet = page.getByRole('dialog', { name: 'Share' })
+      await shareSheet.getByRole('img').locator('path').waitFor()
+      await showToCamera(page, await shareSheet.screenshot())
+      await page.keyboard.press('Escape')
       await pressButton(page, 'Scan a song code')
       await capture('scan-camera-denied')
       await pressButton(page, 'Open Settings')

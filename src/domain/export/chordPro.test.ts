@@ -53,6 +53,10 @@ test('writes full letter chords while the sheet is simplified and numbered', () 
   ).toContain('[Cmaj7/E]Hello')
 })
 
+test('writes a measured tempo as the whole number on screen', () => {
+  expect(exportSong('[C]Hello', { tempo: 116.4 })).toContain('{tempo: 116}')
+})
+
 test('writes a chord inside its word', () => {
   const chords = [{ symbol: 'G', wordIndex: 0, characterOffset: 3 }]
 

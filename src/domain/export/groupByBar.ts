@@ -1,3 +1,6 @@
+/** The sign for "as in the bar before". */
+export const HELD_BAR_SIGN = '%'
+
 interface BarMember {
   barIndex?: number | null
 }

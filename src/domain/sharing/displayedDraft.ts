@@ -32,7 +32,7 @@ export function createDisplayedDraft(document: SongDocument): SheetDraft {
     artist: song.artist,
     key: getDisplayedKey(song),
     capo: song.capo,
-    tempo: song.tempo,
+    tempo: song.tempo && Math.round(song.tempo),
     lines: document.lines.map(createLine),
   }
 }

@@ -12,7 +12,8 @@ import {
 /** Printouts outlive releases: every release must read every earlier version. */
 export const PAYLOAD_VERSION = 1
 
-const MAX_BAR_INDEX = 999
+/** Every bar of a line is drawn, so a few bytes must not ask for thousands. */
+const MAX_BAR_INDEX = 99
 
 const indexSchema = z.int().nonnegative()
 
@@ -76,7 +77,9 @@ function toPayloadLine(line: DraftLine): PayloadLine {
     kind: line.kind === getImpliedKind(line) ? undefined : line.kind,
     text: line.text || undefined,
     bars: hasBars
-      ? line.chords.map((chord) => chord.barIndex ?? null)
+      ? line.chords.map(({ barIndex }) =>
+          barIndex === undefined ? null : Math.min(barIndex, MAX_BAR_INDEX),
+        )
       : undefined,
   }
 }
@@ -102,7 +105,7 @@ export function createPayload(draft: SheetDraft): SharedPayload {
     artist: draft.artist.slice(0, MAX_TITLE_LENGTH),
     key: draft.key,
     capo: draft.capo,
-    tempo: draft.tempo ?? undefined,
+    tempo: draft.tempo || undefined,
     lines: draft.lines.map(toPayloadLine),
   }
 }

@@ -114,7 +114,7 @@ function LinkButtons({
         variant="secondary"
         icon={isCopied ? Check : Copy}
         label={t(isCopied ? 'share.linkCopied' : 'share.copyLink')}
-        onPress={copyLink}
+        onPress={() => void copyLink()}
       />
       <Button icon={Share} label={t('share.shareLink')} onPress={shareLink} />
     </ButtonRow>

@@ -13,7 +13,9 @@ interface SongCodeProps {
 }
 
 const MAX_SIZE = 520
-const MIN_SIZE = 240
+
+/** What a phone in landscape has room for. */
+const MIN_SIZE = 200
 
 /** The sheet's title, caption and buttons, which share the window with the code. */
 const RESERVED_HEIGHT = 280

@@ -1,5 +1,5 @@
 import type { Line } from '../../sheet/model'
-import { groupByBar } from '../groupByBar'
+import { groupByBar, HELD_BAR_SIGN } from '../groupByBar'
 import type { GetLabel } from './lyricRows'
 import { measureText, wrapText } from './measureText'
 import { type Block, type PageItem } from './page'
@@ -11,6 +11,7 @@ const RULE_WIDTH = 0.75
 const BAR_PADDING = 7
 const MIN_BAR_WIDTH = 56
 const MIN_CHORD_WIDTH = 36
+const CHORD_SEPARATOR = '   '
 
 function createLabelItem(label: string, x: number): PageItem {
   return { ...createTextItem(label, 'chord', 0, 'left'), x, y: 1 }
@@ -18,6 +19,15 @@ function createLabelItem(label: string, x: number): PageItem {
 
 function createRuleItem(x: number): PageItem {
   return { type: 'rule', x, y: 0, width: RULE_WIDTH, height: RULE_HEIGHT }
+}
+
+/** The text of a bar; several texts when its chords overflow a row. */
+function formatBar(labels: string[], width: number): string[] {
+  if (labels.length === 0) return [HELD_BAR_SIGN]
+  const text = labels.join(CHORD_SEPARATOR)
+  return measureText(text, 'chord') + 2 * BAR_PADDING <= width
+    ? [text]
+    : wrapText(text, 'chord', width - 2 * BAR_PADDING)
 }
 
 /** One block for each row of a chord-only line, with bar lines where bars are known. */
@@ -28,10 +38,7 @@ export function createChordRows(
 ): Block[] {
   const bars = groupByBar(line.placements)
   const cells = bars
-    ? bars.flatMap((bar) => {
-        const text = bar.map(getLabel).join(' ')
-        return text ? wrapText(text, 'chord', width - 2 * BAR_PADDING) : ['']
-      })
+    ? bars.flatMap((bar) => formatBar(bar.map(getLabel), width))
     : line.placements.map(getLabel)
 
   const rows: PageItem[][] = []

@@ -78,6 +78,15 @@ test.each([
   )
 })
 
+test('prints the bars of a chord-only line, with a sign where a chord is held', () => {
+  const document = buildSong('[C] [G] [F]')
+  document.lines[0].placements.forEach((placement, index) => {
+    placement.barIndex = [0, 0, 2][index]
+  })
+
+  expect(getTexts(layOut(document), 'chord')).toEqual(['C   G', '%', 'F'])
+})
+
 test('prints one diagram for each distinct chord', () => {
   const pages = layOut(buildSong('[C]a [G]b [C]c [N.C.]d'), {
     diagrams: { instrument: 'guitar', isLeftHanded: false },
