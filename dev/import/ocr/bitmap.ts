@@ -11,6 +11,9 @@ export interface RgbaImage {
   height: number
 }
 
+// Looking up a global for every pixel is very slow inside Jest's sandbox.
+const { floor, max, min } = Math
+
 export function createBitmap(width: number, height: number): Bitmap {
   return { pixels: new Uint8Array(width * height).fill(255), width, height }
 }
@@ -49,11 +52,8 @@ function filterSquare(
       for (let x = 0; x < width; x += 1) {
         let value = source[y * width + x]
         for (let offset = -radius; offset <= radius; offset += 1) {
-          const neighborX = Math.min(width - 1, Math.max(0, x + offset * stepX))
-          const neighborY = Math.min(
-            height - 1,
-            Math.max(0, y + offset * stepY),
-          )
+          const neighborX = min(width - 1, max(0, x + offset * stepX))
+          const neighborY = min(height - 1, max(0, y + offset * stepY))
           value = pick(value, source[neighborY * width + neighborX])
         }
         target[y * width + x] = value
@@ -69,10 +69,10 @@ export function samplePixel(
   x: number,
   y: number,
 ): number {
-  const left = Math.min(width - 2, Math.max(0, Math.floor(x)))
-  const top = Math.min(height - 2, Math.max(0, Math.floor(y)))
-  const weightX = Math.min(1, Math.max(0, x - left))
-  const weightY = Math.min(1, Math.max(0, y - top))
+  const left = min(width - 2, max(0, floor(x)))
+  const top = min(height - 2, max(0, floor(y)))
+  const weightX = min(1, max(0, x - left))
+  const weightY = min(1, max(0, y - top))
   const index = top * width + left
   const upper = pixels[index] * (1 - weightX) + pixels[index + 1] * weightX
   const lower =
@@ -88,7 +88,7 @@ export function mapPixels(
   const bitmap = createBitmap(width, height)
   for (let y = 0; y < height; y += 1) {
     for (let x = 0; x < width; x += 1) {
-      bitmap.pixels[y * width + x] = Math.min(255, Math.max(0, getValue(x, y)))
+      bitmap.pixels[y * width + x] = min(255, max(0, getValue(x, y)))
     }
   }
   return bitmap
@@ -109,9 +109,9 @@ export function flattenLighting(bitmap: Bitmap): Bitmap {
       samplePixel(bitmap, x * PAPER_CELL_SIZE + 0.5, y * PAPER_CELL_SIZE + 0.5),
   )
   const paper = filterSquare(
-    filterSquare(reduced, PAPER_RADIUS, Math.max),
+    filterSquare(reduced, PAPER_RADIUS, max),
     PAPER_RADIUS,
-    Math.min,
+    min,
   )
   return mapPixels(width, height, (x, y) => {
     const paperLevel = samplePixel(

@@ -1,5 +1,6 @@
 import { join } from 'node:path'
-import type { Worker } from 'tesseract.js'
+import type * as Canvas from '@napi-rs/canvas'
+import type * as Tesseract from 'tesseract.js'
 import { ImportError } from '@/domain/import/importError'
 import type { RecognizedWord } from '@/domain/import/ocr/recognizedWord'
 import { getScaledSize, recognizeWords } from './recognizeWords'
@@ -20,9 +21,14 @@ const requireFromProject = process
   .getBuiltinModule('module')
   .createRequire(join(process.cwd(), 'package.json'))
 
-function startWorker(): Promise<Worker> {
-  const { createWorker, OEM }: typeof import('tesseract.js') =
-    requireFromProject('tesseract.js')
+function loadCanvas(): typeof Canvas {
+  return requireFromProject('@napi-rs/canvas') as typeof Canvas
+}
+
+function startWorker(): Promise<Tesseract.Worker> {
+  const { createWorker, OEM } = requireFromProject(
+    'tesseract.js',
+  ) as typeof Tesseract
   const languagePath = join(
     requireFromProject.resolve('@tesseract.js-data/eng'),
     '../4.0.0_best_int',
@@ -35,11 +41,10 @@ function startWorker(): Promise<Worker> {
 
 /** OCR for commands and tests. Tesseract starts at the first image; call `close` to stop it. */
 export function createNodeRecognizer(): NodeRecognizer {
-  let worker: Promise<Worker> | undefined
+  let worker: Promise<Tesseract.Worker> | undefined
 
   async function recognizeImage(bytes: Uint8Array): Promise<RecognizedWord[]> {
-    const { createCanvas, loadImage }: typeof import('@napi-rs/canvas') =
-      requireFromProject('@napi-rs/canvas')
+    const { createCanvas, loadImage } = loadCanvas()
     const image = await loadImage(Buffer.from(bytes)).catch((error: Error) => {
       throw new ImportError('unreadableImage', error.message)
     })
@@ -62,7 +67,7 @@ export function createNodeRecognizer(): NodeRecognizer {
         new Uint8Array(bytes),
         pageIndex + 1,
         {
-          canvasImport: async () => requireFromProject('@napi-rs/canvas'),
+          canvasImport: async () => loadCanvas(),
           scale: PDF_RENDER_SCALE,
         },
       )

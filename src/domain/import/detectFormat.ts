@@ -1,12 +1,12 @@
 export type FileFormat = 'pdf' | 'image' | 'wordProcessor' | 'text'
 
 /** A PDF's signature may follow up to this much other data. */
-export const SIGNATURE_LENGTH = 1024
+const SIGNATURE_LENGTH = 1024
 
 const IMAGE_PATTERN =
   /^(?:\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF[^]{4}WEBP|[^]{4}ftyp(?:hei|hev|mif1|avif))/
 const WORD_PROCESSOR_PATTERN =
-  /^(?:\{\\rtf|\xd0\xcf\x11\xe0|PK[^]*(?:\[Content_Types\]|opendocument|word\/))/
+  /^(?:\{\\rtf|\xd0\xcf.\xe0|PK[^]*(?:\[Content_Types\]|opendocument|word\/))/
 
 /** Goes by content, since shared files often have no name or the wrong type. */
 export function detectFileFormat(bytes: Uint8Array): FileFormat {

@@ -13,6 +13,9 @@ const fileNames = readdirSync(DIRECTORY).filter(
 )
 const recognizer = createNodeRecognizer()
 
+// The first PDF waits for Babel to transform pdf.js.
+jest.setTimeout(180_000)
+
 afterAll(() => recognizer.close())
 
 async function importFixture(fileName) {

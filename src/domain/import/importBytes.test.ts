@@ -11,6 +11,9 @@ import { createRandom } from '../../../test/audio/random'
 import { importBytes } from './importBytes'
 import { getBoxCorners } from './ocr/recognizedWord'
 
+// The first PDF waits for Babel to transform pdf.js.
+jest.setTimeout(180_000)
+
 const importLines = async (bytes, options) =>
   summarizeSheet((await importBytes(bytes, options)).sheets[0]).lines
 

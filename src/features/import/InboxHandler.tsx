@@ -27,11 +27,7 @@ export function InboxHandler(): null {
     [inbox],
   )
 
-  useEffect(() => {
-    // Listening ends by opening the new song, which would replace a screen opened before it.
-    const timer = setTimeout(() => openWaitingShares(), 0)
-    return () => clearTimeout(timer)
-  }, [isListening])
+  useEffect(() => openWaitingShares(), [isListening])
 
   return null
 }

@@ -72,14 +72,24 @@ function splitCompound(text: string): Token[] {
   return tokens.some(isUnknownWord) ? [whole] : tokens
 }
 
+/** Splits at every white space character, so that the parts' lengths give their indexes. */
+export function splitAtSpaces(text: string): string[] {
+  // Hermes splits at a string many times faster than at a pattern.
+  return text.replace(/[^\S ]/g, ' ').split(' ')
+}
+
 /** Returns a tokenizer that reads each distinct word of a sheet once. */
 export function createTokenizer(): Tokenizer {
   const cache = new Map<string, Token[]>()
   return (text) => {
     const tokens: Token[] = []
     let index = 0
-    for (const word of text.split(/\s/)) {
-      let parts = word === '' ? [] : cache.get(word)
+    for (const word of splitAtSpaces(text)) {
+      if (word === '') {
+        index += 1
+        continue
+      }
+      let parts = cache.get(word)
       if (!parts) {
         parts = splitCompound(word)
         cache.set(word, parts)

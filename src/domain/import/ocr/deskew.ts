@@ -40,6 +40,7 @@ function getBoxAngle(words: RecognizedWord[]): number {
 }
 
 const MAX_RESIDUAL_DEGREES = 10
+const MAX_SAMPLE_COUNT = 150
 const DEGREE_STEP = 0.2
 
 /**
@@ -47,18 +48,22 @@ const DEGREE_STEP = 0.2
  * needed because an OCR engine may give upright boxes for tilted text.
  */
 function findResidualAngle(words: UprightWord[]): number {
-  const centers = words.map(({ left, top, width, height }) => ({
-    x: left + width / 2,
-    y: top + height / 2,
-  }))
+  const stride = Math.ceil(words.length / MAX_SAMPLE_COUNT)
+  const centers = words
+    .filter((_, index) => index % stride === 0)
+    .map(({ left, top, width, height }) => ({
+      x: left + width / 2,
+      y: top + height / 2,
+    }))
   const rowHeight = getMedian(words.map(({ height }) => height)) / 2
   let best = { angle: 0, score: 0 }
   for (let step = 0; step * DEGREE_STEP <= MAX_RESIDUAL_DEGREES; step += 1) {
     for (const sign of [1, -1]) {
       const angle = (sign * step * DEGREE_STEP * Math.PI) / 180
-      const positions = centers
-        .map((center) => rotate(center, angle).y)
-        .sort((first, second) => first - second)
+      const [cosine, sine] = [Math.cos(angle), Math.sin(angle)]
+      const positions = Float64Array.from(
+        centers.map(({ x, y }) => y * cosine - x * sine),
+      ).sort()
       let score = 0
       positions.forEach((position, index) => {
         const end = Math.min(positions.length, index + 20)

@@ -25,6 +25,8 @@ interface GraphicsState {
   leading: number
 }
 
+/** A glyph that the font maps to no character arrives as a control character. */
+const UNPRINTED_PATTERN = /[\s\p{Cc}]/gu
 const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0]
 /** In font sizes: glyphs further apart than this are not one fragment. */
 const MAX_GLYPH_DISTANCE = 0.13
@@ -107,9 +109,8 @@ export function extractFragments(
         continue
       }
       const width = glyph.width * state.glyphScale * fontSize * horizontalScale
-      // eslint-disable-next-line no-control-regex -- unmapped glyphs arrive as control characters
       const text = glyph.unicode
-        .replace(/[\s\u0000-\u001f]/g, '')
+        .replace(UNPRINTED_PATTERN, '')
         .replace(/[\ufb00-\ufb06]/, (ligature) => ligature.normalize('NFKC'))
       if (isUpright && text !== '') {
         addGlyph(

@@ -37,9 +37,9 @@ function defineMissing(target: object, members: Record<string, unknown>): void {
 /** Adds what pdf.js needs and Hermes lacks. Must run before pdf.js loads. */
 export function installPolyfills(): void {
   installTextDecoder()
-  const iteratorPrototype: object = Object.getPrototypeOf(
+  const iteratorPrototype = Object.getPrototypeOf(
     Object.getPrototypeOf([].values()),
-  )
+  ) as object
   defineMissing(iteratorPrototype, ITERATOR_HELPERS)
   defineMissing(ArrayBuffer.prototype, { transferToFixedLength })
   defineMissing(globalThis, {

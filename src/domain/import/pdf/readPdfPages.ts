@@ -21,9 +21,9 @@ async function loadGlyphScales(
   )
   const scales = new Map<unknown, number>()
   for (const fontId of fontIds) {
-    const font = await new Promise<{ fontMatrix?: number[] }>((resolve) =>
-      page.commonObjs.get(fontId, resolve),
-    )
+    const font = await new Promise<{ fontMatrix?: number[] }>((resolve) => {
+      page.commonObjs.get(fontId, resolve)
+    })
     if (font.fontMatrix) scales.set(fontId, font.fontMatrix[0])
   }
   return scales
@@ -67,7 +67,7 @@ export async function readPdfPages(
     })
     const operations = fnArray.map((code, index) => ({
       name: operationNames.get(code) ?? '',
-      operands: argsArray[index] ?? [],
+      operands: (argsArray[index] as unknown[] | null) ?? [],
     }))
     const { width, height, transform } = page.getViewport({ scale: 1 })
     const fragments = extractFragments(

@@ -5,24 +5,17 @@ import {
   readChordRow,
   type RowChord,
 } from '../chords/chordRow'
-import { detectNotation, type NotationSample } from '../chords/notation'
 import type { Notation } from '../chords/spelling'
-import { createTokenizer, type Tokenizer } from '../chords/tokenize'
 import type { Row } from '../types'
 import { type FieldRow, readFieldRow } from './fields'
+import type { InlineRow } from './inlineChords'
+import { isInstructionRow, type LeadingLabel, readSectionName } from './labels'
 import {
-  BRACKET_PATTERN,
-  type InlineRow,
-  PARENTHESIS_PATTERN,
-  readInlineRow,
-} from './inlineChords'
-import {
-  isInstruction,
-  isInstructionRow,
-  type LeadingLabel,
-  readLeadingLabel,
-  readSectionName,
-} from './labels'
+  hasSungWords,
+  type ScannedRow,
+  scanRows,
+  type SheetContext,
+} from './scanRows'
 import { isRule, isTablature } from './tablature'
 
 export type ClassifiedRow =
@@ -38,24 +31,6 @@ export type ClassifiedRow =
       remark: string
       canPair: boolean
     }
-
-interface SheetContext {
-  tokenize: Tokenizer
-  notation: Notation
-  /** Matches the brackets, or in some songbooks the parentheses, of inline chords. */
-  inlinePattern: RegExp
-  /** Chords stand inside the lyrics, so a row of chords has no lyric below it. */
-  hasInlineLyrics: boolean
-  /** Chords are bracketed or tagged, so an unmarked "A" is a lyric. */
-  hasMarkedChords: boolean
-}
-
-interface ScannedRow extends NotationSample {
-  row: Row
-  label: LeadingLabel | null
-}
-
-const MIN_PARENTHESIZED_CHORD_COUNT = 3
 
 function createComments(texts: string[]): ClassifiedRow[] {
   return texts.filter(Boolean).map((text) => ({ kind: 'comment', text }))
@@ -74,13 +49,6 @@ function readChords(
   { tokenize, notation }: SheetContext,
 ): ChordRow | null {
   return readChordRow(text, tokenize(text), notation)
-}
-
-function hasSungWords(lyric: string, tokenize: Tokenizer): boolean {
-  const unsung = lyric.replace(/\([^()]{1,40}\)/g, (remark) =>
-    isInstruction(remark) ? '' : remark,
-  )
-  return tokenize(unsung).some(({ kind }) => kind === 'word')
 }
 
 function classifyInlineRow(
@@ -105,7 +73,7 @@ function classifyLabeledRow(
   label: LeadingLabel,
   context: SheetContext,
 ): ClassifiedRow[] | null {
-  const { tokenize, notation, inlinePattern } = context
+  const { tokenize, readInlineRow } = context
   if (
     label.rest.trim() === '' ||
     readChords(label.name, context) ||
@@ -114,7 +82,7 @@ function classifyLabeledRow(
     return null
   const section: ClassifiedRow = { kind: 'section', text: label.name }
   const restRow = { ...row, text: label.rest }
-  const inline = readInlineRow(label.rest, inlinePattern, tokenize, notation)
+  const inline = readInlineRow(label.rest)
   const hasLyric = inline !== null && hasSungWords(inline.lyric, tokenize)
   const chordRow = hasLyric
     ? null
@@ -161,9 +129,9 @@ function classifyRow(
   if (isTablature(text))
     return [{ kind: 'tablature', text: row.text.trimEnd() }]
 
-  const { tokenize, notation, inlinePattern } = context
+  const { notation, readInlineRow } = context
   const isBelowChords = previous?.kind === 'chords' && previous.canPair
-  const inline = readInlineRow(row.text, inlinePattern, tokenize, notation)
+  const inline = readInlineRow(row.text)
   const fields = readFieldRow(text, notation)
   const isLyricLikeField =
     isBelowChords &&
@@ -176,8 +144,8 @@ function classifyRow(
   ) {
     return [{ kind: 'fields', text, fields }]
   }
-  const sectionName = readSectionName(text)
-  if (sectionName && !inline && !(label && readChords(label.rest, context))) {
+  const sectionName = inline ? null : readSectionName(text)
+  if (sectionName && !(label && readChords(label.rest, context))) {
     return [{ kind: 'section', text: sectionName }]
   }
   const labeled = label && classifyLabeledRow(row, label, context)
@@ -210,90 +178,6 @@ function classifyRow(
   return [{ kind: 'text', row }]
 }
 
-function getEnclosedSamples(
-  rows: ScannedRow[],
-  pattern: RegExp,
-  tokenize: Tokenizer,
-): NotationSample[] {
-  return rows.flatMap(({ text }) =>
-    text
-      .split(pattern)
-      .filter((_, position) => position % 2 === 1)
-      .map((part) => ({ text: part, tokens: tokenize(part), isMarked: true }))
-      .filter(
-        ({ tokens }) =>
-          tokens.length > 0 && tokens.every((token) => token.spellings),
-      ),
-  )
-}
-
-function createContext(
-  scannedRows: ScannedRow[],
-  tokenize: Tokenizer,
-): SheetContext {
-  const rows = scannedRows.filter(({ row }) => !row.kind)
-  const bracketRows = rows.filter(({ text }) => text.includes('['))
-  const bracketed = getEnclosedSamples(bracketRows, BRACKET_PATTERN, tokenize)
-  const parenthesisRows = rows.filter(
-    ({ text, tokens }) =>
-      text.includes('(') &&
-      tokens.some((token) => token.kind === 'word' && !token.spellings),
-  )
-  const parenthesized = getEnclosedSamples(
-    parenthesisRows,
-    PARENTHESIS_PATTERN,
-    tokenize,
-  ).filter(({ text }) => /^[A-G]/.test(text))
-  const usesParentheses =
-    bracketed.length === 0 &&
-    parenthesized.length >= MIN_PARENTHESIZED_CHORD_COUNT &&
-    parenthesized.length >
-      rows.filter(
-        ({ tokens }) =>
-          tokens.length > 0 && tokens.every((token) => token.spellings),
-      ).length
-  const inlinePattern = usesParentheses ? PARENTHESIS_PATTERN : BRACKET_PATTERN
-  const notation = detectNotation([
-    ...rows
-      .filter(
-        ({ text, tokens }) =>
-          hasChordCandidate(tokens) &&
-          !text.includes('[') &&
-          !isTablature(text.trim()),
-      )
-      .filter(({ label }) => !label),
-    ...rows.flatMap(({ label }) =>
-      label && readSectionName(label.name)
-        ? { text: label.rest, tokens: tokenize(label.rest), isMarked: false }
-        : [],
-    ),
-    ...(usesParentheses ? parenthesized : bracketed),
-  ])
-  const hasInlineLyrics = (
-    usesParentheses ? parenthesisRows : bracketRows
-  ).some(({ text, label }) => {
-    const inline = readInlineRow(
-      label?.isCertain ? label.rest : text,
-      inlinePattern,
-      tokenize,
-      notation,
-    )
-    return (
-      inline !== null &&
-      inline.chords.length > 0 &&
-      !/^\s*key/i.test(text) &&
-      hasSungWords(inline.lyric, tokenize)
-    )
-  })
-  return {
-    tokenize,
-    notation,
-    inlinePattern,
-    hasInlineLyrics,
-    hasMarkedChords: hasInlineLyrics || rows.some(({ row }) => row.isTagged),
-  }
-}
-
 export interface Classification {
   rows: ClassifiedRow[]
   /** For each classified row, the index of the row that it came from. */
@@ -303,15 +187,7 @@ export interface Classification {
 
 /** Decides what each row is. A row with a label or an annotation yields several. */
 export function classifyRows(rows: Row[]): Classification {
-  const tokenize = createTokenizer()
-  const scannedRows = rows.map((row) => ({
-    row,
-    text: row.text,
-    tokens: row.kind ? [] : tokenize(row.text),
-    isMarked: row.isTagged === true,
-    label: readLeadingLabel(row.text),
-  }))
-  const context = createContext(scannedRows, tokenize)
+  const { scannedRows, context } = scanRows(rows)
   const classified: ClassifiedRow[] = []
   const sourceIndexes: number[] = []
   scannedRows.forEach((scannedRow, index) => {

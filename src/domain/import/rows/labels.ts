@@ -1,5 +1,7 @@
 import { MAX_LABEL_LENGTH } from '../limits'
 
+const MAX_SHORT_ROW_LENGTH = 60
+
 const SECTION_NAMES = [
   'intro(?:duction|dução|ducción|duzione)?|outro|verses?|chorus|refrain|bridge',
   '(?:pre|post|pré)[- ]?(?:chorus|refrain|refrão|coro|estribillo|verse)',
@@ -53,6 +55,9 @@ export function isInstruction(text: string): boolean {
   return text.length <= MAX_LABEL_LENGTH && INSTRUCTION_PATTERN.test(text)
 }
 
+/** No label or instruction has a row of this many words; testing it first saves time. */
+const SENTENCE_PATTERN = /^(?:[A-Za-z'’,]+ ){6}/
+
 function removeDecoration(text: string): string {
   const inner = text.replace(DECORATION_PATTERN, '').replace(/\s+/g, ' ')
   return inner.includes('(') ? inner : inner.replace(/\):?$/, '')
@@ -60,7 +65,8 @@ function removeDecoration(text: string): string {
 
 /** Reads a row that is only a known label: "Verse 2:", "CHORUS", "** Bridge **". */
 export function readSectionName(text: string): string | null {
-  if (text.length > 60) return null
+  if (text.length > MAX_SHORT_ROW_LENGTH || SENTENCE_PATTERN.test(text))
+    return null
   if (SHORT_LABEL_PATTERN.test(text)) return text.slice(0, -1)
   const name = removeDecoration(text)
   return SECTION_PATTERN.test(name.replace(/: /, ' ')) ? name : null
@@ -71,7 +77,8 @@ const TECHNIQUE_LEGEND_PATTERN =
 
 /** Whether a whole row is an instruction: "Repeat chorus", "(fade out)". */
 export function isInstructionRow(text: string): boolean {
-  if (text.length > 60) return false
+  if (text.length > MAX_SHORT_ROW_LENGTH || SENTENCE_PATTERN.test(text))
+    return false
   const isEnclosed = /^\([^()]*\)$|^\*[^*]*\*$/.test(text)
   return (
     REPEAT_INSTRUCTION_PATTERN.test(removeDecoration(text)) ||

@@ -1,5 +1,6 @@
 import type { DraftChord, DraftLine } from '../../sheet/draft'
 import type { RowChord } from '../chords/chordRow'
+import { splitAtSpaces } from '../chords/tokenize'
 
 /**
  * Splits `lyric` into words and gives each chord the word in which it begins.
@@ -10,7 +11,7 @@ export function placeChords(lyric: string, chords: RowChord[]): DraftLine {
   const words: { text: string }[] = []
   const starts: number[] = []
   let start = 0
-  for (const text of lyric.split(/\s/)) {
+  for (const text of splitAtSpaces(lyric)) {
     if (text !== '') {
       words.push({ text })
       starts.push(start)

@@ -11,7 +11,7 @@ import { assertSongSize, assertWithinLimit } from '../limits'
 import { createBlankLine, createTextLine } from '../rows/buildLines'
 import type { SheetMetadata } from '../types'
 import { isLayoutDirective } from './directives'
-import { LINE_BREAK_PATTERN, readMetadata } from './readText'
+import { readMetadata, splitLines } from './readText'
 
 const DIRECTIVE_PATTERN = /^\{(\w+)(?:: ?(.*))?\}$/
 /** An escaped character, a chord, white space or a bar line. */
@@ -132,7 +132,7 @@ function readSong(rows: string[]): SheetDraft {
 /** The exact inverse of `writeChordPro`. */
 export function readExportedChordPro(text: string): SheetDraft[] {
   const songs: string[][] = [[]]
-  const rows = text.replace(/^\ufeff/, '').split(LINE_BREAK_PATTERN)
+  const rows = splitLines(text.replace(/^\ufeff/, ''))
   if (rows[rows.length - 1] === '') rows.pop()
   for (const row of rows) {
     if (row === '{new_song}') songs.push([])

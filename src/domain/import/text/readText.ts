@@ -20,9 +20,10 @@ interface SongState extends SheetSource {
   hasContent: boolean
 }
 
-export const LINE_BREAK_PATTERN = /\r\r\n|\r\n|[\n\r\f\v\u0085\u2028\u2029]/
-// eslint-disable-next-line no-control-regex -- removing control characters is the purpose
+const OTHER_LINE_BREAK_PATTERN = /\r{1,2}\n|[\r\f\v\u0085\u2028\u2029]/g
+/** Terminal colour codes, control characters and zero-width spaces. */
 const INVISIBLE_PATTERN =
+  // eslint-disable-next-line no-control-regex -- removing control characters is the purpose
   /\u001b\[[\d;]{0,20}m|[\u0000-\u0008\u000e-\u001f\u007f\u200b\u2060\ufeff]/g
 const MARKUP_PATTERN =
   /<\/?(?:[biu]|tt|big|small|su[bp]|span(?: [^<>]{0,200})?)>/g
@@ -30,6 +31,10 @@ const INLINE_CHORD_PATTERN = /\[[A-G](?:[#bm\d/][^\s[\]]{0,8})?\][^\s[]/
 /** A backslash at the end of a line continues it on the next, indented one. */
 const CONTINUATION_PATTERN = / \\\r?\n[ \t]+/g
 const VERBATIM_ENVIRONMENTS = ['tab', 'abc', 'ly', 'svg']
+
+export function splitLines(text: string): string[] {
+  return text.replace(OTHER_LINE_BREAK_PATTERN, '\n').split('\n')
+}
 
 function createSongState(): SongState {
   return {
@@ -177,6 +182,7 @@ function toSource({ rows, metadata, subtitle }: SongState): SheetSource {
 }
 
 function removeMarkup(line: string): string {
+  if (!line.includes('<') && !line.includes('\\')) return line
   return line
     .replace(MARKUP_PATTERN, '')
     .replace(/\\u([0-9a-f]{4})/gi, (_, hex: string) =>
@@ -195,7 +201,7 @@ export function readText(text: string): SheetSource[] {
   const joinedText = isChordPro
     ? visibleText.replace(CONTINUATION_PATTERN, ' ')
     : visibleText
-  for (const rawLine of joinedText.split(LINE_BREAK_PATTERN)) {
+  for (const rawLine of splitLines(joinedText)) {
     if (
       isChordPro &&
       rawLine.startsWith('#') &&

@@ -6,7 +6,6 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker'
-import { PermissionsAndroid, Platform } from 'react-native'
 import {
   type ImagePickerResponse,
   launchCamera,
@@ -19,6 +18,7 @@ import type {
   SheetPicker,
 } from '@/services/import/sheetPicker'
 import { convertFileUriToPath } from '../fileUri'
+import { codeScanner } from '../sharing/codeScanner'
 
 /** Enough for small print on a whole page, and far less memory than a full photo. */
 const MAX_PHOTO_SIZE = 3000
@@ -55,14 +55,9 @@ function toPickResult({
 }
 
 async function takePhoto(): Promise<PickResult> {
-  // The manifest declares the camera, so Android refuses the intent without the permission.
-  if (Platform.OS === 'android') {
-    const result = await PermissionsAndroid.request(
-      PermissionsAndroid.PERMISSIONS.CAMERA,
-    )
-    if (result !== PermissionsAndroid.RESULTS.GRANTED)
-      return { status: 'denied' }
-  }
+  // The picker never asks: Android would refuse the intent, and iOS show a black viewfinder.
+  if (!(await codeScanner.requestCameraPermission()))
+    return { status: 'denied' }
   return toPickResult(
     await launchCamera({
       ...IMAGE_OPTIONS,
