@@ -14,6 +14,10 @@ function listWords({ segments }: Transcript): SungWord[] {
   )
 }
 
+function getMiddleSec({ startSec, endSec }: SungWord): number {
+  return (startSec + endSec) / 2
+}
+
 /** The nearest one, so that each of several repeats pairs with its own. */
 function findDuplicate(
   word: SungWord,
@@ -41,17 +45,17 @@ function joinAtCut(
   cutSec: number,
 ): SungWord[] {
   const head = earlier.filter(({ startSec }) => startSec < cutSec)
-  const headEndSec = Math.min(cutSec, head[head.length - 1]?.endSec ?? 0)
+  const headEndSec = head[head.length - 1]?.endSec ?? 0
   const tail = later.filter((word) => {
     const duplicate = findDuplicate(word, earlier)
     return duplicate
       ? duplicate.startSec >= cutSec
-      : word.startSec >= headEndSec
+      : word.startSec >= cutSec || getMiddleSec(word) >= headEndSec
   })
   const missedWords = earlier.filter(
     (word) =>
       word.startSec >= cutSec &&
-      word.endSec <= (tail[0]?.startSec ?? Infinity) &&
+      getMiddleSec(word) <= (tail[0]?.startSec ?? Infinity) &&
       !findDuplicate(word, tail),
   )
   return [...head, ...missedWords, ...tail]

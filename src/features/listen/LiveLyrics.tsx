@@ -1,18 +1,20 @@
 import { type ReactElement, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 import { AppText } from '@/components/AppText'
 import { CHUNK_SEC } from '@/domain/lyrics/chunks'
 import type { SongDocument } from '@/domain/sheet/model'
 import { radii, spacing } from '@/theme/tokens'
-import { createUseStyles } from '@/theme/useTheme'
+import { createUseStyles, useColors } from '@/theme/useTheme'
 import { useLyricsActivity } from '../lyrics/useLyricsActivity'
 import { SheetLines } from '../sheet/SheetLines'
 import { useLiveDisplay } from './ListenProvider'
 
 const NO_SOUND_SEC = 3
-const PANEL_HEIGHT_FRACTION = 0.155
+const PANEL_HEIGHT_FRACTION = 0.165
 const MIN_PANEL_HEIGHT = 88
+const FADE_HEIGHT = 20
 
 /** The lyric lines so far, or why there are none. Its height is steady, so the circle never jumps. */
 export function LiveLyrics(): ReactElement {
@@ -28,6 +30,7 @@ export function LiveLyrics(): ReactElement {
   return sheet && !isSilent ? (
     <View style={[styles.panel, { height }]}>
       <LatestLines sheet={sheet} />
+      <TopFade />
     </View>
   ) : (
     <View
@@ -53,6 +56,23 @@ function LatestLines({ sheet }: { sheet: SongDocument }): ReactElement {
     >
       <SheetLines document={sheet} />
     </ScrollView>
+  )
+}
+
+/** Softens the edge that earlier lines scroll under. */
+function TopFade(): ReactElement {
+  const styles = useStyles()
+  const { surface } = useColors()
+  return (
+    <Svg width="100%" height={FADE_HEIGHT} style={styles.fade}>
+      <Defs>
+        <LinearGradient id="lyricsFade" x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0.2" stopColor={surface} />
+          <Stop offset="1" stopColor={surface} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#lyricsFade)" />
+    </Svg>
   )
 }
 
@@ -91,5 +111,10 @@ const useStyles = createUseStyles((colors) => ({
     overflow: 'hidden',
   },
   status: { justifyContent: 'center', gap: spacing.xs, padding: spacing.md },
-  lines: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  lines: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: FADE_HEIGHT,
+    paddingBottom: spacing.sm,
+  },
+  fade: { position: 'absolute', pointerEvents: 'none' },
 }))

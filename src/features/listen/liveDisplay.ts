@@ -21,6 +21,7 @@ export interface LiveDisplay extends LiveState {
 const LEVEL_COUNT = 9
 const RECENT_CHORD_COUNT = 4
 const QUIET_LEVEL = 0.1
+const LIVE_TEXT_SIZE = 16
 
 export const INITIAL_LIVE_DISPLAY: LiveDisplay = {
   chord: null,
@@ -73,5 +74,8 @@ export function buildLiveSheet(
     },
     { title: '', words, source: 'listen', createdAt: '', generateId },
   )
-  return { song, lines: lines.filter(({ kind }) => kind === 'lyric') }
+  return {
+    song: { ...song, textSize: LIVE_TEXT_SIZE },
+    lines: lines.filter(({ kind }) => kind === 'lyric'),
+  }
 }

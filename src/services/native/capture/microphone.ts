@@ -117,8 +117,18 @@ async function openMicrophone(
   return { close }
 }
 
+async function requestPermission(): Promise<boolean> {
+  if ((await AudioManager.checkRecordingPermissions()) === 'Granted')
+    return true
+  const isGranted =
+    (await AudioManager.requestRecordingPermissions()) === 'Granted'
+  // Recording works without it, but Android then hides the notification and its Stop button.
+  if (isGranted && Platform.OS === 'android')
+    await AudioManager.requestNotificationPermissions()
+  return isGranted
+}
+
 export const microphone: Microphone = {
-  requestPermission: async () =>
-    (await AudioManager.requestRecordingPermissions()) === 'Granted',
+  requestPermission,
   open: openMicrophone,
 }
