@@ -98,6 +98,8 @@ export const layout = {
   maxContentWidth: 680,
   /** A window at least this large both ways shows the library beside the sheet. */
   tabletMinSize: 700,
+  /** Below this height, as on a phone in landscape, controls move side by side. */
+  shortWindowHeight: 500,
   /** The text scale of bars whose controls must stay in one row. */
   maxBarFontScale: 1.3,
 }

@@ -4,11 +4,12 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus'
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Chip } from '@/components/Chip'
 import { ChipRow } from '@/components/ChipRow'
 import { IconButton } from '@/components/IconButton'
 import { ScreenHeader } from '@/components/ScreenHeader'
+import type { Folder } from '@/domain/sheet/model'
 import { RecoveredRecordingNotice } from '@/features/listen/RecoveredRecordingNotice'
 import { useAppNavigation } from '@/navigation/routes'
 import { useSetting } from '@/runtime/hooks'
@@ -39,6 +40,7 @@ export function LibraryPane({
     null,
   )
 
+  const isShortWindow = useWindowDimensions().height < layout.shortWindowHeight
   const isSearching = query.trim() !== ''
   const folder =
     (!isSearching && folders.find(({ id }) => id === folderId)) || null
@@ -69,30 +71,26 @@ export function LibraryPane({
           />
         )}
       </ScreenHeader>
-      {hasContent && (
-        <View style={styles.filters}>
-          <SearchField query={query} onChange={setQuery} />
-          {folders.length > 0 && !isSearching && (
-            <ChipRow>
-              <Chip
-                label={t('allSongs', { count: songCount })}
-                isSelected={!folder}
-                onPress={() => setFolderId(null)}
-              />
-              {folders.map(({ id, name }) => (
-                <Chip
-                  key={id}
-                  icon={FolderIcon}
-                  label={name}
-                  isSelected={id === folder?.id}
-                  onPress={() => setFolderId(id)}
+      <View style={styles.controls}>
+        {hasContent && (
+          <View style={isShortWindow ? styles.filterRow : styles.filterColumn}>
+            <View style={isShortWindow && styles.filterCell}>
+              <SearchField query={query} onChange={setQuery} />
+            </View>
+            {folders.length > 0 && !isSearching && (
+              <View style={isShortWindow && styles.filterCell}>
+                <FolderChips
+                  folders={folders}
+                  selectedId={folder?.id ?? null}
+                  songCount={songCount}
+                  onSelect={setFolderId}
                 />
-              ))}
-            </ChipRow>
-          )}
-          <RecoveredRecordingNotice />
-        </View>
-      )}
+              </View>
+            )}
+          </View>
+        )}
+        <RecoveredRecordingNotice />
+      </View>
       <SongList
         filter={{
           folderId: folder?.id ?? null,
@@ -113,10 +111,47 @@ export function LibraryPane({
   )
 }
 
+interface FolderChipsProps {
+  folders: Folder[]
+  selectedId: string | null
+  songCount: number
+  onSelect: (folderId: string | null) => void
+}
+
+function FolderChips({
+  folders,
+  selectedId,
+  songCount,
+  onSelect,
+}: FolderChipsProps): ReactElement {
+  const { t } = useTranslation('library')
+  return (
+    <ChipRow>
+      <Chip
+        label={t('allSongs', { count: songCount })}
+        isSelected={selectedId === null}
+        onPress={() => onSelect(null)}
+      />
+      {folders.map(({ id, name }) => (
+        <Chip
+          key={id}
+          icon={FolderIcon}
+          label={name}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </ChipRow>
+  )
+}
+
 const styles = StyleSheet.create({
-  filters: {
+  controls: {
     gap: spacing.sm,
     paddingHorizontal: layout.gutter,
     paddingVertical: spacing.xs,
   },
+  filterColumn: { gap: spacing.sm },
+  filterRow: { flexDirection: 'row', gap: layout.gutter },
+  filterCell: { flex: 1 },
 })
