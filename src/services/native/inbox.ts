@@ -1,6 +1,7 @@
 import { Buffer } from 'buffer'
 import { z } from 'zod'
 import type { Inbox, InboxItem } from '@/services/inbox'
+import { createOperationQueue } from '@/services/operationQueue'
 import type { CoreServices } from '@/services/types'
 import type { Spec as InboxModule } from './specs/NativeInbox'
 
@@ -39,7 +40,7 @@ export function createInbox(
 ): Inbox {
   const listeners = new Set<Listener>()
   const undeliveredShares: InboxItem[][] = []
-  let pendingRead = Promise.resolve()
+  const enqueueOperation = createOperationQueue()
 
   async function createItem(
     entry: Entry,
@@ -114,8 +115,7 @@ export function createInbox(
 
   /** Reads run one at a time, so that none sees a share that another is taking. */
   function scheduleRead() {
-    pendingRead = pendingRead.then(takeShares)
-    void pendingRead.then(deliverShares)
+    void enqueueOperation(takeShares).then(deliverShares)
   }
 
   module.onShareAdded(scheduleRead)
