@@ -232,6 +232,22 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'lyrics-device-failed',
+    setup: { switches: { memory: '8 GB' } },
+    async run(page, capture) {
+      await page.evaluate(() => {
+        window.preview.services.speechEngine.loadModel = () =>
+          Promise.reject(new Error('Out of memory'))
+      })
+      await page.getByRole('tab', { name: 'Settings' }).click()
+      await clickButton(page, 'Download lyrics model')
+      await page.getByText('Ready ·').waitFor()
+      await recordSong(page, 24)
+      await page.getByRole('button', { name: 'Try now' }).waitFor()
+      await capture('sheet-lyrics-device-failed')
+    },
+  },
+  {
     name: 'lyrics-elsewhere',
     setup: {
       seed: {

@@ -169,6 +169,7 @@ describe('late lyrics', () => {
       id: 'added',
       chord: 'A',
       timeSec: null,
+      moved: true,
     })
 
     expect(formatSheet(addLyrics(document, LYRICS))[0]).toBe(
@@ -194,7 +195,6 @@ describe('late lyrics', () => {
 
     expect(formatSheet(addLyrics(document, LYRICS))).toEqual([
       '[G]amazing grace [D]how sweet',
-      '',
       '[Em]mine',
       '[C]that saved a wretch',
     ])

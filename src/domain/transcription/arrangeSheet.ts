@@ -22,8 +22,8 @@ interface NewLine {
 }
 
 /** A chord on a typed word, or one that the user moved, stays where it is. */
-function isPinned({ wordId, moved }: ChordPlacement): boolean {
-  return moved || wordId !== null
+function isPinned({ wordId, moved, timeSec }: ChordPlacement): boolean {
+  return wordId !== null || (moved && timeSec !== null)
 }
 
 function keepUserLines(lines: Line[]): Line[] {
@@ -34,14 +34,16 @@ function keepUserLines(lines: Line[]): Line[] {
     )
 }
 
-/** A chord that the user added may have no time: it follows the chord before it. */
+/** A chord that the user added to a chord line has no time: it follows the chord before it. */
 function listUnpinnedPlacements(lines: Line[]): TimedPlacement[] {
   let timeSec = 0
   return lines
-    .flatMap(({ placements }) => placements)
-    .map((placement) => {
-      timeSec = placement.timeSec ?? timeSec
-      return { placement, timeSec }
+    .flatMap(({ placements, startSec }) => {
+      timeSec = startSec ?? timeSec
+      return placements.map((placement) => {
+        timeSec = placement.timeSec ?? timeSec
+        return { placement, timeSec }
+      })
     })
     .filter(({ placement }) => !isPinned(placement))
     .sort((first, second) => first.timeSec - second.timeSec)

@@ -3,6 +3,7 @@ import type { TimedLine } from './layOutLines'
 
 /** A rest this long always ends a stanza. */
 const STANZA_PAUSE_SEC = 4
+const MAX_FILL_CHORD_COUNT = 2
 const MAX_STANZA_LINE_COUNT = 8
 const MIN_STANZA_LINE_COUNT = 3
 /** In seconds of pause: what it is worth that repeated text, such as a chorus, begins or ends here. */
@@ -33,55 +34,66 @@ function findRepeatedLines(lines: TimedLine[]): Set<TimedLine> {
   )
 }
 
+function findStanzaLength(
+  lines: TimedLine[],
+  repeatedLines: Set<TimedLine>,
+): number {
+  if (lines.length <= MAX_STANZA_LINE_COUNT) return lines.length
+  const scoreLength = (length: number): number => {
+    const [last, next] = [lines[length - 1], lines[length]]
+    const isRepeatBoundary = repeatedLines.has(last) !== repeatedLines.has(next)
+    return (
+      next.startSec -
+      last.endSec +
+      (isRepeatBoundary ? REPEAT_BOUNDARY_BONUS : 0) +
+      (length % 4 === 0 ? FOUR_LINE_BONUS : 0)
+    )
+  }
+  const maxLength = Math.min(
+    MAX_STANZA_LINE_COUNT,
+    lines.length - MIN_STANZA_LINE_COUNT,
+  )
+  let bestLength = MIN_STANZA_LINE_COUNT
+  for (let length = bestLength + 1; length <= maxLength; length++) {
+    if (scoreLength(length) > scoreLength(bestLength)) bestLength = length
+  }
+  return bestLength
+}
+
 function splitLongStanza(
   lines: TimedLine[],
   repeatedLines: Set<TimedLine>,
 ): TimedLine[][] {
-  if (
-    lines.length <= MAX_STANZA_LINE_COUNT ||
-    !lines.some(({ kind }) => kind === 'lyric')
-  )
-    return [lines]
-  const scoreBoundary = (index: number): number =>
-    lines[index].startSec -
-    lines[index - 1].endSec +
-    (repeatedLines.has(lines[index]) === repeatedLines.has(lines[index - 1])
-      ? 0
-      : REPEAT_BOUNDARY_BONUS) +
-    (index % 4 === 0 ? FOUR_LINE_BONUS : 0)
-  let bestIndex = MIN_STANZA_LINE_COUNT
-  for (
-    let index = bestIndex + 1;
-    index <= lines.length - MIN_STANZA_LINE_COUNT;
-    index++
-  ) {
-    if (scoreBoundary(index) > scoreBoundary(bestIndex)) bestIndex = index
+  const remainingLines = [...lines]
+  const stanzas: TimedLine[][] = []
+  while (remainingLines.length > 0) {
+    stanzas.push(
+      remainingLines.splice(0, findStanzaLength(remainingLines, repeatedLines)),
+    )
   }
-  return [lines.slice(0, bestIndex), lines.slice(bestIndex)].flatMap((part) =>
-    splitLongStanza(part, repeatedLines),
-  )
+  return stanzas
 }
 
 /** An instrumental passage stands alone, unless it is a short fill between two sung lines. */
 export function groupStanzas(lines: TimedLine[]): TimedLine[][] {
-  const fills = new Set(
-    splitWhere(lines, (previous, line) => previous.kind !== line.kind)
-      .filter(
-        (run) =>
-          run[0].kind === 'chords' &&
-          run[run.length - 1].endSec - run[0].startSec < STANZA_PAUSE_SEC,
-      )
-      .flat(),
+  const isFill = (index: number): boolean =>
+    lines[index].placements.length <= MAX_FILL_CHORD_COUNT &&
+    lines[index - 1]?.kind === 'lyric' &&
+    lines[index + 1]?.kind === 'lyric'
+  const instrumentalLines = new Set(
+    lines.filter(({ kind }, index) => kind === 'chords' && !isFill(index)),
   )
-  const isInstrumental = (line: TimedLine): boolean =>
-    line.kind === 'chords' && !fills.has(line)
   const repeatedLines = findRepeatedLines(
     lines.filter(({ kind }) => kind === 'lyric'),
   )
   return splitWhere(
     lines,
     (previous, line) =>
-      isInstrumental(previous) !== isInstrumental(line) ||
+      instrumentalLines.has(previous) !== instrumentalLines.has(line) ||
       line.startSec - previous.endSec >= STANZA_PAUSE_SEC,
-  ).flatMap((stanza) => splitLongStanza(stanza, repeatedLines))
+  ).flatMap((stanza) =>
+    instrumentalLines.has(stanza[0])
+      ? [stanza]
+      : splitLongStanza(stanza, repeatedLines),
+  )
 }
