@@ -46,13 +46,16 @@ function joinAtCut(
 ): SungWord[] {
   const head = earlier.filter(({ startSec }) => startSec < cutSec)
   const headEndSec = head[head.length - 1]?.endSec ?? 0
+  const overlapWords = earlier.filter(
+    ({ startSec }) => startSec >= cutSec - OVERLAP_SEC,
+  )
   const tail = later.filter((word) => {
-    const duplicate = findDuplicate(word, earlier)
+    const duplicate = findDuplicate(word, overlapWords)
     return duplicate
       ? duplicate.startSec >= cutSec
       : word.startSec >= cutSec || getMiddleSec(word) >= headEndSec
   })
-  const missedWords = earlier.filter(
+  const missedWords = overlapWords.filter(
     (word) =>
       word.startSec >= cutSec &&
       getMiddleSec(word) <= (tail[0]?.startSec ?? Infinity) &&

@@ -195,6 +195,7 @@ describe('late lyrics', () => {
 
     expect(formatSheet(addLyrics(document, LYRICS))).toEqual([
       '[G]amazing grace [D]how sweet',
+      '',
       '[Em]mine',
       '[C]that saved a wretch',
     ])
