@@ -37,8 +37,8 @@ describe('chords', () => {
     )
     const services = await openSheet(seed)
     await pressFirstControl('E minor')
-    await turnWheel('Root', -2)
-    await turnWheel('Quality', -1)
+    await turnWheel('Root', 'D')
+    await turnWheel('Quality', 'major')
     await pressControl('Apply to all Em (4)', 'switch')
     await pressControl('Done')
     await restartApp(services)
@@ -73,7 +73,7 @@ describe('chords', () => {
   test('the editor shows the full chord at displayed pitch', async () => {
     await openSongText('[Cmaj7]one', { simplify: true, transpose: 2 })
     await pressControl('D major')
-    await turnWheel('Bass', 7)
+    await turnWheel('Bass', 'F♯')
     expect(screen.getByRole('heading', { name: 'Dmaj7/F♯' })).toBeOnTheScreen()
   })
 
@@ -120,10 +120,20 @@ describe('chords', () => {
     expect(readLines()).toEqual(['C major, one'])
   })
 
+  test('a stray tap on an empty slot adds no chord', async () => {
+    await editSongText('[C]one two three')
+    await pressControl('Add a chord over “two”')
+    await pressControl('Add a chord over “three”')
+    await pressControl('Add chord')
+    expect(await finishAndReadLines()).toEqual([
+      'C major, one two, C major, three',
+    ])
+  })
+
   test('a chord is added over a word', async () => {
     await editSongText('[C]one two')
     await pressControl('Add a chord over “two”')
-    await turnWheel('Root', 2)
+    await turnWheel('Root', 'D')
     await pressControl('Add chord')
     expect(await finishAndReadLines()).toEqual(['C major, one, D major, two'])
   })

@@ -101,6 +101,14 @@ test('autoscroll moves the sheet until a touch, which opens no chord', async ({
   await expect(page.getByRole('dialog')).toHaveCount(0)
 })
 
+test('a tap on the sheet resumes a paused autoscroll', async ({ page }) => {
+  await openSheet(page, { songs: [longSong] })
+  await getButton(page, 'Autoscroll').click()
+  await getButton(page, 'Pause autoscroll').click()
+  await page.getByText('line5', { exact: true }).click()
+  await expect(getButton(page, 'Pause autoscroll')).toBeVisible()
+})
+
 test('the edited chord stays in view above the editor', async ({ page }) => {
   await openSheet(page, { songs: [longSong] })
   await getButton(page, 'G major').nth(3).click()
@@ -114,22 +122,12 @@ test('the edited chord stays in view above the editor', async ({ page }) => {
     .toBeGreaterThan(24)
 })
 
-test('a wheel turns by a drag and by a tap', async ({ page }) => {
+test('without a native wheel, a chord is picked from the list or from the next row', async ({
+  page,
+}) => {
   await openSheet(page, { songs: [buildSong('[C]one')] })
   await getButton(page, 'C major').click()
-  await page
-    .getByRole('slider', { name: 'Quality' })
-    .click({ position: { x: 40, y: 90 } })
-  await expect(page.getByRole('heading', { name: 'Cm' })).toBeVisible()
-
-  const { x, y } = await page
-    .getByRole('slider', { name: 'Root' })
-    .boundingBox()
-  await page.mouse.move(x + 40, y + 100)
-  await page.mouse.down()
-  await page.mouse.move(x + 40, y + 20, { steps: 10 })
-  await page.mouse.up()
-  await expect(
-    page.getByRole('heading', { name: /^[ABD-G].?m$/ }),
-  ).toBeVisible()
+  await page.getByRole('combobox', { name: 'Root' }).selectOption('A')
+  await getButton(page, 'Quality minor').click()
+  await expect(page.getByRole('heading', { name: 'Am' })).toBeVisible()
 })

@@ -23,16 +23,13 @@ export async function pressFirstControl(name) {
   await fireEvent.press((await screen.findAllByRole('button', { name }))[0])
 }
 
-/** Turns one of the chord editor's wheels, as a screen reader does. */
-export async function turnWheel(label, stepCount) {
-  const actionName = stepCount > 0 ? 'increment' : 'decrement'
-  for (let step = 0; step < Math.abs(stepCount); step++) {
-    await fireEvent(
-      screen.getByRole('adjustable', { name: label }),
-      'accessibilityAction',
-      { nativeEvent: { actionName } },
-    )
-  }
+/** Turns one of the chord editor's wheels to `option`, as iOS reports it. */
+export async function turnWheel(label, option) {
+  const wheel = screen.getByLabelText(label)
+  const newIndex = wheel.props.items.findIndex((item) => item.label === option)
+  await fireEvent(wheel, 'change', {
+    nativeEvent: { newValue: option, newIndex },
+  })
 }
 
 export function pressBackButton(services) {

@@ -38,6 +38,8 @@ interface ChordEditorProps {
 const FIGURE_WIDTHS = { guitar: 68, ukulele: 68, piano: 92 }
 /** Below this width the diagram would squeeze the chord's name. */
 const MIN_WIDTH_FOR_FIGURE = 350
+/** On a phone in landscape the wheels stand beside the rest, so that the chord stays in view. */
+const MIN_HEIGHT_FOR_ONE_COLUMN = 500
 
 /** Leaves the sheet usable behind it, so that a tap on another chord saves this one and opens that. */
 export function ChordEditor({
@@ -50,7 +52,7 @@ export function ChordEditor({
 }: ChordEditorProps): ReactElement {
   const { t } = useTranslation('editing')
   const { haptics } = useServices()
-  const { width, fontScale } = useWindowDimensions()
+  const { width, height, fontScale } = useWindowDimensions()
   const { placementId, symbol } = draft
   const { placement, suggestions, matchCount } = useMemo(() => {
     const found = findPlacement(document, placementId ?? '')?.placement ?? null
@@ -71,14 +73,23 @@ export function ChordEditor({
       !isSameChord(savedSymbol, symbol) &&
       t('chord.was', { chord: savedLabel }),
   ]
-  const hasRoomForFigure = width / fontScale >= MIN_WIDTH_FOR_FIGURE
+  const isWide = height < MIN_HEIGHT_FOR_ONE_COLUMN && width > height
+  const hasRoomForFigure = !isWide && width / fontScale >= MIN_WIDTH_FOR_FIGURE
   const voicing =
     instrument && hasRoomForFigure && getDefaultVoicing(symbol, instrument)
 
   function changeSymbol(nextSymbol: string): void {
     haptics.trigger('selection')
-    editor.updateDraft({ symbol: nextSymbol })
+    editor.updateDraft({ symbol: nextSymbol, isChosen: true })
   }
+
+  const wheels = (
+    <ChordWheels
+      symbol={symbol}
+      keyName={getDisplayedKey(document.song)}
+      onChange={changeSymbol}
+    />
+  )
 
   return (
     <BottomSheet
@@ -89,77 +100,74 @@ export function ChordEditor({
       onHeightChange={onHeightChange}
       footer={<ChordButtons placementId={placementId} editor={editor} />}
     >
-      <View>
-        <View style={styles.summary}>
-          <View style={styles.name}>
+      <View style={isWide && styles.columns}>
+        <View style={isWide && styles.leadingColumn}>
+          <View style={styles.summary}>
+            <View style={styles.name}>
+              <AppText
+                variant="caption"
+                color="textMuted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={layout.maxBarFontScale}
+              >
+                {caption.filter(Boolean).join(' · ')}
+              </AppText>
+              <AppText
+                role="heading"
+                aria-live="polite"
+                variant="screenTitle"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {toTypographicSymbol(symbol)}
+              </AppText>
+            </View>
+            {voicing ? (
+              <VoicingFigure
+                symbol={symbol}
+                voicing={voicing}
+                width={FIGURE_WIDTHS[instrument]}
+              />
+            ) : null}
+            <Button
+              variant="secondary"
+              isCompact
+              icon={Volume2}
+              label={t('chord.hear')}
+              onPress={() => onHear(draft)}
+            />
+          </View>
+          <ChipRow>
             <AppText
               variant="caption"
               color="textMuted"
-              numberOfLines={1}
               maxFontSizeMultiplier={layout.maxBarFontScale}
+              style={styles.suggestionsLabel}
             >
-              {caption.filter(Boolean).join(' · ')}
+              {t('chord.suggestions')}
             </AppText>
-            <AppText
-              role="heading"
-              aria-live="polite"
-              variant="screenTitle"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {toTypographicSymbol(symbol)}
-            </AppText>
-          </View>
-          {voicing ? (
-            <VoicingFigure
-              symbol={symbol}
-              voicing={voicing}
-              width={FIGURE_WIDTHS[instrument]}
+            {suggestions.map((suggestion) => (
+              <Chip
+                key={suggestion}
+                label={toTypographicSymbol(suggestion)}
+                isSelected={isSameChord(suggestion, symbol)}
+                onPress={() => changeSymbol(suggestion)}
+              />
+            ))}
+          </ChipRow>
+          {!isWide && <View style={styles.wheels}>{wheels}</View>}
+          {matchCount > 1 && (
+            <SwitchRow
+              title={t('chord.applyToAll', {
+                chord: savedLabel,
+                count: matchCount,
+              })}
+              isOn={draft.appliesToAll}
+              onChange={(appliesToAll) => editor.updateDraft({ appliesToAll })}
             />
-          ) : null}
-          <Button
-            variant="secondary"
-            isCompact
-            icon={Volume2}
-            label={t('chord.hear')}
-            onPress={() => onHear(draft)}
-          />
+          )}
         </View>
-        <ChipRow>
-          <AppText
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={layout.maxBarFontScale}
-            style={styles.suggestionsLabel}
-          >
-            {t('chord.suggestions')}
-          </AppText>
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={toTypographicSymbol(suggestion)}
-              isSelected={isSameChord(suggestion, symbol)}
-              onPress={() => changeSymbol(suggestion)}
-            />
-          ))}
-        </ChipRow>
-        <View style={styles.wheels}>
-          <ChordWheels
-            symbol={symbol}
-            keyName={getDisplayedKey(document.song)}
-            onChange={changeSymbol}
-          />
-        </View>
-        {matchCount > 1 && (
-          <SwitchRow
-            title={t('chord.applyToAll', {
-              chord: savedLabel,
-              count: matchCount,
-            })}
-            isOn={draft.appliesToAll}
-            onChange={(appliesToAll) => editor.updateDraft({ appliesToAll })}
-          />
-        )}
+        {isWide && <View style={styles.trailingColumn}>{wheels}</View>}
       </View>
     </BottomSheet>
   )
@@ -173,6 +181,12 @@ function ChordButtons({
   editor: EditorController
 }): ReactElement {
   const { t } = useTranslation(['editing', 'common'])
+
+  function saveChord(): void {
+    editor.updateDraft({ isChosen: true })
+    editor.startActivity(null)
+  }
+
   return (
     <View style={styles.buttons}>
       {placementId ? (
@@ -200,7 +214,7 @@ function ChordButtons({
       )}
       <Button
         label={placementId ? t('common:done') : t('chord.add')}
-        onPress={() => editor.startActivity(null)}
+        onPress={saveChord}
         style={styles.mainButton}
       />
     </View>
@@ -208,6 +222,15 @@ function ChordButtons({
 }
 
 const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  // The suggestions scroll through the gutter, but not under the wheels.
+  leadingColumn: {
+    flex: 1.1,
+    marginLeft: -layout.gutter,
+    paddingLeft: layout.gutter,
+    overflow: 'hidden',
+  },
+  trailingColumn: { flex: 1 },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, RefCallback } from 'react'
+import type { ReactElement, RefCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type HostInstance, Text, View } from 'react-native'
 import { Touchable } from '@/components/Touchable'
@@ -107,7 +107,7 @@ export function LineTiles({
     )
   }
 
-  function renderField(): ReactNode {
+  function renderField(): ReactElement | null {
     return (
       wordDraft && (
         <WordField
@@ -120,7 +120,7 @@ export function LineTiles({
     )
   }
 
-  function renderUnit(unit: LyricUnit): ReactNode {
+  function renderUnit(unit: LyricUnit): ReactElement | null {
     const { word, text, characterOffset } = unit
     const isEdited = wordDraft?.wordId === word.id
     if (isEdited && characterOffset > 0) return null
@@ -194,7 +194,7 @@ export function LineTiles({
   }
 
   const units = splitIntoUnits(line)
-  const tiles: ReactNode[] =
+  const tiles: (ReactElement | null)[] =
     line.kind === 'lyric'
       ? units.map(renderUnit)
       : (groupByBar(line.placements)?.map(renderBar) ?? [

@@ -1,21 +1,11 @@
-import { type ReactElement, useEffect } from 'react'
-import { View } from 'react-native'
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler'
-import Animated, {
-  clamp,
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated'
-import { scheduleOnRN } from 'react-native-worklets'
+import { Picker } from '@react-native-picker/picker'
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down'
+import type { ReactElement } from 'react'
+import { Platform, View } from 'react-native'
 import { AppText } from '@/components/AppText'
-import { layout, radii } from '@/theme/tokens'
+import { Icon } from '@/components/Icon'
+import { Touchable } from '@/components/Touchable'
+import { fonts, layout, radii, spacing } from '@/theme/tokens'
 import { createUseStyles } from '@/theme/useTheme'
 
 interface WheelProps {
@@ -26,15 +16,13 @@ interface WheelProps {
   onChange: (index: number) => void
 }
 
-const ROW_HEIGHT = 36
-/** A flick travels as far as it would in this time at its final speed. */
-const COAST_SEC = 0.14
-/** Less than a scroll view needs, so that the wheel wins the drag inside one. */
-const DRAG_THRESHOLD = 4
-const SETTLE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) }
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+const HAS_NATIVE_WHEEL = Platform.OS === 'ios'
+const WHEEL_HEIGHT = 116
 
-/** A picker of three visible rows. Android's own picker is a menu, so both phones get this one. */
+/**
+ * iOS has a wheel of its own. Elsewhere the system's picker is a list that opens
+ * on a tap, so it stands between the previous and the next option.
+ */
 export function Wheel({
   label,
   options,
@@ -43,43 +31,44 @@ export function Wheel({
   onChange,
 }: WheelProps): ReactElement {
   const styles = useStyles()
-  const lastIndex = options.length - 1
-  /** The row under the band, fractional during a drag. */
-  const position = useSharedValue(selectedIndex)
+  const picker = (
+    <Picker
+      accessibilityLabel={label}
+      prompt={label}
+      enabled={!isDisabled}
+      selectedValue={options[selectedIndex]}
+      onValueChange={(_option, index) =>
+        index !== selectedIndex && onChange(index)
+      }
+      itemStyle={styles.wheelItem}
+      style={HAS_NATIVE_WHEEL ? styles.wheel : styles.list}
+    >
+      {options.map((option, index) => (
+        <Picker.Item key={index} label={option} value={option} />
+      ))}
+    </Picker>
+  )
 
-  useEffect(() => {
-    position.set(withTiming(selectedIndex, SETTLE_TIMING))
-  }, [position, selectedIndex])
-
-  function selectIndex(index: number): void {
-    const isValid = index >= 0 && index <= lastIndex && !isDisabled
-    if (isValid && index !== selectedIndex) onChange(index)
+  function renderNeighbor(step: -1 | 1): ReactElement {
+    const option: string | undefined = options[selectedIndex + step]
+    const style = [styles.row, step < 0 ? styles.previous : styles.next]
+    if (option === undefined || isDisabled) return <View style={style} />
+    return (
+      <Touchable
+        aria-label={`${label} ${option}`}
+        onPress={() => onChange(selectedIndex + step)}
+        style={style}
+      >
+        <AppText
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={layout.maxBarFontScale}
+        >
+          {option}
+        </AppText>
+      </Touchable>
+    )
   }
-
-  const drag = usePanGesture({
-    enabled: !isDisabled,
-    activeOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    onUpdate: ({ changeY }) => {
-      position.set(
-        clamp(position.get() - changeY / ROW_HEIGHT, -0.4, lastIndex + 0.4),
-      )
-    },
-    onDeactivate: ({ velocityY }) => {
-      const restPosition = position.get() - (velocityY * COAST_SEC) / ROW_HEIGHT
-      const index = clamp(Math.round(restPosition), 0, lastIndex)
-      position.set(withTiming(index, SETTLE_TIMING))
-      scheduleOnRN(selectIndex, index)
-    },
-  })
-  const tap = useTapGesture({
-    onActivate: ({ y }) => {
-      scheduleOnRN(selectIndex, selectedIndex + Math.floor(y / ROW_HEIGHT) - 1)
-    },
-  })
-  const gesture = useCompetingGestures(drag, tap)
-  const rotation = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - position.get()) * ROW_HEIGHT }],
-  }))
 
   return (
     <View style={[styles.column, isDisabled && styles.disabled]}>
@@ -92,39 +81,26 @@ export function Wheel({
       >
         {label}
       </AppText>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={label}
-          aria-valuetext={options[selectedIndex]}
-          aria-disabled={isDisabled}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectIndex(
-              selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1),
-            )
-          }
-          style={styles.window}
-        >
-          <View style={styles.band} />
-          <Animated.View aria-hidden style={rotation}>
-            {options.map((option, index) => (
-              <View key={index} style={styles.row}>
-                <AppText
-                  variant={index === selectedIndex ? 'rowTitle' : 'body'}
-                  color={index === selectedIndex ? 'text' : 'textMuted'}
-                  selectable={false}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={layout.maxBarFontScale}
-                >
-                  {option}
-                </AppText>
-              </View>
-            ))}
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      {HAS_NATIVE_WHEEL ? (
+        picker
+      ) : (
+        <>
+          {renderNeighbor(-1)}
+          <View style={[styles.row, styles.selected]}>
+            <AppText
+              aria-hidden
+              variant="rowTitle"
+              numberOfLines={1}
+              maxFontSizeMultiplier={layout.maxBarFontScale}
+            >
+              {options[selectedIndex]}
+            </AppText>
+            <Icon icon={ChevronsUpDown} color="accent" size={14} />
+            {picker}
+          </View>
+          {renderNeighbor(1)}
+        </>
+      )}
     </View>
   )
 }
@@ -132,14 +108,23 @@ export function Wheel({
 const useStyles = createUseStyles((colors) => ({
   column: { flex: 1 },
   disabled: { opacity: 0.4 },
-  window: { height: 3 * ROW_HEIGHT, overflow: 'hidden' },
-  band: {
-    position: 'absolute',
-    top: ROW_HEIGHT,
-    width: '100%',
-    height: ROW_HEIGHT,
-    borderRadius: radii.control,
-    backgroundColor: colors.accentTint,
+  wheel: { height: WHEEL_HEIGHT, overflow: 'hidden' },
+  wheelItem: {
+    height: WHEEL_HEIGHT,
+    fontFamily: fonts.medium,
+    fontSize: 16,
+    color: colors.text,
   },
-  row: { height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    height: layout.minTouchTarget,
+  },
+  previous: { marginTop: -spacing.md, paddingTop: spacing.md },
+  next: { marginBottom: -spacing.sm, paddingBottom: spacing.md },
+  selected: { borderRadius: radii.control, backgroundColor: colors.accentTint },
+  // Android's own label would not fit the column. TalkBack skips a view that is fully transparent.
+  list: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
 }))

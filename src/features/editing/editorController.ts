@@ -28,6 +28,8 @@ export interface ChordDraft extends ChordTarget {
   placementId: string | null
   /** At displayed pitch. */
   symbol: string
+  /** False while `symbol` is only the editor's first guess, which is never saved. */
+  isChosen: boolean
   appliesToAll: boolean
 }
 
@@ -60,7 +62,8 @@ export interface EditorController {
   endActivity: (edit?: Edit) => void
   updateDraft: (
     changes:
-      Partial<Pick<ChordDraft, 'symbol' | 'appliesToAll'>> | { text: string },
+      | Partial<Pick<ChordDraft, 'symbol' | 'isChosen' | 'appliesToAll'>>
+      | { text: string },
   ) => void
   openChord: (placementId: string) => void
   /** Adds a chord at `target`, or puts the chord that is being moved there. */
@@ -86,7 +89,7 @@ function applyDraft(document: SongDocument, activity: Activity): SongDocument {
       ? changeWord(document, activity.wordId, activity.text, generateId)
       : insertWords(document, activity, activity.text, generateId)
   }
-  if (activity.kind !== 'chord') return document
+  if (activity.kind !== 'chord' || !activity.isChosen) return document
   const { placementId, symbol, appliesToAll } = activity
   if (!placementId) return addChord(document, activity, symbol, generateId())
   const placementIds = appliesToAll
@@ -158,6 +161,7 @@ export function createEditorController(
           barIndex,
           placementId,
           symbol: getDisplayedSymbol(found.placement, document.song),
+          isChosen: true,
           appliesToAll: false,
         }
       })
@@ -176,6 +180,7 @@ export function createEditorController(
         kind: 'chord',
         placementId: null,
         symbol: suggestChords(document, null)[0],
+        isChosen: false,
         appliesToAll: false,
       }))
     },

@@ -71,7 +71,7 @@ export const useTileStyles = createUseStyles((colors) => ({
   },
   moveTarget: { borderStyle: 'dashed', borderColor: colors.accent },
   bar: {
-    minWidth: '25%',
+    minWidth: '24%',
     marginVertical: 2,
     marginLeft: TILE_INSET,
     paddingLeft: spacing.xs,

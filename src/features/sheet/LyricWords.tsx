@@ -47,7 +47,9 @@ export function LyricWords({
         {placements.length === 1 ? (
           renderChord(placements[0])
         ) : (
-          <View style={rowStyle}>{placements.map(renderChord)}</View>
+          <View style={[rowStyle, styles.chordStack]}>
+            {placements.map(renderChord)}
+          </View>
         )}
         {lyric}
       </View>

@@ -1,6 +1,6 @@
 import { type ComponentProps, memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { Touchable } from '@/components/Touchable'
 import type { TimedLine } from '@/domain/playback/timeline'
 import { formatDuration } from '@/domain/sheet/duration'
@@ -26,8 +26,10 @@ export const PlayableLine = memo(function PlayableLine({
 }: PlayableLineProps) {
   const { t } = useTranslation('sheet')
   const styles = useStyles()
+  const selectLine = timedLine && (() => onSelect(timedLine))
+  // The background is the button, but a tap on a word reaches only the word's ancestors.
   return (
-    <View>
+    <Pressable accessible={false} tabIndex={-1} onPress={selectLine}>
       {timedLine && (
         <Touchable
           aria-label={t('playback.playFrom', {
@@ -35,13 +37,13 @@ export const PlayableLine = memo(function PlayableLine({
           })}
           aria-selected={isCurrent}
           hitSlop={5}
-          onPress={() => onSelect(timedLine)}
+          onPress={selectLine}
           style={[styles.background, isCurrent && styles.current]}
         />
       )}
       {isLooped && <View style={styles.loopRule} />}
       <SheetLine {...lineProps} />
-    </View>
+    </Pressable>
   )
 })
 

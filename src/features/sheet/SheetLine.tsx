@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type RefCallback } from 'react'
 import { type HostInstance, Text, View } from 'react-native'
 import { Touchable } from '@/components/Touchable'
-import { groupByBar } from '@/domain/export/groupByBar'
+import { groupByBar, HELD_BAR_SIGN } from '@/domain/export/groupByBar'
 import { isRightToLeft } from '@/domain/export/songbook/textDirection'
 import type { ChordPlacement, Line } from '@/domain/sheet/model'
 import { describeLine } from './describeLine'
@@ -19,9 +19,6 @@ interface SheetLineProps {
   markRef?: RefCallback<HostInstance>
   onPressChord?: (placementId: string) => void
 }
-
-/** The sign for "as in the bar before". */
-const HELD_BAR_SIGN = '%'
 
 /** One line as a musician reads it. */
 export const SheetLine = memo(function SheetLine({

@@ -38,27 +38,24 @@ export function createLineStyles(colors: Colors, textSize: number) {
 
   return StyleSheet.create({
     line: { paddingVertical: 5 * scale },
-    // Touches fall through the words to the line's own target.
+
     row: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'flex-end',
       maxWidth: '100%',
       rowGap: 2,
-      pointerEvents: 'box-none',
     },
     reversedRow: { flexDirection: 'row-reverse' },
     segment: {
       maxWidth: '100%',
       alignItems: 'flex-start',
-      pointerEvents: 'box-none',
     },
     reversedSegment: { alignItems: 'flex-end' },
     lyric: {
       ...scaleType(typography.lyric),
       maxWidth: '100%',
       color: colors.text,
-      pointerEvents: 'none',
     },
     chord: {
       ...chordType,
@@ -71,6 +68,7 @@ export function createLineStyles(colors: Colors, textSize: number) {
     // The target overhangs the label without taking room. It grows towards the
     // next chord, which lies above it, so it never covers another chord.
     chordTarget: {
+      zIndex: 1,
       paddingVertical: targetPadding,
       marginVertical: -targetPadding,
       marginLeft: -CHORD_PADDING,
@@ -83,6 +81,7 @@ export function createLineStyles(colors: Colors, textSize: number) {
       paddingLeft: CHORD_TARGET_OVERHANG,
       marginLeft: chordInset,
     },
+    chordStack: { zIndex: 1 },
     chordRun: { columnGap: spacing.xl * scale, rowGap: spacing.sm },
     bars: { alignItems: 'stretch', rowGap: spacing.sm },
     bar: {

@@ -1,5 +1,10 @@
 import { useCallback, useRef, useState } from 'react'
-import type { FlatList, FlatListProps, LayoutChangeEvent } from 'react-native'
+import {
+  type FlatList,
+  type FlatListProps,
+  type LayoutChangeEvent,
+  useWindowDimensions,
+} from 'react-native'
 import {
   type AnimatedRef,
   type SharedValue,
@@ -14,6 +19,7 @@ export interface SheetScroll {
   listRef: AnimatedRef<FlatList<Line>>
   offset: SharedValue<number>
   contentHeight: SharedValue<number>
+  /** The list's own size; the window's until it has been laid out. */
   viewport: { width: number; height: number }
   /** For the list. */
   listProps: Pick<
@@ -38,7 +44,9 @@ export function useSheetScroll(): SheetScroll {
   const listRef = useAnimatedRef<FlatList<Line>>()
   const offset = useSharedValue(0)
   const contentHeight = useSharedValue(0)
-  const [viewport, setViewport] = useState({ width: 0, height: 0 })
+  const [viewport, setViewport] = useState<SheetScroll['viewport']>(
+    useWindowDimensions(),
+  )
   const animated = !useReducedMotion()
   const lastDragMs = useRef(0)
   /** A line beyond those laid out so far, which is approached as the list grows. */

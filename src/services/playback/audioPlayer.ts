@@ -9,7 +9,7 @@ export interface RecordingRequest {
   /** Called about twenty times a second. */
   onPosition: (positionSec: number) => void
   onEnd: () => void
-  /** A call, another app or unplugged headphones stopped the sound. */
+  /** A call or another app stopped the sound or, on iOS, headphones were unplugged. */
   onInterruption: () => void
 }
 

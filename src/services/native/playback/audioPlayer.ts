@@ -14,6 +14,7 @@ import { convertPathToFileUri } from '../fileUri'
 /** The recording is held decoded: five stereo minutes take 77 MB at this rate. */
 const SAMPLE_RATE = 32_000
 const POSITION_INTERVAL_MS = 50
+const IDLE_TIMEOUT_MS = 1000
 
 interface Output {
   context: AudioContext
@@ -54,9 +55,21 @@ export function createNativeAudioPlayer(): AudioPlayer {
   let sampleSource: AudioBufferSourceNode | null = null
   /** Grows with each stop, so that a sound that was still starting stays silent. */
   let stopCount = 0
+  let idleTimer: ReturnType<typeof setTimeout> | undefined
+  let suspension: Promise<void> | undefined
+
+  /** A running context renders silence, which keeps a locked phone awake. */
+  function suspendWhenIdle(): void {
+    clearTimeout(idleTimer)
+    if (!output) return
+    idleTimer = setTimeout(() => {
+      suspension = output?.context.suspend().catch(console.warn)
+    }, IDLE_TIMEOUT_MS)
+  }
 
   function stop(): void {
     stopCount++
+    suspendWhenIdle()
     disposeSource(recordingSource)
     disposeSource(sampleSource)
     activeRequest = recordingSource = sampleSource = null
@@ -70,6 +83,7 @@ export function createNativeAudioPlayer(): AudioPlayer {
 
   /** Listening leaves the session in its recording category, so each sound claims it anew. */
   async function activateOutput(): Promise<AudioContext> {
+    clearTimeout(idleTimer)
     AudioManager.setAudioSessionOptions({
       iosCategory: 'playback',
       iosMode: 'default',
@@ -77,6 +91,7 @@ export function createNativeAudioPlayer(): AudioPlayer {
     AudioManager.observeAudioInterruptions(true)
     output ??= openOutput(handleInterruption)
     const { context } = output
+    await suspension
     await AudioManager.setAudioSessionActivity(true)
     if (output?.context === context) await context.resume()
     return context
@@ -136,12 +151,16 @@ export function createNativeAudioPlayer(): AudioPlayer {
       disposeSource(sampleSource)
       sampleSource = context.createBufferSource()
       sampleSource.buffer = buffer
+      sampleSource.onEnded = () => {
+        if (!activeRequest) suspendWhenIdle()
+      }
       sampleSource.connect(context.destination)
       sampleSource.start(context.currentTime)
     },
 
     async release() {
       stop()
+      clearTimeout(idleTimer)
       decoded = null
       if (!output) return
       const { context, unsubscribe } = output
