@@ -49,6 +49,20 @@ test('chords never overlap or leave a narrow screen', async ({ page }) => {
   }
 })
 
+test('a chord after the last word stands level with the other chords', async ({
+  page,
+}) => {
+  const song = buildSong('[C]my fears [D]relieved')
+  song.lines[0].placements[1].characterOffset = 'relieved'.length
+  await openSheet(page, {
+    songs: [song],
+    settings: { defaultInstrument: 'off' },
+  })
+  const getChordTop = async (name) =>
+    (await getButton(page, name).boundingBox()).y
+  expect(await getChordTop('D major')).toBe(await getChordTop('C major'))
+})
+
 test('the mark follows the real recording', async ({ page }) => {
   await openSheet(page, createRecordingSeed(longSong))
   await getButton(page, 'Play recording').click()

@@ -33,9 +33,10 @@ export function LyricWords({
     hasSpace: boolean,
     key: string | number,
   ): ReactElement {
+    // Empty text has no height, so a chord after the last word would sink onto the lyric.
     const lyric = (
       <Text key={key} style={styles.lyric}>
-        {hasSpace ? text + WORD_SPACE : text}
+        {hasSpace || text === '' ? text + WORD_SPACE : text}
       </Text>
     )
     if (placements.length === 0) return lyric
