@@ -10,6 +10,12 @@ import { createFakeServices } from '../fakes/createFakeServices'
 
 configure({ asyncUtilTimeout: 15_000 })
 
+// The whole app also updates from timers and the database, outside any `act`.
+// Tests wait for what they expect, so React's warning about that does not apply.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
+})
+
 /** Starts the whole app on a fake device that holds `seed`, and returns its services. */
 export async function renderApp({
   seed = null,

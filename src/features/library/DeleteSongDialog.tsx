@@ -1,7 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Dialog } from '@/components/Dialog'
+import { ConfirmationDialog } from '@/components/ConfirmationDialog'
 import { showError } from '@/components/toast'
 import { deleteSong } from '@/database/songs'
 import type { Song } from '@/domain/sheet/model'
@@ -18,7 +17,7 @@ export function DeleteSongDialog({
   onDeleted,
   onClose,
 }: DeleteSongDialogProps): ReactElement {
-  const { t } = useTranslation(['library', 'common'])
+  const { t } = useTranslation('library')
   const { database } = useRuntime()
 
   function confirmDeletion(): void {
@@ -31,9 +30,7 @@ export function DeleteSongDialog({
   }
 
   return (
-    <Dialog
-      icon={Trash}
-      tone="danger"
+    <ConfirmationDialog
       title={t('deleteSong.title', { title: song.title })}
       message={
         song.recordingId
@@ -41,14 +38,7 @@ export function DeleteSongDialog({
           : t('deleteSong.message')
       }
       onClose={onClose}
-      actions={[
-        { label: t('common:cancel'), variant: 'secondary', onPress: onClose },
-        {
-          label: t('common:delete'),
-          variant: 'danger',
-          onPress: confirmDeletion,
-        },
-      ]}
+      onConfirm={confirmDeletion}
     />
   )
 }

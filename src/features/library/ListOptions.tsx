@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
 import { BottomSheet } from '@/components/BottomSheet'
-import { Dialog } from '@/components/Dialog'
+import { ConfirmationDialog } from '@/components/ConfirmationDialog'
 import { ListRow } from '@/components/ListRow'
 import { Section } from '@/components/Section'
 import { SegmentedControl } from '@/components/SegmentedControl'
@@ -88,7 +88,7 @@ function DeleteFolderDialog({
   folder: Folder
   onClose: () => void
 }): ReactElement {
-  const { t } = useTranslation(['library', 'common'])
+  const { t } = useTranslation('library')
   const { database } = useRuntime()
   function confirmDeletion(): void {
     database
@@ -96,20 +96,11 @@ function DeleteFolderDialog({
       .then(onClose, showError)
   }
   return (
-    <Dialog
-      icon={Trash}
-      tone="danger"
+    <ConfirmationDialog
       title={t('folder.deleteTitle', { name: folder.name })}
       message={t('folder.deleteMessage')}
       onClose={onClose}
-      actions={[
-        { label: t('common:cancel'), variant: 'secondary', onPress: onClose },
-        {
-          label: t('common:delete'),
-          variant: 'danger',
-          onPress: confirmDeletion,
-        },
-      ]}
+      onConfirm={confirmDeletion}
     />
   )
 }
