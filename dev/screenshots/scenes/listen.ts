@@ -126,7 +126,9 @@ export const scenes: Scene[] = [
       await clickButton(page, 'Discard recording')
       await capture('listen-discard')
       await clickButton(page, 'Keep listening')
+      const lastChunk = page.waitForResponse(/index=9/)
       await playAudio(page, 247)
+      await lastChunk
       await capture('listen-last-seconds')
       await clickButton(page, 'Stop listening')
       await page.getByRole('textbox', { name: 'Title' }).waitFor()

@@ -14,7 +14,7 @@ export interface LiveDisplay extends LiveState {
   lastSoundSec: number
   /** Oldest first. */
   recentChords: string[]
-  /** The lyric lines so far. Null until a word is recognized. */
+  /** The latest lyric lines. Null until a word is recognized. */
   sheet: SongDocument | null
 }
 
@@ -22,6 +22,8 @@ const LEVEL_COUNT = 9
 const RECENT_CHORD_COUNT = 4
 const QUIET_LEVEL = 0.1
 const LIVE_TEXT_SIZE = 16
+/** About one chunk. Each result draws these lines anew, while capture needs the thread. */
+const LIVE_LINE_COUNT = 10
 
 export const INITIAL_LIVE_DISPLAY: LiveDisplay = {
   chord: null,
@@ -76,6 +78,6 @@ export function buildLiveSheet(
   )
   return {
     song: { ...song, textSize: LIVE_TEXT_SIZE },
-    lines: lines.filter(({ kind }) => kind === 'lyric'),
+    lines: lines.filter(({ kind }) => kind === 'lyric').slice(-LIVE_LINE_COUNT),
   }
 }
