@@ -231,7 +231,10 @@ components:
         updatedAt:
           type: string
           format: date-time
-          description: Kept to the millisecond.
+          description: >-
+            Kept to the millisecond. A user's edit advances it by at least
+            10 ms, and an automatic write by 1 ms. The server replaces a time
+            more than 5 minutes ahead.
         deviceId: { type: string, minLength: 1, maxLength: 128 }
         deleted: { type: boolean }
         data:

@@ -28,6 +28,8 @@ CREATE TABLE records (
     -- JSON that the server never queries. jsonb would rewrite its numbers.
     data       text             NOT NULL,
     version    bigint           NOT NULL,
+    -- The timestamps that the server replaced for devices whose clocks are ahead.
+    corrections jsonb,
     PRIMARY KEY (id, type, account_id)
 );
 CREATE UNIQUE INDEX records_by_version ON records (account_id, version);

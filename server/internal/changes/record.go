@@ -46,8 +46,8 @@ type Record struct {
 	Deleted   bool
 	Data      json.RawMessage
 	Version   int64 // Position in the account's history, assigned by the server.
-	// CorrectedStamp identifies the last push whose time the server replaced.
-	CorrectedStamp string
+	// Corrections has at most one entry per device, the most recent first.
+	Corrections []Correction
 }
 
 // SizeBytes is what the record counts against the account's quota.

@@ -2,11 +2,8 @@ package changes
 
 import (
 	"cmp"
-	"fmt"
 	"time"
 )
-
-const maxClockSkew = 5 * time.Minute
 
 // resolution is what a push does to an account.
 type resolution struct {
@@ -32,19 +29,15 @@ func resolveConflicts(pushed []Record, stored map[Key]Record, now time.Time) res
 		return record, found
 	}
 
-	for _, record := range pushed {
-		current, exists := findCurrent(record.Key)
-		record.CorrectedStamp = current.CorrectedStamp
-		// A repeated push must not get a second, later time: it would beat the edits made since the first.
-		isRepeated := current.CorrectedStamp != "" && current.CorrectedStamp == formatStamp(record)
-		if record.UpdatedAt.After(now.Add(maxClockSkew)) {
-			record.CorrectedStamp = formatStamp(record)
-			record.UpdatedAt = clampTimestamp(now, current)
+	for _, sent := range pushed {
+		current, exists := findCurrent(sent.Key)
+		record, isStale := correctTimestamp(sent, current, now)
+		if !record.UpdatedAt.Equal(sent.UpdatedAt) {
 			result.storedAsSent = false
 		}
 		if song, _ := findCurrent(Key{Song, record.SongID}); song.Deleted {
 			record, result.storedAsSent = song, false
-		} else if isRepeated || (exists && !replaces(record, current)) {
+		} else if isStale || (exists && !replaces(record, current)) {
 			record, result.storedAsSent = current, false
 		}
 		if _, seen := winners[record.Key]; !seen {
@@ -68,17 +61,4 @@ func replaces(pushed, current Record) bool {
 		return pushed.isSongTombstone()
 	}
 	return cmp.Or(pushed.UpdatedAt.Compare(current.UpdatedAt), cmp.Compare(pushed.DeviceID, current.DeviceID)) > 0
-}
-
-func formatStamp(record Record) string {
-	return fmt.Sprintf("%d %s", record.UpdatedAt.UnixMilli(), record.DeviceID)
-}
-
-// clampTimestamp replaces a time from a fast clock with the server's. The edit
-// stays later than current, which may itself be a few minutes ahead.
-func clampTimestamp(now time.Time, current Record) time.Time {
-	if current.UpdatedAt.Before(now) {
-		return now
-	}
-	return current.UpdatedAt.Add(time.Millisecond)
 }

@@ -131,6 +131,47 @@ func (s *contractSuite) TestRepeatedPushFromAFastClockDoesNotBeatALaterEdit() {
 	s.Equal([]string{`word {"text":"second"}`}, s.phone.pull())
 }
 
+func (s *contractSuite) TestRepeatedPushDoesNotBeatALaterEditFromAnotherFastClock() {
+	repeated := buildWord("word", "first").with("updatedAt", time.Now().Add(time.Hour))
+	s.phone.push(repeated)
+	s.tablet.push(buildWord("word", "second").with("deviceId", "b").with("updatedAt", time.Now().Add(time.Hour)))
+	s.phone.push(repeated)
+
+	s.Equal([]string{`word {"text":"second"}`}, s.phone.pull())
+}
+
+// pushFromFastClock returns the automatic write that its device would make next, and a user's edit of the stored record.
+func (s *contractSuite) pushFromFastClock() (automaticWrite, userEdit record) {
+	sentAt := time.Now().Add(time.Hour)
+	s.phone.push(buildWord("word", "first").with("updatedAt", sentAt))
+	storedAt := s.tablet.pullPage().Records[0].UpdatedAt
+	return buildWord("word", "automatic").with("updatedAt", sentAt.Add(time.Millisecond)),
+		buildWord("word", "edited").with("deviceId", "b").with("updatedAt", storedAt.Add(10*time.Millisecond))
+}
+
+func (s *contractSuite) TestAutomaticWriteFromAFastClockIsStored() {
+	automaticWrite, _ := s.pushFromFastClock()
+	s.phone.push(automaticWrite)
+
+	s.Equal([]string{`word {"text":"automatic"}`}, s.tablet.pull())
+}
+
+func (s *contractSuite) TestAutomaticWriteFromAFastClockLosesToAStoredEdit() {
+	automaticWrite, userEdit := s.pushFromFastClock()
+	s.tablet.push(userEdit)
+	s.phone.push(automaticWrite)
+
+	s.Equal([]string{`word {"text":"edited"}`}, s.phone.pull())
+}
+
+func (s *contractSuite) TestAutomaticWriteFromAFastClockAdvancesTheTimestampByOneMillisecond() {
+	automaticWrite, _ := s.pushFromFastClock()
+	storedAt := s.phone.pullPage().Records[0].UpdatedAt
+	s.phone.push(automaticWrite)
+
+	s.Equal(storedAt.Add(time.Millisecond), s.phone.pullPage().Records[0].UpdatedAt)
+}
+
 func (s *contractSuite) TestSongDeletionBeatsALaterEditAndPurgesTheSong() {
 	s.phone.push(buildSong("song", "Title").atSecond(9), buildWord("word", "x"))
 	s.phone.push(buildSong("song", "Title").atSecond(2).asDeleted())

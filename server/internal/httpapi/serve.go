@@ -8,7 +8,7 @@ import (
 	"time"
 )
 
-// Longer than any handler's own timeout, so that shutdown cuts no request short.
+// Longer than the default store and lyrics timeouts, and within the 30 s that Kubernetes allows.
 const shutdownTimeout = 25 * time.Second
 
 // Serve answers on listener until ctx ends, and then lets running requests finish.

@@ -3,6 +3,7 @@ package postgres
 import (
 	"context"
 	"database/sql"
+	"encoding/json"
 	"slices"
 
 	"gorm.io/gorm"
@@ -63,7 +64,7 @@ func (d *Database) DeleteAccount(ctx context.Context, owner identity.Identity) e
 	return err
 }
 
-const recordColumns = `r.type, r.id, r.song_id, r.updated_at, r.device_id, r.deleted, r.data, r.version, r.corrected_stamp`
+const recordColumns = `r.type, r.id, r.song_id, r.updated_at, r.device_id, r.deleted, r.data, r.version, r.corrections`
 
 // scanRecords reads rows that end with recordColumns and skips those with no
 // record. leading receives the columns before them.
@@ -77,29 +78,34 @@ func scanRecords(query *gorm.DB, leading ...any) ([]changes.Record, error) {
 	var (
 		records                          []changes.Record
 		recordType, id, songID, deviceID sql.NullString
-		correctedStamp                   sql.NullString
 		updatedAt                        sql.NullTime
 		deleted                          sql.NullBool
-		data                             []byte
+		data, corrections                []byte
 		version                          sql.NullInt64
 	)
-	destinations := slices.Concat(leading, []any{&recordType, &id, &songID, &updatedAt, &deviceID, &deleted, &data, &version, &correctedStamp})
+	destinations := slices.Concat(leading, []any{&recordType, &id, &songID, &updatedAt, &deviceID, &deleted, &data, &version, &corrections})
 	for rows.Next() {
 		if err := rows.Scan(destinations...); err != nil {
 			return nil, err
 		}
-		if version.Valid {
-			records = append(records, changes.Record{
-				Key:            changes.Key{Type: changes.RecordType(recordType.String), ID: id.String},
-				SongID:         songID.String,
-				UpdatedAt:      updatedAt.Time,
-				DeviceID:       deviceID.String,
-				Deleted:        deleted.Bool,
-				Data:           data,
-				Version:        version.Int64,
-				CorrectedStamp: correctedStamp.String,
-			})
+		if !version.Valid {
+			continue
 		}
+		record := changes.Record{
+			Key:       changes.Key{Type: changes.RecordType(recordType.String), ID: id.String},
+			SongID:    songID.String,
+			UpdatedAt: updatedAt.Time,
+			DeviceID:  deviceID.String,
+			Deleted:   deleted.Bool,
+			Data:      data,
+			Version:   version.Int64,
+		}
+		if corrections != nil {
+			if err := json.Unmarshal(corrections, &record.Corrections); err != nil {
+				return nil, err
+			}
+		}
+		records = append(records, record)
 	}
 	return records, rows.Err()
 }

@@ -23,14 +23,14 @@ FROM unnest(?::text[], ?::text[]) AS k (type, id),
 LATERAL (SELECT * FROM records WHERE id = k.id AND type = k.type AND account_id = ? LIMIT 1) r`
 
 const saveRecordsQuery = `
-INSERT INTO records (account_id, type, id, song_id, updated_at, device_id, deleted, data, version, corrected_stamp)
-SELECT ?::bigint, type, id, nullif(song_id, ''), updated_at, device_id, deleted, data, version, corrected_stamp
-FROM unnest(?::text[], ?::text[], ?::text[], ?::timestamptz[], ?::text[], ?::boolean[], ?::text[], ?::bigint[], ?::text[])
-    AS pushed (type, id, song_id, updated_at, device_id, deleted, data, version, corrected_stamp)
+INSERT INTO records (account_id, type, id, song_id, updated_at, device_id, deleted, data, version, corrections)
+SELECT ?::bigint, type, id, nullif(song_id, ''), updated_at, device_id, deleted, data, version, corrections
+FROM unnest(?::text[], ?::text[], ?::text[], ?::timestamptz[], ?::text[], ?::boolean[], ?::text[], ?::bigint[], ?::jsonb[])
+    AS pushed (type, id, song_id, updated_at, device_id, deleted, data, version, corrections)
 ON CONFLICT (id, type, account_id) DO UPDATE SET
     song_id = excluded.song_id, updated_at = excluded.updated_at, device_id = excluded.device_id,
     deleted = excluded.deleted, data = excluded.data, version = excluded.version,
-    corrected_stamp = excluded.corrected_stamp`
+    corrections = excluded.corrections`
 
 const deleteChildrenQuery = `
 WITH removed AS (DELETE FROM records WHERE account_id = ? AND song_id = ANY(?::text[]) RETURNING data)
@@ -55,7 +55,7 @@ func (t transaction) SaveRecords(records []changes.Record) error {
 		buildArray(records, func(r changes.Record) bool { return r.Deleted }),
 		buildArray(records, func(r changes.Record) string { return string(r.Data) }),
 		buildArray(records, func(r changes.Record) int64 { return r.Version }),
-		buildArray(records, func(r changes.Record) string { return r.CorrectedStamp }),
+		buildArray(records, func(r changes.Record) []changes.Correction { return r.Corrections }),
 	).Error
 }
 
