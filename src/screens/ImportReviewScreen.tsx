@@ -27,7 +27,9 @@ export function ImportReviewScreen({
   const [isConfirming, setIsConfirming] = useState(false)
   const isSaving = batchSave.fraction !== null
   const isBatch =
-    candidates.length + failures.length > 1 || batchSave.savedCount > 0
+    candidates.length + failures.length > 1 ||
+    batchSave.savedCount > 0 ||
+    isSaving
   const hasUnsavedWork =
     batchSave.isHeld || candidates.some(({ isCorrected }) => isCorrected)
   const isGuarded = isSaving || hasUnsavedWork

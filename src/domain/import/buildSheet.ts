@@ -45,6 +45,10 @@ function resolveWrittenKey(
 
 function buildSheet(source: SheetSource): ImportedSheet {
   assertWithinLimit(source.rows.length, 'songLineCount')
+  assertWithinLimit(
+    source.rows.reduce((length, { text }) => length + text.length, 0),
+    'songLength',
+  )
   const { rows, notation } = classifyRows(source.rows)
   const { metadata, body } = extractHeader(rows, source.metadata)
   const {

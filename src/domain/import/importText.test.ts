@@ -133,6 +133,10 @@ test('reads a song link inside a message', () => {
   expect(importDraft(`Try this: ${link}`).title).toBe('Linked')
 })
 
+test('reads a line of many directives', () => {
+  expect(listKinds(`${'{eoc} '.repeat(100_000)}[G]Sing`)).toEqual(['lyric'])
+})
+
 test.each([
   ['empty', ' \n '],
   ['unreadableLink', 'https://share.test/s#broken'],

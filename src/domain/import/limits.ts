@@ -8,12 +8,14 @@ export const LIMITS = {
   /** A whole library that Earsheet exported, which is read without interpreting it. */
   exportLength: { max: 10 * MEGABYTE, code: 'textTooLarge' },
   htmlLength: { max: 5 * MEGABYTE, code: 'htmlTooLarge' },
+  htmlLineCount: { max: 20_000, code: 'htmlTooLarge' },
   htmlDepth: { max: 2000, code: 'htmlTooLarge' },
   fileSize: { max: 30 * MEGABYTE, code: 'fileTooLarge' },
   pdfPageCount: { max: 50, code: 'tooManyPages' },
   pageFragmentCount: { max: 20_000, code: 'songTooLong' },
   songCount: { max: 5000, code: 'tooManySongs' },
   songLineCount: { max: 3000, code: 'songTooLong' },
+  songLength: { max: 300_000, code: 'songTooLong' },
   songWordCount: { max: 30_000, code: 'songTooLong' },
   /** Lines that `{chorus}` directives add to one file. */
   recalledLineCount: { max: 200_000, code: 'songTooLong' },

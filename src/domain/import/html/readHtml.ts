@@ -1,5 +1,6 @@
 import { ENGLISH_NOTATION } from '../chords/notation'
 import { readSpellings } from '../chords/spelling'
+import { assertWithinLimit } from '../limits'
 import { classifyRows } from '../rows/classifyRows'
 import { readFieldRow } from '../rows/fields'
 import { cleanArtist, cleanTitle, splitTitle } from '../rows/header'
@@ -21,6 +22,7 @@ const PART_OF_SHEET_TAG_PATTERN = /^(?:p|span|table|tbody|tr|td|li)$/
 const PART_OF_SHEET_NAME_PATTERN =
   /line|row|verse|chorus|bridge|paragraph|stanza|section/
 const LABEL_NAME_PATTERN = /label|comment|section-?(?:name|title)|heading/
+const MAX_SHEET_LINE_LENGTH = 2000
 const MAX_HEADER_LINE_COUNT = 40
 
 function toRow({ text, block }: HtmlLine): Row {
@@ -42,8 +44,12 @@ function toRow({ text, block }: HtmlLine): Row {
 /** The lines that hold chords together with lyrics, or failing that, several chords. */
 function findSheetLines(lines: HtmlLine[]): HtmlLine[] {
   const filledLines = lines.filter(
-    ({ text, block }) => text.trim() !== '' && block.tag !== 'li',
+    ({ text, block }) =>
+      text.trim() !== '' &&
+      text.length <= MAX_SHEET_LINE_LENGTH &&
+      block.tag !== 'li',
   )
+  assertWithinLimit(filledLines.length, 'htmlLineCount')
   const { rows, sourceIndexes } = classifyRows(filledLines.map(toRow))
   const pairedLines = rows.flatMap((row, index) => {
     if (row.kind === 'inline' && row.chords.length > 0)

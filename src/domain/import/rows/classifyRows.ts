@@ -103,6 +103,7 @@ function classifyLabeledRow(
 }
 
 function isSungRatherThanPlayed(
+  text: string,
   chordRow: ChordRow,
   isBelowChords: boolean,
   context: SheetContext,
@@ -111,9 +112,15 @@ function isSungRatherThanPlayed(
   const { system } = context.notation
   const hasSyllables =
     system === 'solfege' ||
-    chordRow.chordTokens.some(({ text }) => !/^[A-H]m?$/.test(text))
+    chordRow.chordTokens.some((token) => !/^[A-H]m?$/.test(token.text))
+  // As in "B-A-D".
+  const isSpelledOut = chordRow.chords.length > 2 && !/\s/.test(text)
   const isRefrain = system === 'solfege' && isOneRepeatedChord(chordRow)
-  return context.hasMarkedChords || isRefrain || (isBelowChords && hasSyllables)
+  return (
+    context.hasMarkedChords ||
+    isRefrain ||
+    (isBelowChords && (hasSyllables || isSpelledOut))
+  )
 }
 
 function classifyRow(
@@ -145,7 +152,11 @@ function classifyRow(
     return [{ kind: 'fields', text, fields }]
   }
   const sectionName = inline ? null : readSectionName(text)
-  if (sectionName && !(label && readChords(label.rest, context))) {
+  if (
+    sectionName &&
+    (/^(?:verse|chorus) [A-C]$/i.test(text) ||
+      !(label && readChords(label.rest, context)))
+  ) {
     return [{ kind: 'section', text: sectionName }]
   }
   const labeled = label && classifyLabeledRow(row, label, context)
@@ -163,7 +174,8 @@ function classifyRow(
     readChordRow(row.text, tokens, notation)
   if (
     chordRow &&
-    (row.isTagged || !isSungRatherThanPlayed(chordRow, isBelowChords, context))
+    (row.isTagged ||
+      !isSungRatherThanPlayed(text, chordRow, isBelowChords, context))
   ) {
     return [createChords(row, chordRow, true)]
   }

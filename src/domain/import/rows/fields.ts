@@ -27,9 +27,9 @@ const CARDINALS =
   'one two three four five six seven eight nine ten eleven'.split(' ')
 
 const TITLE_PATTERN =
-  /^(?:title|song|song title|song name|t[ií]tulo|titre|titel|titolo|название) ?[:：] ?(.+)$/i
+  /^(?:title|song|song title|song name|t[ií]tulo|titre|titel|titolo|название)(?: ?[:：] ?|(?<=title) - )(.+)$/i
 const ARTIST_PATTERN =
-  /^(?:(?:artist|artista|artiste|band|singer|interpret|int[eé]rprete|исполнитель|by) ?[:：]|(?:performed|recorded|as sung) by:?) ?(.+)$/i
+  /^(?:(?:artist|artista|artiste|band|singer|interpret|int[eé]rprete|исполнитель|by) ?[:：]|artist -|(?:performed|recorded|as sung) by:?) ?(.+)$/i
 const KEY_PATTERN =
   /^(?:key|tom|tono|tonalidad|tonalidade|tonalit[éà]|tonart|тональность)(?: ?[:：=-] ?| of:? | )([^(]{1,16})(?:\(.*)?$/i
 const CAPO_NAME =
@@ -47,10 +47,10 @@ const CAPO_INSTRUCTION_PATTERN =
 const TEMPO_PATTERN =
   /^(?:(?:tempo|bpm)[ :：=-]*(?:[♩q] ?= ?|~|ca?\. ?)?|♩ ?= ?)(\d{2,3})(?:\.\d+)?(?: ?bpm)?$|^(\d{2,3}) ?bpm$/i
 const NOTE_PATTERN =
-  /^(?:(?:tuning|afina[cç](?:ão|ión)|stimmung|time|time signature|tempo|key|original key|capo|flow|album|year|author|composer|writer|words|music|lyrics|copyright|ccli|difficulty|strum(?:ming)?(?: pattern)?|pattern|rhythm|chords(?: used)?|acordes|notes?|source|genre|keywords|topic|duration|book|number) ?#?[:：]|(?:standard|drop d|open [a-g]) tuning|tuning [a-g]|(?:tabbed|transcribed|written|arranged|chords|words and music|words & music|music|lyrics) by\b|©|\(c\) \d|copyright \d|ccli\b|https?:\/\/\S+$|www\.\S+$)/i
+  /^(?:(?:tuning|afina[cç](?:ão|ión)|stimmung|time|time signature|tempo|key|original key|capo|flow|album|year|author|composer|writer|words|music|lyrics|copyright|ccli|difficulty|strum(?:ming)?(?: pattern)?|pattern|rhythm|chords(?: used)?|acordes|notes?|source|genre|keywords|topic|duration|book|number) ?#?[:：]|chord (?:shapes|fingerings|diagrams):?$|chords used$|(?:standard|drop d|open [a-g]) tuning|tuning [a-g]|(?:tabbed|transcribed|written|arranged|chords|words and music|words & music|music|lyrics) by\b|©|\(c\) \d|copyright \d|ccli\b|https?:\/\/\S+$|www\.\S+$)/i
 const IGNORED_PATTERN = /^sounds in \S+$/i
 const FIELD_HINT_PATTERN =
-  /[:：©♩]|key|[ck]apo|cejilla|капо|tempo|bpm|tuning| by|ccli|copyright|www\.|\(c\)|^to[mn]/i
+  /[:：©♩]|^(?:title|artist|chord)|key|[ck]apo|cejilla|капо|tempo|bpm|tuning| by|ccli|copyright|www\.|\(c\)|^to[mn]/i
 const SEPARATOR_PATTERN =
   / [·•|] |(?:[,;]| [-–/]| ) ?(?=(?:key|capo|tempo|time|bpm|tuning)(?::| - | \d))|[,;] (?=\d+ ?bpm)|(?<=key.{1,20}) \((?=capo)| (?=capotraste)|(?<=[^:\s])(?<!key|capo|tempo) {3,}/i
 

@@ -126,7 +126,9 @@ function findNameRows(rows: ClassifiedRow[]): ClassifiedRow[] {
     return block.slice(0, block.length > 3 ? 1 : 3)
   // Here the rows could as well be the first lyrics, so they must look like names.
   if (touchesChords || followsFields || block.length > 2) {
-    return block.length <= 3 && texts.every(isTitleCase) && texts[0].length > 1
+    return block.length <= 3 &&
+      texts.every(isTitleCase) &&
+      /\S{3}/.test(texts[0])
       ? block
       : []
   }

@@ -17,9 +17,9 @@ const SECTION_NAMES = [
 const QUALIFIER =
   '(?:(?:\\d(?:st|nd|rd|th|\\.|º|ª|°)?|first|second|third|last|final|guitar|piano|bass|sax) )?'
 const NUMBER =
-  '(?: ?(?:\\d{1,2}[a-c]?|[ivx]{1,4}|one|two|three|four|five|[a-d](?=:)))?'
+  '(?: ?(?:\\d{1,2}[a-c]?|[ivx]{1,4}|one|two|three|four|five|(?<=verse |chorus )[a-c]))?'
 const REPEAT_COUNT = '(?:[x×] ?\\d{1,2}|\\d{1,2} ?[x×])'
-const NOTE = `(?: ?(?:${REPEAT_COUNT}|\\([^()]{1,30}\\)))?`
+const NOTE = `(?:(?: -)? ?(?:${REPEAT_COUNT}|\\([^()]{1,30}\\)))?`
 const SECTION = `${QUALIFIER}(?:${SECTION_NAMES})${NUMBER}${NOTE}`
 
 const SECTION_PATTERN = new RegExp(

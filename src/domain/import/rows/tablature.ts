@@ -1,7 +1,7 @@
 import { readSpellings } from '../chords/spelling'
 import { MAX_LABEL_LENGTH } from '../limits'
 
-const RULE_PATTERN = /^[-=_*~#─━–—]{3,}$/
+const RULE_PATTERN = /^(?:[-=_*~#─━–—] ?){3,}$/
 const MIN_DASH_COUNT = 4
 const STRING_NAME_PATTERN = /^[A-H][#b]?/
 /** Beat marks and string ends above or below a staff. */
@@ -24,6 +24,7 @@ function countMatches(text: string, pattern: RegExp): number {
 
 /** Mostly dashes and frets, unlike "G---- C----", where dashes hold a chord. */
 function isStringRow(text: string): boolean {
+  if (/^[A-Ha-h]?\|-\d/.test(text)) return true
   if (!/[-–—]{2}|—|\d-\d{1,2}-\d/.test(text)) return false
   const staff = text.replace(STRING_NAME_PATTERN, '')
   const hasFrets = /[-–—|(/\\][\dx]/.test(staff)
@@ -46,7 +47,9 @@ export function isFretsRow(text: string): boolean {
 /** "G 320003", "D/F#: 2-0-0-2-3-2" or "Am = x 0 2 2 1 0". */
 function isFingeringRow(text: string): boolean {
   if (!/[\dxX][-., ]{0,2}[\dxX]/.test(text)) return false
-  const [name, ...rest] = text.split(/[\s:=]+/).filter((word) => word !== '-')
+  const [name, ...rest] = text
+    .split(/[\s:=]+/)
+    .filter((word) => !/^-+$/.test(word))
   if (!readSpellings(name.replace(/^\[|[\]*]$/g, ''))) return isFretsRow(text)
   const isFollowedByLyric =
     /^[a-z]{2}/.test(rest[1] ?? '') && /^\d{4}$/.test(rest[0])

@@ -79,6 +79,7 @@ export function splitDirectives(line: string): (Directive | string)[] {
   }
   const parts: (Directive | string)[] = []
   let text = ''
+  let hasText = false
   line.split(/(\{[^{}]*\})/).forEach((part, position) => {
     const directive =
       position % 2 === 1 ? readDirective(part.slice(1, -1)) : null
@@ -88,14 +89,16 @@ export function splitDirectives(line: string): (Directive | string)[] {
         /^[se]oh$/.test(directive.name))
     if (!directive || !isKnown) {
       text += part
-    } else if (text.trim() === '' || !directive.name.startsWith('end_of_')) {
+      hasText ||= part.trim() !== ''
+    } else if (!hasText || !directive.name.startsWith('end_of_')) {
       parts.push(directive)
     } else {
       parts.push(text, directive)
       text = ''
+      hasText = false
     }
   })
-  return text.trim() === '' ? parts : [...parts, text]
+  return hasText ? [...parts, text] : parts
 }
 
 /** The label of `{start_of_verse: Verse 1}` or `{start_of_verse label="Verse 1"}`. */
