@@ -1,5 +1,5 @@
 import type { Song, SongDocument } from '@/domain/sheet/model'
-import type { SqlConnection } from '@/services/sqlConnection'
+import type { SqlConnection, SqlRow } from '@/services/sqlConnection'
 import { loadLines, saveLineChanges } from './lines'
 import { parseSongRow, toSongRow } from './songRows'
 import type { Transaction } from './transaction'
@@ -45,9 +45,15 @@ export async function updateSong(
 ): Promise<void> {
   const song = await loadSong(transaction, songId)
   if (!song) throw new SongNotFoundError(songId)
-  const updatedSong = { ...song, ...changes }
-  if (Object.keys(getChangedFields(song, updatedSong)).length === 0) return
-  await transaction.saveRecords('song', [toSongRow(updatedSong)])
+  // A value from a newer version loads as a default, which must not be written back.
+  const changedColumns = getChangedFields(
+    toSongRow(song),
+    toSongRow({ ...song, ...changes }),
+  )
+  if (Object.keys(changedColumns).length === 0) return
+  await transaction.saveRecords('song', [
+    { ...(changedColumns as SqlRow), id: songId },
+  ])
 }
 
 /**
@@ -86,15 +92,18 @@ export async function purgeSongContent(
     await transaction.execute(`DELETE FROM ${table} WHERE songId = ?`, [songId])
   }
   await transaction.execute(
-    "UPDATE songs SET title = '', artist = '' WHERE id = ?",
+    "UPDATE songs SET title = '', artist = '', unknownFields = NULL WHERE id = ?",
     [songId],
   )
 }
 
-function getChangedFields(previous: Song, next: Song): Partial<Song> {
+function getChangedFields<Fields extends object>(
+  previous: Fields,
+  next: Fields,
+): Partial<Fields> {
   return Object.fromEntries(
     Object.entries(next).filter(
-      ([field, value]) => previous[field as keyof Song] !== value,
+      ([field, value]) => previous[field as keyof Fields] !== value,
     ),
-  )
+  ) as Partial<Fields>
 }

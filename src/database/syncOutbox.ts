@@ -15,6 +15,7 @@ interface StoredRow extends Record<string, unknown> {
   songId?: string
   updatedAt: number
   deleted: number
+  unknownFields: string | null
 }
 
 /** Null stands for the folders and entitlements, and comes first. */
@@ -29,14 +30,21 @@ export async function listOutboxSongIds(
 }
 
 function convertRowToRecord(type: SyncRecordType, row: StoredRow): SyncRecord {
-  const { id, songId = null, updatedAt, deleted, ...data } = row
+  const {
+    id,
+    songId = null,
+    updatedAt,
+    deleted,
+    unknownFields,
+    ...fields
+  } = row
   return purgeDeletedContent({
     type,
     id,
     songId,
     updatedAtMs: updatedAt,
     deleted: deleted === 1,
-    data,
+    data: { ...(JSON.parse(unknownFields ?? '{}') as object), ...fields },
   })
 }
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check'
 import { openMemoryConnection } from '../../dev/sqlite/memoryConnection'
 import { openDatabase } from './database'
-import { countWaitingChanges } from './syncOutbox'
+import { updateSong } from './songs'
+import { countWaitingChanges, loadOutboxRecords } from './syncOutbox'
 import { applyPulledRecords } from './syncRecords'
 
 let database
@@ -48,10 +49,47 @@ test('a word may arrive before its song', async () => {
   })
 })
 
-test('a field from a newer version is ignored', async () => {
-  expect(await pullWord({ text: 'word', stress: 2 })).not.toHaveProperty(
-    'stress',
-  )
+describe('data from a newer version', () => {
+  const loadSentData = async () =>
+    (
+      await database.read((connection) => loadOutboxRecords(connection, 'song'))
+    )[0].data
+
+  test('an edit sends an unknown field back', async () => {
+    const unknownFields = { stress: 0.1 + 0.2, notes: { 'a.b': ['é', null] } }
+    await pullWord({ text: 'word', ...unknownFields })
+
+    await database.write((transaction) =>
+      transaction.saveRecords('word', [
+        { id: 'word', songId: 'song', text: 'edited' },
+      ]),
+    )
+
+    expect(await loadSentData()).toMatchObject({
+      text: 'edited',
+      ...unknownFields,
+    })
+  })
+
+  test('an edit of a song sends an unknown value back', async () => {
+    await pullWord(
+      { diagramMode: 'banjo' },
+      { type: 'song', id: 'song', songId: null },
+    )
+
+    await database.write((transaction) =>
+      updateSong(transaction, 'song', { title: 'Edited' }),
+    )
+
+    expect(await loadSentData()).toMatchObject({
+      title: 'Edited',
+      diagramMode: 'banjo',
+    })
+  })
+
+  test('a known field is not stored twice', async () => {
+    expect((await pullWord({ text: 'word' })).unknownFields).toBeNull()
+  })
 })
 
 test('a record type from a newer version is ignored', async () => {

@@ -22,10 +22,25 @@ const ENVELOPE_PATHS: Partial<Record<string, string>> = {
   deleted: '$.deleted',
 }
 
+interface Column {
+  name: string
+  type: string
+}
+
+/** The SQL expression that reads `column` from `value`, a `SyncRecord` as JSON. */
+function formatColumnValue(column: Column, columns: Column[]): string {
+  if (column.name !== 'unknownFields') {
+    const path = ENVELOPE_PATHS[column.name] ?? `$.data.${column.name}`
+    return `CAST(value ->> '${path}' AS ${column.type})`
+  }
+  const knownPaths = columns.map(({ name }) => `'$.${name}'`).join(', ')
+  return `nullif(json_remove(value -> '$.data', ${knownPaths}), '{}')`
+}
+
 /**
  * Overwrites whole rows, except those with a change in the outbox and those of
- * a deleted song. No field can make it fail and so block sync: an unknown one
- * is ignored, CAST converts any value, and REPLACE gives a missing one its default.
+ * a deleted song. No field can make it fail and so block sync: an unknown one is
+ * set aside, CAST converts any value, and REPLACE gives a missing one its default.
  */
 async function replaceRows(
   connection: SqlConnection,
@@ -33,16 +48,13 @@ async function replaceRows(
   records: SyncRecord[],
 ): Promise<void> {
   const table = RECORD_TABLES[type]
-  const columns = await selectRows<{ name: string; type: string }>(
+  const columns = await selectRows<Column>(
     connection,
     'SELECT name, type FROM pragma_table_info(?)',
     [table],
   )
   const names = columns.map(({ name }) => `"${name}"`)
-  const values = columns.map(
-    (column) =>
-      `CAST(value ->> '${ENVELOPE_PATHS[column.name] ?? `$.data.${column.name}`}' AS ${column.type})`,
-  )
+  const values = columns.map((column) => formatColumnValue(column, columns))
   await connection.execute(
     `REPLACE INTO ${table} (${names.join(', ')})
      SELECT ${values.join(', ')} FROM json_each(?1)

@@ -13,4 +13,8 @@ export const createSyncTables = [
     cursor TEXT
   ) STRICT`,
   'INSERT INTO sync_state (id) VALUES (1)',
+  // A JSON object of the fields that a newer version of the app synced, and that have no column here.
+  ...['songs', 'lines', 'words', 'placements', 'folders', 'entitlements'].map(
+    (table) => `ALTER TABLE ${table} ADD COLUMN unknownFields TEXT`,
+  ),
 ]
