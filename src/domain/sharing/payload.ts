@@ -2,18 +2,27 @@ import { z } from 'zod'
 import { isChordSymbol } from '../music/chord'
 import { parseKey } from '../music/key'
 import type { DraftLine, SheetDraft } from '../sheet/draft'
-import {
-  LINE_KINDS,
-  type LineKind,
-  MAX_CAPO,
-  MAX_TITLE_LENGTH,
-} from '../sheet/model'
+import type { LineKind } from '../sheet/model'
 
 /** Printouts outlive releases: every release must read every earlier version. */
-export const PAYLOAD_VERSION = 1
+const PAYLOAD_VERSION = 1
 
-/** Every bar of a line is drawn, so a few bytes must not ask for thousands. */
+// These belong to the format, so they stay when the app's own limits change.
+const MAX_TITLE_LENGTH = 200
+const MAX_CAPO = 11
+const MAX_TEMPO = 999
+const LINE_KINDS = [
+  'lyric',
+  'chords',
+  'section',
+  'comment',
+  'tablature',
+  'blank',
+] as const
+
+// A line is drawn whole, so a few compressed bytes must not ask for thousands of views.
 const MAX_BAR_INDEX = 99
+const MAX_LINE_ITEM_COUNT = 300
 
 const indexSchema = z.int().nonnegative()
 
@@ -26,8 +35,8 @@ const chordSchema = z.tuple([
 
 const lineSchema = z
   .object({
-    words: z.array(z.string()),
-    chords: z.array(chordSchema),
+    words: z.array(z.string()).max(MAX_LINE_ITEM_COUNT),
+    chords: z.array(chordSchema).max(MAX_LINE_ITEM_COUNT),
     kind: z.enum(LINE_KINDS).optional(),
     text: z.string().optional(),
     bars: z.array(indexSchema.max(MAX_BAR_INDEX).nullable()).optional(),
@@ -47,13 +56,13 @@ export const payloadSchema = z.object({
     .refine((key) => parseKey(key) !== null)
     .nullable(),
   capo: indexSchema.max(MAX_CAPO),
-  tempo: z.number().positive().optional(),
+  tempo: z.number().min(1).max(MAX_TEMPO).optional(),
   lines: z.array(lineSchema),
 })
 
 export const newerPayloadSchema = z.object({ v: z.int().gt(PAYLOAD_VERSION) })
 
-export type SharedPayload = z.infer<typeof payloadSchema>
+type SharedPayload = z.infer<typeof payloadSchema>
 type PayloadLine = SharedPayload['lines'][number]
 
 /** A line states its kind only when its words and chords imply another. */
@@ -84,16 +93,23 @@ function toPayloadLine(line: DraftLine): PayloadLine {
   }
 }
 
+/** Resolves what another writer may state in conflict, so that the saved song equals its preview. */
 function toDraftLine(line: PayloadLine): DraftLine {
+  const { words, chords, bars } = line
+  const impliedKind = getImpliedKind(line)
+  const isTextLine = impliedKind === 'blank'
   return {
-    kind: line.kind ?? getImpliedKind(line),
-    text: line.text ?? '',
-    words: line.words.map((text) => ({ text })),
-    chords: line.chords.map(([wordIndex, symbol, characterOffset], index) => ({
+    kind: isTextLine ? (line.kind ?? 'blank') : impliedKind,
+    text: isTextLine ? (line.text ?? '') : '',
+    words: words.map((text) => ({ text })),
+    chords: chords.map(([wordIndex, symbol, characterOffset = 0], index) => ({
       symbol,
-      wordIndex,
-      characterOffset: characterOffset ?? 0,
-      barIndex: line.bars?.[index] ?? undefined,
+      wordIndex: words.length > 0 ? (wordIndex ?? 0) : null,
+      characterOffset: Math.min(
+        characterOffset,
+        words[wordIndex ?? 0]?.length ?? 0,
+      ),
+      barIndex: bars?.[index] ?? undefined,
     })),
   }
 }
@@ -105,7 +121,7 @@ export function createPayload(draft: SheetDraft): SharedPayload {
     artist: draft.artist.slice(0, MAX_TITLE_LENGTH),
     key: draft.key,
     capo: draft.capo,
-    tempo: draft.tempo || undefined,
+    tempo: draft.tempo ? Math.min(draft.tempo, MAX_TEMPO) : undefined,
     lines: draft.lines.map(toPayloadLine),
   }
 }

@@ -45,7 +45,7 @@ function receiveSong(draft) {
   })
 }
 
-// Printed codes hold these links: never edit version1.json.
+// Printed codes hold these links: never change or remove a case of version1.json.
 describe.each(goldenCases)(
   'version 1 with $name',
   ({ link, payload, draft }) => {
@@ -132,6 +132,18 @@ describe('encoding', () => {
   test('makes no link that a recipient would refuse for its size', () => {
     expect(createLink(buildSong('x'.repeat(MAX_PAYLOAD_BYTES)))).toBeNull()
   })
+
+  test('makes no link that a recipient would refuse for a long line', () => {
+    expect(createLink(buildSong('la '.repeat(301)))).toBeNull()
+  })
+
+  test('no link ends in a character that chat apps take for punctuation', () => {
+    const links = Array.from({ length: 1000 }, (_, index) =>
+      createLink(buildSong(`[C]Take ${index} ${'a'.repeat(index % 64)}`)),
+    )
+
+    expect(links.filter((link) => /[-_]$/.test(link))).toEqual([])
+  })
 })
 
 describe('decoding', () => {
@@ -156,6 +168,15 @@ describe('decoding', () => {
   test.each([
     ['no version', { v: undefined }],
     ['capo 12', { capo: 12 }],
+    ['a tempo of 1000', { tempo: 1000 }],
+    [
+      '301 words in a line',
+      { lines: [{ words: Array(301).fill('a'), chords: [] }] },
+    ],
+    [
+      '301 chords in a line',
+      { lines: [{ words: [], chords: Array(301).fill([null, 'C']) }] },
+    ],
     ['an unknown key', { key: 'H' }],
     ['an overlong title', { title: 'x'.repeat(201) }],
     ['markup as a chord', { lines: [{ words: ['a'], chords: [[0, '<b>']] }] }],
@@ -175,6 +196,28 @@ describe('decoding', () => {
     expect(
       decodeSongLink(wrapPayload({ ...VALID_PAYLOAD, ...fields })),
     ).toEqual({ status: 'unreadable' })
+  })
+
+  test.each([
+    [
+      'words make a line a lyric, whatever its stated kind',
+      { words: ['a'], chords: [], kind: 'section', text: 'Verse' },
+      { kind: 'lyric', text: '' },
+    ],
+    [
+      'a chord without a word index goes to the first word',
+      { words: ['a'], chords: [[null, 'C']] },
+      { chords: [{ wordIndex: 0 }] },
+    ],
+    [
+      'an offset past the word is the end of the word',
+      { words: ['ab'], chords: [[0, 'C', 9]] },
+      { chords: [{ characterOffset: 2 }] },
+    ],
+  ])('%s', (_name, line, expected) => {
+    const link = wrapPayload({ ...VALID_PAYLOAD, lines: [line] })
+
+    expect(decodeSongLink(link).draft.lines).toMatchObject([expected])
   })
 
   test('a later version asks for an update', () => {

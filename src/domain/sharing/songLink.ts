@@ -24,14 +24,24 @@ export type DecodedSongLink =
   | { status: 'unreadable' }
   | { status: 'newerVersion' }
 
-/** Returns null when the song exceeds `MAX_PAYLOAD_BYTES`. */
+/** Returns null when the song exceeds a limit of the format, so that every link is readable. */
 export function encodeSongLink(
   draft: SheetDraft,
   shareBaseUrl: string,
 ): string | null {
-  const bytes = utf8fromStringLoose(JSON.stringify(createPayload(draft)))
+  const payload = createPayload(draft)
+  if (!payloadSchema.safeParse(payload).success) return null
+  const fragment = writeFragment(JSON.stringify(payload))
+  return fragment && `${shareBaseUrl}/s#${fragment}`
+}
+
+function writeFragment(json: string): string | null {
+  const bytes = utf8fromStringLoose(json)
   if (bytes.length > MAX_PAYLOAD_BYTES) return null
-  return `${shareBaseUrl}/s#${toBase64url(deflate(bytes, { level: 9 }))}`
+  const fragment = toBase64url(deflate(bytes, { level: 9 }))
+  // Chat apps take a final - or _ for punctuation and cut it off the link.
+  // A space after the JSON changes the checksum, which ends the fragment.
+  return /[-_]$/.test(fragment) ? writeFragment(`${json} `) : fragment
 }
 
 /** The first song link in `text`, whether or not its payload is intact. */
