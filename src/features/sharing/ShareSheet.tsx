@@ -12,7 +12,7 @@ import { ButtonRow } from '@/components/ButtonRow'
 import { IconBadge } from '@/components/IconBadge'
 import { showError } from '@/components/toast'
 import { createDisplayedDraft } from '@/domain/sharing/displayedDraft'
-import { createQrCode } from '@/domain/sharing/qrCode'
+import { fitsQrCode } from '@/domain/sharing/qrCode'
 import { encodeSongLink } from '@/domain/sharing/songLink'
 import type { SongDocument } from '@/domain/sheet/model'
 import { useServices } from '@/runtime/hooks'
@@ -37,7 +37,7 @@ export function ShareSheet({
     () => encodeSongLink(createDisplayedDraft(document), shareBaseUrl),
     [document, shareBaseUrl],
   )
-  const code = useMemo(() => (link ? createQrCode(link) : null), [link])
+  const hasCode = link !== null && fitsQrCode(link)
   const excess = link ? 'tooLongForCode' : 'tooLongForLink'
 
   return (
@@ -53,13 +53,13 @@ export function ShareSheet({
         </AppText>
         {link && (
           <AppText color="textMuted" isCentered>
-            {t(code ? 'share.scanHint' : 'share.linkHint')}
+            {t(hasCode ? 'share.scanHint' : 'share.linkHint')}
           </AppText>
         )}
       </View>
-      {link && code ? (
+      {hasCode ? (
         <>
-          <SongCode link={link} moduleCount={code.moduleCount} />
+          <SongCode link={link} />
           <AppText variant="caption" color="textMuted" isCentered>
             {t('share.codeContents')}
           </AppText>

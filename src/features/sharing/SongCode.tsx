@@ -2,14 +2,12 @@ import { type ReactElement, useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
-import { QUIET_ZONE_MODULES } from '@/domain/sharing/qrCode'
+import { getMinModuleCount, QUIET_ZONE_MODULES } from '@/domain/sharing/qrCode'
 import { layout, lightColors, radii } from '@/theme/tokens'
 import { createUseStyles } from '@/theme/useTheme'
 
 interface SongCodeProps {
   link: string
-  /** Modules along one side of the code in byte mode, with the quiet zone. */
-  moduleCount: number
 }
 
 const MAX_SIZE = 520
@@ -20,11 +18,8 @@ const MIN_SIZE = 200
 /** The sheet's title, caption and buttons, which share the window with the code. */
 const RESERVED_HEIGHT = 280
 
-/** The library may pack the link one version smaller, which is four modules fewer. */
-const MODULES_PER_VERSION = 4
-
 /** Dark on white in both themes, because many readers ignore an inverted code. */
-export function SongCode({ link, moduleCount }: SongCodeProps): ReactElement {
+export function SongCode({ link }: SongCodeProps): ReactElement {
   const { t } = useTranslation('sharing')
   const styles = useStyles()
   const window = useWindowDimensions()
@@ -35,8 +30,6 @@ export function SongCode({ link, moduleCount }: SongCodeProps): ReactElement {
     Math.max(window.height - RESERVED_HEIGHT, MIN_SIZE),
     MAX_SIZE,
   )
-  const minCodeModuleCount =
-    moduleCount - 2 * QUIET_ZONE_MODULES - MODULES_PER_VERSION
   return (
     <View
       accessible
@@ -49,7 +42,7 @@ export function SongCode({ link, moduleCount }: SongCodeProps): ReactElement {
           value={shownLink}
           ecl="L"
           size={size}
-          quietZone={(QUIET_ZONE_MODULES * size) / minCodeModuleCount}
+          quietZone={(QUIET_ZONE_MODULES * size) / getMinModuleCount(shownLink)}
           color={lightColors.text}
           backgroundColor={lightColors.background}
         />
