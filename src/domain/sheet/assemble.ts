@@ -1,3 +1,4 @@
+import { attachByTime } from './attachByTime'
 import type { ChordPlacement, Line, Ordered, Word } from './model'
 import { compareOrder, sortPlacements } from './order'
 
@@ -17,30 +18,16 @@ export interface PlacementRecord {
   lineId: string
 }
 
-function findNearest<Item>(
+function findNearestByIndex<Item extends Ordered>(
   items: Item[],
-  getDistance: (item: Item) => number,
+  { index }: Ordered,
 ): Item | undefined {
+  const getDistance = (item: Item): number => Math.abs(item.index - index)
   let nearest = items[0]
   for (const item of items) {
     if (getDistance(item) < getDistance(nearest)) nearest = item
   }
   return nearest
-}
-
-function findNearestByIndex<Item extends Ordered>(
-  items: Item[],
-  { index }: Ordered,
-): Item | undefined {
-  return findNearest(items, (item) => Math.abs(item.index - index))
-}
-
-function findNearestByTime(lines: Line[], timeSec: number): Line | undefined {
-  return findNearest(
-    lines.filter((line) => line.startSec !== null),
-    ({ startSec, endSec }) =>
-      Math.max((startSec ?? 0) - timeSec, timeSec - (endSec ?? startSec ?? 0)),
-  )
 }
 
 function canHoldChords({ kind }: Line): boolean {
@@ -61,9 +48,7 @@ export function assembleLines(
   const lineRecordById = new Map(
     lineRecords.map((record) => [record.line.id, record]),
   )
-  const wordRecordById = new Map(
-    wordRecords.map((record) => [record.word.id, record]),
-  )
+  const wordById = new Map(wordRecords.map(({ word }) => [word.id, word]))
   const lineByWordId = new Map<string, Line>()
   const lines = lineRecords
     .filter((record) => !record.isDeleted)
@@ -72,17 +57,11 @@ export function assembleLines(
 
   /** When no candidate remains, the deleted line itself returns to hold the record. */
   function resolveLine(
-    lineId: string,
+    record: LineRecord,
     isCandidate: (line: Line) => boolean,
-    timeSec: number | null,
-  ): Line | undefined {
-    const record = lineRecordById.get(lineId)
-    if (!record) return undefined
+  ): Line {
     if (!record.isDeleted && canHoldChords(record.line)) return record.line
-    const candidates = lines.filter(isCandidate)
-    const nearest =
-      (timeSec === null ? undefined : findNearestByTime(candidates, timeSec)) ??
-      findNearestByIndex(candidates, record.line)
+    const nearest = findNearestByIndex(lines.filter(isCandidate), record.line)
     if (nearest) return nearest
     if (record.isDeleted) lines.push(record.line)
     record.isDeleted = false
@@ -90,26 +69,58 @@ export function assembleLines(
     return record.line
   }
 
+  function attachOrphan(placement: ChordPlacement, record: LineRecord): void {
+    const attached =
+      record.isDeleted && placement.timeSec !== null
+        ? attachByTime(
+            placement,
+            placement.timeSec,
+            lines.filter(canHoldChords),
+          )
+        : undefined
+    if (attached) {
+      attached.line.placements.push(attached.placement)
+      return
+    }
+    const line = resolveLine(record, canHoldChords)
+    const deletedWord = wordById.get(placement.wordId ?? '')
+    const word: Word | undefined = deletedWord
+      ? findNearestByIndex(line.words, deletedWord)
+      : line.words[0]
+    line.placements.push({
+      ...placement,
+      wordId: word?.id ?? null,
+      characterOffset: 0,
+    })
+  }
+
   for (const { word, lineId, isDeleted } of wordRecords) {
-    if (isDeleted) continue
-    const line = resolveLine(lineId, ({ kind }) => kind === 'lyric', null)
-    if (!line) continue
+    const record = lineRecordById.get(lineId)
+    if (isDeleted || !record) continue
+    const line = resolveLine(record, ({ kind }) => kind === 'lyric')
     line.kind = 'lyric'
     line.words.push(word)
     lineByWordId.set(word.id, line)
   }
   lines.forEach((line) => line.words.sort(compareOrder))
 
+  const orphans: [ChordPlacement, LineRecord][] = []
   for (const { placement, lineId } of placementRecords) {
+    const record = lineRecordById.get(lineId)
     const wordLine = lineByWordId.get(placement.wordId ?? '')
-    if (wordLine) {
-      wordLine.placements.push(placement)
-      continue
-    }
-    const line = resolveLine(lineId, canHoldChords, placement.timeSec)
-    const deletedWord = wordRecordById.get(placement.wordId ?? '')?.word
-    line?.placements.push(attachToNearestWord(placement, line, deletedWord))
+    const isOnChordLine =
+      placement.wordId === null &&
+      record?.isDeleted === false &&
+      record.line.kind === 'chords'
+    if (wordLine) wordLine.placements.push(placement)
+    else if (isOnChordLine) record.line.placements.push(placement)
+    else if (record) orphans.push([placement, record])
   }
+  // An orphan takes its position among the other chords, so they go first.
+  orphans.sort(
+    ([first], [second]) => (first.timeSec ?? 0) - (second.timeSec ?? 0),
+  )
+  for (const [placement, record] of orphans) attachOrphan(placement, record)
 
   for (const line of lines) {
     if (
@@ -122,17 +133,4 @@ export function assembleLines(
     line.placements = sortPlacements(line.placements, line.words)
   }
   return lines.sort(compareOrder)
-}
-
-function attachToNearestWord(
-  placement: ChordPlacement,
-  { words }: Line,
-  deletedWord: Word | undefined,
-): ChordPlacement {
-  const word = deletedWord
-    ? findNearestByIndex(words, deletedWord)
-    : findNearest(words, ({ startSec }) =>
-        Math.abs((startSec ?? 0) - (placement.timeSec ?? 0)),
-      )
-  return { ...placement, wordId: word?.id ?? null, characterOffset: 0 }
 }
