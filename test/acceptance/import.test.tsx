@@ -176,6 +176,18 @@ describe('one sheet', () => {
     expect(await loadLibrary(services)).toHaveLength(1)
   })
 
+  test('a file too large to copy is refused with the limit', async () => {
+    const services = await openImportTab()
+    services.sheetPicker.nextResult = {
+      status: 'picked',
+      items: [{ kind: 'oversizedFile', name: 'Gig.mov' }],
+    }
+    await pressControl('Open file')
+    expect(
+      await screen.findByText(/Files can be up to 30 MB/),
+    ).toBeOnTheScreen()
+  })
+
   test('a damaged PDF is named as the cause', async () => {
     await openFiles({ 'Hymns.pdf': '%PDF-1.7 cut short' })
     expect(

@@ -8,10 +8,10 @@ import type { SheetDraft } from '@/domain/sheet/draft'
 import { MAX_TITLE_LENGTH, type SongSource } from '@/domain/sheet/model'
 import type { Runtime } from '@/runtime/runtime'
 import { generateId } from '@/services/generateId'
-import type { InboxItem } from '@/services/inbox'
 import { isStorageFullError } from '@/services/storageFull'
 import {
   getInputName,
+  type ImportItem,
   type Original,
   type ReadContext,
   readInput,
@@ -33,7 +33,7 @@ export interface Candidate {
 
 export interface Failure {
   id: string
-  item: InboxItem
+  item: ImportItem
   code: ImportErrorCode | 'storageFull'
 }
 
@@ -58,7 +58,7 @@ export interface ImportState {
 export interface ImportSession {
   store: StoreApi<ImportState>
   /** Reads the items in turn and adds to what is under review. Never rejects. */
-  addItems: (items: InboxItem[]) => Promise<void>
+  addItems: (items: ImportItem[]) => Promise<void>
   retryFailure: (failure: Failure) => Promise<void>
   updateCandidate: (id: string, changes: Partial<Candidate>) => void
   removeCandidate: (id: string) => void
@@ -80,7 +80,7 @@ function getFailureCode(error: unknown): Failure['code'] {
 }
 
 /** A document is usually named after its song; a photo is not. */
-function getFallbackTitle(item: InboxItem, source: SongSource): string {
+function getFallbackTitle(item: ImportItem, source: SongSource): string {
   if (item.kind !== 'file' || source === 'photo') return ''
   return item.file.name
     .replace(/\.\w{1,8}$/, '')
@@ -98,12 +98,12 @@ export function createImportSession(
     pastedText: '',
   }))
   let controller = new AbortController()
-  let queue: InboxItem[] = []
+  let queue: ImportItem[] = []
   let fingerprints = new Set<string>()
   const temporaryPaths = new Set<string>()
 
   async function createCandidates(
-    item: InboxItem,
+    item: ImportItem,
     context: ReadContext,
   ): Promise<Candidate[]> {
     await context.reportProgress(0)
@@ -138,7 +138,7 @@ export function createImportSession(
   }
 
   async function readQueue(
-    items: InboxItem[],
+    items: ImportItem[],
     signal: AbortSignal,
   ): Promise<void> {
     // `items` grows when another share arrives meanwhile.
@@ -175,7 +175,7 @@ export function createImportSession(
     store.setState({ progress: null })
   }
 
-  async function addItems(items: InboxItem[]): Promise<void> {
+  async function addItems(items: ImportItem[]): Promise<void> {
     for (const item of items)
       if (item.kind === 'file') temporaryPaths.add(item.file.path)
     const isReading = queue.length > 0

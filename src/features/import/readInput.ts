@@ -11,8 +11,11 @@ import { assertWithinLimit } from '@/domain/import/limits'
 import type { RecognizedWord } from '@/domain/import/ocr/recognizedWord'
 import { decodeSongLink, findSongLink } from '@/domain/sharing/songLink'
 import { generateId } from '@/services/generateId'
+import type { PickedItem } from '@/services/import/sheetPicker'
 import type { InboxItem } from '@/services/inbox'
 import type { Services } from '@/services/types'
+
+export type ImportItem = InboxItem | PickedItem
 
 /** The file that a sheet was read from, to show beside it. */
 export interface Original {
@@ -120,26 +123,26 @@ async function readAddress(
 }
 
 /** The web address that `item` consists of, unless it is a song link. */
-export function getPageAddress(item: InboxItem): string | null {
+export function getPageAddress(item: ImportItem): string | null {
   return item.kind === 'text' && !findSongLink(item.text)
     ? findPageAddress(item.text)
     : null
 }
 
 /** The file name or web address by which the user knows `item`; empty for text. */
-export function getInputName(item: InboxItem): string {
+export function getInputName(item: ImportItem): string {
   if (item.kind === 'file') return item.file.name
-  return item.kind === 'unreadableFile'
-    ? item.name
-    : (getPageAddress(item) ?? '')
+  return 'name' in item ? item.name : (getPageAddress(item) ?? '')
 }
 
 export async function readInput(
-  item: InboxItem,
+  item: ImportItem,
   context: ReadContext,
 ): Promise<ReadResult> {
   if (item.kind === 'unreadableFile')
     throw new ImportError('unreadableFile', 'The file could not be copied')
+  if (item.kind === 'oversizedFile')
+    throw new ImportError('fileTooLarge', 'The file was too large to copy')
   if (item.kind === 'file') return readFile(item.file.path, context)
   const address = getPageAddress(item)
   if (address) return readAddress(address, context)

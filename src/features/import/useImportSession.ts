@@ -4,8 +4,8 @@ import { useStore } from 'zustand'
 import { findSongLink } from '@/domain/sharing/songLink'
 import { useAppNavigation } from '@/navigation/routes'
 import { useRequiredContext } from '@/runtime/useRequiredContext'
-import type { InboxItem } from '@/services/inbox'
 import type { ImportSession, ImportState } from './importSession'
+import type { ImportItem } from './readInput'
 
 export const ImportSessionContext = createContext<ImportSession | null>(null)
 
@@ -20,7 +20,7 @@ export function useImportState<Value>(
 }
 
 /** Returns the function that opens a song link, or reads any other items for review. */
-export function useOpenItems(): (items: InboxItem[]) => void {
+export function useOpenItems(): (items: ImportItem[]) => void {
   const session = useImportSession()
   const navigation = useAppNavigation()
   return (items) => {

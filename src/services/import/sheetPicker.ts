@@ -1,6 +1,9 @@
 import type { InboxItem } from '../inbox'
 
-export type PickedItem = Extract<InboxItem, { kind: 'file' | 'unreadableFile' }>
+export type PickedItem =
+  | Extract<InboxItem, { kind: 'file' | 'unreadableFile' }>
+  /** Past the import limit, so it was not copied. */
+  | { kind: 'oversizedFile'; name: string }
 
 export type PickResult =
   | { status: 'picked'; items: PickedItem[] }

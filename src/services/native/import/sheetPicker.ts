@@ -12,6 +12,7 @@ import {
   launchImageLibrary,
   type OptionsCommon,
 } from 'react-native-image-picker'
+import { LIMITS } from '@/domain/import/limits'
 import type {
   PickedItem,
   PickResult,
@@ -72,7 +73,10 @@ async function copyDocument({
   uri,
   name,
   type,
+  size,
 }: DocumentPickerResponse): Promise<PickedItem> {
+  if ((size ?? 0) > LIMITS.fileSize.max)
+    return { kind: 'oversizedFile', name: name ?? '' }
   // Each copy gets its own directory, and the provider's name is never used as a path.
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'sheet' }],
