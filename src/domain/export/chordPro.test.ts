@@ -1,11 +1,11 @@
 import { buildSong } from '../../../dev/samples/buildSong'
 import { createDisplayedDraft } from '../sharing/displayedDraft'
-import { writeChordPro } from './chordPro'
+import { writeChordProSong } from './chordPro'
 import { writeChordDefinition } from './chordProDefinitions'
 
 function exportSong(text, options = {}, instrument = null) {
-  return writeChordPro(
-    [createDisplayedDraft(buildSong(text, options))],
+  return writeChordProSong(
+    createDisplayedDraft(buildSong(text, options)),
     instrument,
   )
 }
@@ -13,7 +13,7 @@ function exportSong(text, options = {}, instrument = null) {
 function exportLine(line) {
   const draft = createDisplayedDraft(buildSong(''))
   const lines = [{ kind: 'lyric', words: [], chords: [], ...line }]
-  return writeChordPro([{ ...draft, lines }])
+  return writeChordProSong({ ...draft, lines })
     .split('\n\n')[1]
     .trimEnd()
 }

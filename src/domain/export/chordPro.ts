@@ -100,7 +100,11 @@ function writeBody(lines: DraftLine[]): string[] {
   return rows
 }
 
-function writeSong(draft: SheetDraft, instrument: Instrument | null): string {
+/** One song, with chord diagrams for `instrument` if given. */
+export function writeChordProSong(
+  draft: SheetDraft,
+  instrument: Instrument | null = null,
+): string {
   const metadata = {
     artist: draft.artist,
     key: draft.key,
@@ -124,14 +128,4 @@ function writeSong(draft: SheetDraft, instrument: Instrument | null): string {
     ...writeBody(draft.lines),
     '',
   ].join('\n')
-}
-
-/** One ChordPro file of all `drafts`, with chord diagrams for `instrument` if given. */
-export function writeChordPro(
-  drafts: SheetDraft[],
-  instrument: Instrument | null = null,
-): string {
-  return drafts
-    .map((draft) => writeSong(draft, instrument))
-    .join('{new_song}\n')
 }

@@ -4,11 +4,15 @@ import { buildRisingSun } from '../../../test/fixtures/links/songs'
 import { importText } from '../import/importText'
 import { createDisplayedDraft } from '../sharing/displayedDraft'
 import { createPayload } from '../sharing/payload'
-import { writeChordPro } from './chordPro'
+import { writeChordProSong } from './chordPro'
+import { joinChordProSongs } from './chordProFiles'
 
 /** The payload spells each sheet one way, whichever defaults a draft leaves out. */
 function expectRoundTrip(drafts, instrument = null) {
-  const sheets = importText(writeChordPro(drafts, instrument))
+  const [file] = joinChordProSongs(
+    drafts.map((draft) => writeChordProSong(draft, instrument)),
+  )
+  const sheets = importText(file)
   expect(sheets.map(({ draft }) => createPayload(draft))).toEqual(
     drafts.map(createPayload),
   )

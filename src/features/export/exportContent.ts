@@ -1,4 +1,4 @@
-import { writeChordPro } from '@/domain/export/chordPro'
+import { writeChordProSong } from '@/domain/export/chordPro'
 import type {
   DiagramOptions,
   ExportFormat,
@@ -62,8 +62,8 @@ export function createExportContent(
     case 'chordPro':
       return {
         format,
-        text: writeChordPro(
-          [createDisplayedDraft(document)],
+        text: writeChordProSong(
+          createDisplayedDraft(document),
           diagrams?.instrument,
         ),
       }

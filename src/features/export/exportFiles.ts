@@ -12,13 +12,19 @@ export const FILE_TYPES: Record<
   image: { extension: 'png', mimeType: 'image/png' },
 }
 
-/** In the cache, and left there: the receiving app may read the file much later. */
-export function getExportPath(
+/**
+ * A path for each file of an export, numbered when there are several. They are
+ * in the cache, and left there: the receiving app may read a file much later.
+ */
+export function getExportPaths(
   fileSystem: FileSystem,
   title: string,
   format: ExportFormat,
-  suffix = '',
-): string {
+  fileCount: number,
+): string[] {
   const name = createFileBaseName(title, i18n.t('untitled'))
-  return `${fileSystem.cacheDirectory}/exports/${name}${suffix}.${FILE_TYPES[format].extension}`
+  return Array.from({ length: fileCount }, (_, index) => {
+    const suffix = fileCount > 1 ? ` ${index + 1}` : ''
+    return `${fileSystem.cacheDirectory}/exports/${name}${suffix}.${FILE_TYPES[format].extension}`
+  })
 }

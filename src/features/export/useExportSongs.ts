@@ -4,35 +4,36 @@ import { showError, showToast } from '@/components/toast'
 import type { Database } from '@/database/database'
 import { listSongIds } from '@/database/library'
 import { loadSongDocument } from '@/database/songs'
-import { writeChordPro } from '@/domain/export/chordPro'
+import { writeChordProSong } from '@/domain/export/chordPro'
+import { joinChordProSongs } from '@/domain/export/chordProFiles'
 import { createDisplayedDraft } from '@/domain/sharing/displayedDraft'
-import type { SheetDraft } from '@/domain/sheet/draft'
 import type { Folder } from '@/domain/sheet/model'
 import { useRuntime } from '@/runtime/hooks'
-import { FILE_TYPES, getExportPath } from './exportFiles'
+import { FILE_TYPES, getExportPaths } from './exportFiles'
 
 interface SongsExport {
-  /** Shares a folder, or with null the whole library, as one ChordPro file. It reports its own failures. */
+  /** Shares a folder, or with null the whole library, as ChordPro. It reports its own failures. */
   exportSongs: (folder: Pick<Folder, 'id' | 'name'> | null) => void
   isExporting: boolean
 }
 
-/** One read for each song, so that the app's other queries run in between. */
-async function loadDrafts(
+/** Reads and writes one song at a time, so that touches and other queries run in between. */
+async function writeSongTexts(
   database: Database,
   folderId: string | null,
-): Promise<SheetDraft[]> {
+): Promise<string[]> {
   const songIds = await database.read((connection) =>
     listSongIds(connection, folderId),
   )
-  const drafts: SheetDraft[] = []
+  const songTexts: string[] = []
   for (const songId of songIds) {
     const document = await database.read((connection) =>
       loadSongDocument(connection, songId),
     )
-    if (document) drafts.push(createDisplayedDraft(document))
+    if (document)
+      songTexts.push(writeChordProSong(createDisplayedDraft(document)))
   }
-  return drafts
+  return songTexts
 }
 
 export function useExportSongs(): SongsExport {
@@ -42,15 +43,20 @@ export function useExportSongs(): SongsExport {
 
   const { mutate, isPending } = useMutation({
     async mutationFn(folder: Pick<Folder, 'id' | 'name'> | null) {
-      const drafts = await loadDrafts(database, folder?.id ?? null)
-      if (drafts.length === 0) return showToast(t('noSongs'))
-      const path = getExportPath(
+      const songTexts = await writeSongTexts(database, folder?.id ?? null)
+      if (songTexts.length === 0) return showToast(t('noSongs'))
+      const fileTexts = joinChordProSongs(songTexts)
+      const name = folder?.name ?? t('libraryFileName')
+      const paths = getExportPaths(
         fileSystem,
-        folder?.name ?? t('libraryFileName'),
+        name,
         'chordPro',
+        fileTexts.length,
       )
-      await fileSystem.writeText(path, writeChordPro(drafts))
-      await shareDialog.shareFiles([path], FILE_TYPES.chordPro.mimeType)
+      for (const [index, text] of fileTexts.entries()) {
+        await fileSystem.writeText(paths[index], text)
+      }
+      await shareDialog.shareFiles(paths, FILE_TYPES.chordPro.mimeType)
     },
     onError: (error) => showError(error, t('songsFailed')),
   })

@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useRef } from 'react'
 import { renderHtml } from '@/domain/export/songbook/renderHtml'
 import { useServices } from '@/runtime/hooks'
 import type { ExportContent } from './exportContent'
-import { FILE_TYPES, getExportPath } from './exportFiles'
+import { FILE_TYPES, getExportPaths } from './exportFiles'
 import { usePageRasterizer } from './usePageRasterizer'
 
 interface SongExport {
@@ -27,20 +27,13 @@ export function useSongExport(title: string): SongExport {
   async function writeFiles(content: ExportContent): Promise<string[]> {
     if (content.format === 'image') {
       const { pages, pixelsPerPoint } = content
-      const paths = pages.map((_, index) =>
-        getExportPath(
-          fileSystem,
-          title,
-          'image',
-          pages.length > 1 ? ` ${index + 1}` : '',
-        ),
-      )
+      const paths = getExportPaths(fileSystem, title, 'image', pages.length)
       for (const [index, page] of pages.entries()) {
         await rasterizePage({ page, pixelsPerPoint, outputPath: paths[index] })
       }
       return paths
     }
-    const path = getExportPath(fileSystem, title, content.format)
+    const [path] = getExportPaths(fileSystem, title, content.format, 1)
     if (content.format === 'pdf') {
       await pdfPrinter.print(
         renderHtml(title, content.pages, content.paper),
