@@ -6,7 +6,7 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader'
 import { importBytes } from '@/domain/import/importBytes'
 import { installPolyfills } from '@/domain/import/pdf/installPolyfills'
 import { createDisplayedDraft } from '@/domain/sharing/displayedDraft'
-import { decodeSongLink } from '@/domain/sharing/songLink'
+import { decodeSongLink, findPrintedSongLink } from '@/domain/sharing/songLink'
 import { openApp } from '../../dev/browser/openApp'
 import { buildSong } from '../../dev/samples/buildSong'
 import { buildGeneratedSong, buildRisingSun } from '../fixtures/links/songs'
@@ -21,11 +21,17 @@ test.beforeAll(async () => {
   prepareZXingModule({ overrides: { wasmBinary } })
 })
 
-async function exportFile(page: Page, document, format: string) {
+async function exportFile(
+  page: Page,
+  document,
+  format: string,
+  { hasLyrics = true } = {},
+) {
   await openApp(page, { seed: { songs: [document] } })
   await page.getByRole('button', { name: /^More for/ }).click()
   await page.getByRole('button', { name: 'Export', exact: true }).click()
   await page.getByRole('radio', { name: format }).click()
+  if (!hasLyrics) await page.getByRole('switch', { name: 'Lyrics' }).click()
   const pendingDownload = page.waitForEvent('download')
   await page.getByRole('button', { name: `Export ${format}` }).click()
   const download = await pendingDownload
@@ -85,6 +91,19 @@ for (const [name, document] of Object.entries({
     ])
   })
 }
+
+test('without lyrics, the hidden link of the PDF holds no word', async ({
+  page,
+}) => {
+  const pdf = await exportFile(page, buildRisingSun(), 'PDF', {
+    hasLyrics: false,
+  })
+  const link = findPrintedSongLink((await readPageTexts(pdf)).join(''))
+
+  expect(
+    decodeSongLink(link).draft.lines.flatMap((line) => line.words),
+  ).toEqual([])
+})
 
 test('the PDF has selectable text and a number on each page', async ({
   page,

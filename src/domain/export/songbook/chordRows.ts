@@ -2,7 +2,7 @@ import type { Line } from '../../sheet/model'
 import { groupByBar, HELD_BAR_SIGN } from '../groupByBar'
 import type { GetLabel } from './lyricRows'
 import { measureText, wrapText } from './measureText'
-import { type Block, type PageItem } from './page'
+import type { Block, PageItem } from './page'
 import { createTextItem } from './textBlocks'
 
 const ROW_HEIGHT = 20
@@ -10,7 +10,7 @@ const RULE_HEIGHT = 15
 const RULE_WIDTH = 0.75
 const BAR_PADDING = 7
 const MIN_BAR_WIDTH = 56
-const MIN_CHORD_WIDTH = 36
+const MIN_CHORD_WIDTH = 48
 const CHORD_SEPARATOR = '   '
 
 function createLabelItem(label: string, x: number): PageItem {

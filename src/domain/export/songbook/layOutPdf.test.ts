@@ -191,6 +191,51 @@ test('a right-to-left line ends at the right margin', () => {
   expect(row.x + row.width).toBeCloseTo(page.width - 42)
 })
 
+describe('in a right-to-left song', () => {
+  test('a label and a chord-only line end at the right margin', () => {
+    const [page] = layOut(buildSong('# Intro\n[Am]\n[Am]שלום'))
+    const items = getItems([page], 'text').filter(
+      ({ style }) => style === 'section' || style === 'chord',
+    )
+
+    expect(items.map((item) => item.x + item.width)).toEqual([
+      expect.closeTo(page.width - 42),
+      expect.closeTo(page.width - 42),
+    ])
+  })
+
+  test('the first column is on the right', () => {
+    const [page] = layOut(buildSong(Array(40).fill('[Am]שלום').join('\n')))
+    const rows = getItems([page], 'lyric')
+
+    expect(rows[0].x).toBeGreaterThan(page.width / 2)
+    expect(rows[39].x).toBeLessThan(page.width / 2)
+  })
+})
+
+test('a chord inside a character does not part a letter from its vowel sign', () => {
+  const document = buildSong('[C]मेरा')
+  document.lines[0].placements[0].characterOffset = 3
+
+  expect(getCells(layOut(document))).toEqual([
+    { label: '', text: 'मे' },
+    { label: 'C', text: 'रा ' },
+  ])
+})
+
+test('no row of a Japanese line begins with punctuation', () => {
+  for (const prefix of ['', '夜']) {
+    const rows = getItems(
+      layOut(buildSong(prefix + '空、'.repeat(60))),
+      'lyric',
+    )
+
+    expect(new Set(rows.slice(1).map((row) => row.cells[0].text[0]))).toEqual(
+      new Set(['空']),
+    )
+  }
+})
+
 describe('the QR code', () => {
   test('is on the last page only', () => {
     const pages = layOut(buildGeneratedSong(50))

@@ -5,7 +5,6 @@ import { createLinkBlock, type LinkBlock, type LinkLabels } from './linkBlock'
 import { wrapText } from './measureText'
 import { type Box, moveItems, type Page, type PageItem } from './page'
 import { createTextItem } from './textBlocks'
-import { isRightToLeft } from './textDirection'
 
 const MARGIN = 42
 const BOTTOM_MARGIN = 54
@@ -41,8 +40,8 @@ function appendLinkBlock(pages: Page[], block: LinkBlock): Page[] {
   const bottom = lastPage.height - BOTTOM_MARGIN - height
   const corner = [
     { x: right, y: bottom, width, height },
-    { x: right, y: MARGIN - quietZone, width, height },
     { x: MARGIN - quietZone, y: bottom, width, height },
+    { x: right, y: MARGIN - quietZone, width, height },
   ].find((box) => !lastPage.items.some((item) => isOverlapping(item, box)))
   if (!corner) {
     const items = moveItems(block.items, (lastPage.width - width) / 2, MARGIN)
@@ -72,12 +71,6 @@ function createFooter(
   )
 }
 
-/** Columns run from left to right, which would misorder a Hebrew or Arabic song. */
-function canUseColumns({ lines }: SongDocument): boolean {
-  const firstWord = lines.find((line) => line.words.length > 0)?.words[0]
-  return !isRightToLeft(firstWord?.text ?? '')
-}
-
 /** Larger type for a song that leaves room on one page; two columns for a long one. */
 function chooseLayout(document: SongDocument, options: PdfOptions): Page[] {
   const linkBlock = createLinkBlock(options.link, options.linkLabels)
@@ -100,7 +93,6 @@ function chooseLayout(document: SongDocument, options: PdfOptions): Page[] {
     )
     return enlarged?.pages ?? pages
   }
-  if (!canUseColumns(document)) return pages
   const twoColumns = layOut(2, 1)
   const isBetter =
     twoColumns.pages.length < pages.length &&

@@ -2,8 +2,14 @@ import type { SongDocument } from '../../sheet/model'
 import type { DiagramOptions } from '../options'
 import { flowColumns } from './flowColumns'
 import { createDiagramRows, createTitleBlock } from './header'
-import { type Block, moveItems, type Page, stackBlocks } from './page'
-import { layOutStanzas, type Stanza } from './stanzas'
+import {
+  alignBlockRight,
+  type Block,
+  moveItems,
+  type Page,
+  stackBlocks,
+} from './page'
+import { hasRightToLeftLyrics, layOutStanzas, type Stanza } from './stanzas'
 
 const COLUMN_GAP = 18
 
@@ -40,11 +46,15 @@ export function layOutSheet(
   const contentWidth = width - 2 * margin
   const columnPitch = (contentWidth + COLUMN_GAP) / columnCount
   const columnWidth = columnPitch - COLUMN_GAP
+  const isRightToLeft = hasRightToLeftLyrics(document)
 
-  const createDiagrams = (rowWidth: number): Block[] =>
-    options.diagrams
-      ? createDiagramRows(document, options.diagrams, rowWidth)
-      : []
+  const createDiagrams = (rowWidth: number): Block[] => {
+    if (!options.diagrams) return []
+    const rows = createDiagramRows(document, options.diagrams, rowWidth)
+    return isRightToLeft
+      ? rows.map((row) => alignBlockRight(row, rowWidth))
+      : rows
+  }
   const diagrams = stackBlocks(createDiagrams(contentWidth))
   const areDiagramsInHeader = diagrams.height <= MAX_HEADER_DIAGRAM_HEIGHT
   const header = stackBlocks([
@@ -74,7 +84,10 @@ export function layOutSheet(
   ]
   columns.forEach((column, columnIndex) => {
     const pageIndex = Math.floor(columnIndex / columnCount)
-    const x = margin + (columnIndex % columnCount) * columnPitch
+    const offset = (columnIndex % columnCount) * columnPitch
+    const x = isRightToLeft
+      ? width - margin - columnWidth - offset
+      : margin + offset
     pages[pageIndex] ??= { width, height, items: [] }
     pages[pageIndex].items.push(
       ...moveItems(column.items, x, getColumnTop(columnIndex)),

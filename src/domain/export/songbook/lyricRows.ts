@@ -1,5 +1,6 @@
+import { getCutOffset } from '../../sheet/cutOffset'
 import type { ChordPlacement, Line, Word } from '../../sheet/model'
-import { measureText } from './measureText'
+import { measureText, splitWideWord } from './measureText'
 import { type Block, CHORD_GAP, type LyricCell, TEXT_STYLES } from './page'
 import { isRightToLeft } from './textDirection'
 
@@ -10,9 +11,6 @@ const ROW_GAP = 3
 
 /** Between chords that begin on the same letter. */
 const LABEL_SEPARATOR = '  '
-
-/** Arabic letters join, so such a word is never cut at a chord. */
-const JOINING_LETTER = /[\u0600-\u08FF]/
 
 interface Row {
   cells: LyricCell[]
@@ -58,12 +56,11 @@ function splitWordAtChords(
   placements: ChordPlacement[],
   getLabel: GetLabel,
 ): LyricCell[] {
-  const canSplit = !JOINING_LETTER.test(word.text)
   const cells: LyricCell[] = []
   let label = ''
   let start = 0
   for (const placement of placements) {
-    const offset = canSplit ? placement.characterOffset : 0
+    const offset = getCutOffset(word.text, placement.characterOffset)
     if (offset > start) {
       cells.push({ label, text: word.text.slice(start, offset) })
       label = ''
@@ -80,7 +77,7 @@ function splitIntoUnits(cells: LyricCell[], maxWidth: number): LyricCell[][] {
     return [cells]
   }
   return cells.flatMap(({ label, text }) => {
-    const [firstCharacter = '', ...characters] = Array.from(text)
+    const [firstCharacter = '', ...characters] = splitWideWord(text)
     const labels = label.split(LABEL_SEPARATOR)
     return [
       ...labels.map((chordLabel, index) => [

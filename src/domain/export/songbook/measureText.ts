@@ -34,6 +34,14 @@ export function measureText(text: string, styleName: TextStyleName): number {
   return (width * size * (font === 'regular' ? 1 : BOLD_FACTOR)) / 100
 }
 
+/** A character with the marks and closing punctuation that must not begin a row. */
+const UNBREAKABLE_RUN = /[^][\p{M}\p{Pe}\p{Pf},.!?、。，．！？ー… ]{0,4}/gu
+
+/** The parts between which a word that is wider than a row may break. */
+export function splitWideWord(word: string): string[] {
+  return word.match(UNBREAKABLE_RUN) ?? []
+}
+
 /** Breaks at spaces, and inside a word only when it is wider than a row. */
 export function wrapText(
   text: string,
@@ -41,7 +49,7 @@ export function wrapText(
   maxWidth: number,
 ): string[] {
   const units = (text.match(/\S+\s*/g) ?? []).flatMap((word) =>
-    measureText(word, styleName) > maxWidth ? Array.from(word) : [word],
+    measureText(word, styleName) > maxWidth ? splitWideWord(word) : [word],
   )
   const rows: string[] = []
   let rowWidth = Infinity

@@ -112,6 +112,13 @@ export function moveItems(items: PageItem[], x: number, y: number): PageItem[] {
   return items.map((item) => ({ ...item, x: item.x + x, y: item.y + y }))
 }
 
+/** Moves a block's items, in their order, so that they end at `width`. */
+export function alignBlockRight(block: Block, width: number): Block {
+  if (block.items.length === 0) return block
+  const right = Math.max(...block.items.map((item) => item.x + item.width))
+  return { ...block, items: moveItems(block.items, width - right, 0) }
+}
+
 export function createSpacer(height: number): Block {
   return { height, items: [] }
 }

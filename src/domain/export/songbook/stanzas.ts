@@ -2,8 +2,9 @@ import { createChordFormatter } from '../../sheet/display'
 import type { Line, SongDocument } from '../../sheet/model'
 import { createChordRows } from './chordRows'
 import { createLyricRows, type GetLabel } from './lyricRows'
-import { type Block, createSpacer } from './page'
+import { alignBlockRight, type Block, createSpacer } from './page'
 import { createTablatureStaves, createTextRows } from './textBlocks'
+import { isRightToLeft } from './textDirection'
 
 const STAFF_GAP = 6
 
@@ -29,33 +30,43 @@ function splitIntoStanzas(lines: Line[]): Line[][] {
   return stanzas.filter((stanza) => stanza.length > 0)
 }
 
-function createRows(line: Line, getLabel: GetLabel, width: number): Block[] {
+interface ColumnFormat {
+  width: number
+  getLabel: GetLabel
+  /** Sets labels, comments and chord-only lines on the side where the lyrics begin. */
+  isRightAligned: boolean
+}
+
+function createWordlessRows(
+  line: Line,
+  { width, getLabel }: ColumnFormat,
+): Block[] {
   if (line.kind === 'section') {
     return createTextRows(line.text.toUpperCase(), 'section', width)
   }
-  if (line.kind === 'comment') {
-    return createTextRows(line.text, 'comment', width)
-  }
-  return line.words.length > 0
-    ? createLyricRows(line, getLabel, width)
+  return line.kind === 'comment'
+    ? createTextRows(line.text, 'comment', width)
     : createChordRows(line, getLabel, width)
 }
 
-function layOutStanza(
-  lines: Line[],
-  getLabel: GetLabel,
-  width: number,
-): Stanza {
+function createRows(line: Line, format: ColumnFormat): Block[] {
+  const { width, getLabel, isRightAligned } = format
+  if (line.words.length > 0) return createLyricRows(line, getLabel, width)
+  const rows = createWordlessRows(line, format)
+  return isRightAligned ? rows.map((row) => alignBlockRight(row, width)) : rows
+}
+
+function layOutStanza(lines: Line[], format: ColumnFormat): Stanza {
   let strings: string[] = []
   return lines.flatMap((line, index): LaidOutLine[] => {
     if (line.kind !== 'tablature') {
-      const rows = createRows(line, getLabel, width)
+      const rows = createRows(line, format)
       const isHeading = line.kind === 'section'
       return [{ rows, isHeading, isWrapped: rows.length > 1 }]
     }
     strings.push(line.text)
     if (lines[index + 1]?.kind === 'tablature') return []
-    const staves = createTablatureStaves(strings, width)
+    const staves = createTablatureStaves(strings, format.width)
     strings = []
     return staves.map((rows) => ({
       rows: [...rows, createSpacer(STAFF_GAP)],
@@ -65,11 +76,21 @@ function layOutStanza(
   })
 }
 
+/** Whether most lyric lines are in a script such as Hebrew or Arabic. */
+export function hasRightToLeftLyrics({ lines }: SongDocument): boolean {
+  const firstWords = lines.flatMap((line) => line.words[0]?.text ?? [])
+  return firstWords.filter(isRightToLeft).length > firstWords.length / 2
+}
+
 /** Wraps a sheet to `width`, with the chords that the screen shows. */
 export function layOutStanzas(document: SongDocument, width: number): Stanza[] {
   const formatChord = createChordFormatter(document.song)
-  const getLabel: GetLabel = (placement) => formatChord(placement).label
+  const format: ColumnFormat = {
+    width,
+    getLabel: (placement) => formatChord(placement).label,
+    isRightAligned: hasRightToLeftLyrics(document),
+  }
   return splitIntoStanzas(document.lines).map((lines) =>
-    layOutStanza(lines, getLabel, width),
+    layOutStanza(lines, format),
   )
 }
