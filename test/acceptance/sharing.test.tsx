@@ -1,5 +1,5 @@
 import { deflateSync } from 'node:zlib'
-import { act, render, screen } from '@testing-library/react-native'
+import { act, render, screen, waitFor } from '@testing-library/react-native'
 import { App } from '@/App'
 import { createDisplayedDraft } from '@/domain/sharing/displayedDraft'
 import { decodeSongLink, encodeSongLink } from '@/domain/sharing/songLink'
@@ -100,6 +100,20 @@ describe('scanning', () => {
     await pressControl('Pick image')
 
     expect(await screen.findByText(/No code found/)).toBeOnTheScreen()
+  })
+
+  test('leaving while an image is read opens no song', async () => {
+    const { codeScanner, sheetPicker } = await openScanner()
+    let finishScan
+    codeScanner.scanImage = () =>
+      new Promise((resolve) => (finishScan = resolve))
+    await sheetPicker.chooseFiles({ 'photo.png': link })
+    await pressControl('Pick image')
+    await waitFor(() => expect(finishScan).toBeDefined())
+    await pressControl('Back')
+    await act(async () => finishScan([link]))
+
+    expect(screen.queryByText('Greeting')).toBeNull()
   })
 
   test('a denied camera starts once it is allowed in the system settings', async () => {

@@ -28,16 +28,20 @@ export function useSongScan(onLinkFound: (link: string) => void): SongScan {
     onLinkFound(link)
   }
 
+  /** Returns the picked image's codes, or null when there is no image. */
+  async function scanPickedImage(): Promise<string[] | null> {
+    setProblem(null)
+    const result = await sheetPicker.pickImages(1)
+    const [item] = result.status === 'picked' ? result.items : []
+    if (item?.kind === 'file') return codeScanner.scanImage(item.file.path)
+    if (result.status !== 'cancelled') {
+      setProblem(result.status === 'denied' ? 'photosDenied' : 'imageFailed')
+    }
+    return null
+  }
+
   const imageScan = useMutation({
-    async mutationFn() {
-      setProblem(null)
-      const result = await sheetPicker.pickImages(1)
-      if (result.status === 'cancelled') return
-      if (result.status === 'denied') return setProblem('photosDenied')
-      const [item] = result.status === 'picked' ? result.items : []
-      if (item?.kind !== 'file') return setProblem('imageFailed')
-      handleCodes(await codeScanner.scanImage(item.file.path))
-    },
+    mutationFn: scanPickedImage,
     onError: () => setProblem('imageFailed'),
   })
 
@@ -45,6 +49,10 @@ export function useSongScan(onLinkFound: (link: string) => void): SongScan {
     problem,
     isReadingImage: imageScan.isPending,
     handleCodes,
-    pickImage: () => imageScan.mutate(),
+    // A callback given to `mutate` does not run once the user has left the screen.
+    pickImage: () =>
+      imageScan.mutate(undefined, {
+        onSuccess: (texts) => texts && handleCodes(texts),
+      }),
   }
 }
