@@ -17,7 +17,10 @@ const { result } = concurrently(
     {
       name: 'preview',
       command: `vite --config dev/preview/vite.config.mts --port ${PREVIEW_PORT} --strictPort`,
-      env: { EARSHEET_SERVER_URL: `http://${serverAddress}` },
+      env: {
+        EARSHEET_SERVER_URL: `http://${serverAddress}`,
+        VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
+      },
     },
   ],
   { killOthersOn: ['failure'], prefixColors: 'auto' },

@@ -28,6 +28,8 @@ interface BottomSheetProps {
   isModal?: boolean
   /** Called for the scrim, a drag down and the back button. Unmount the sheet to close it. */
   onClose: () => void
+  /** Centres the sheet on a column of this width at the window's trailing edge. */
+  columnWidth?: number
   onHeightChange?: (height: number) => void
   /** Stays visible below the scrolling content. */
   footer?: ReactNode
@@ -54,6 +56,7 @@ function BottomSheetLayer({
   isTitleHidden,
   isModal,
   onClose,
+  columnWidth,
   onHeightChange,
   footer,
   children,
@@ -62,6 +65,7 @@ function BottomSheetLayer({
   const insets = useSafeAreaInsets()
   const windowHeight = useWindowDimensions().height
   const progress = useOverlayTransition(onClose)
+  const isInColumn = columnWidth !== undefined
   const dragDistance = useSharedValue(0)
 
   const dragGesture = usePanGesture({
@@ -86,7 +90,15 @@ function BottomSheetLayer({
       {isModal && <Scrim progress={progress} onPress={onClose} />}
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
+        style={[
+          styles.container,
+          { paddingTop: insets.top + spacing.sm },
+          isInColumn && {
+            width: columnWidth,
+            alignSelf: 'flex-end',
+            marginRight: insets.right,
+          },
+        ]}
       >
         <Animated.View
           role="dialog"
@@ -97,6 +109,7 @@ function BottomSheetLayer({
           }
           style={[
             styles.sheet,
+            isInColumn && styles.columnSheet,
             { paddingBottom: Math.max(insets.bottom, spacing.lg) },
             slide,
           ]}
@@ -137,6 +150,7 @@ const useStyles = createUseStyles((colors) => ({
     backgroundColor: colors.surfaceElevated,
     boxShadow: `0 -4px 24px ${colors.shadow}`,
   },
+  columnSheet: { maxWidth: layout.maxContentWidth },
   header: {
     gap: spacing.lg,
     paddingHorizontal: layout.gutter,

@@ -20,15 +20,27 @@ export function LibraryScreen({
   const hasSongs = useSongCount() !== 0
   const isSplit = hasSongs && Math.min(width, height) >= layout.tabletMinSize
   const [selectedSongId, setSelectedSongId] = useState<string | null>(null)
+  const [isFullScreen, setIsFullScreen] = useState(false)
+  const isListHidden = isSplit && isFullScreen
   const pushSheet = useCallback(
     (songId: string) => navigation.navigate('Sheet', { songId }),
     [navigation],
   )
 
+  function closeSheet(): void {
+    setSelectedSongId(null)
+    setIsFullScreen(false)
+  }
+
   // One tree for both layouts, so that resizing the window keeps the search and any open dialog.
   return (
     <View style={styles.split}>
-      <View style={isSplit ? styles.listColumn : styles.wideColumn}>
+      <View
+        style={[
+          isSplit ? styles.listColumn : styles.wideColumn,
+          isListHidden && styles.hidden,
+        ]}
+      >
         <Screen bottomBar={<TabBar activeTab="Library" />}>
           <LibraryPane
             selectedSongId={isSplit ? selectedSongId : null}
@@ -43,7 +55,11 @@ export function LibraryScreen({
               <SongSheet
                 key={selectedSongId}
                 songId={selectedSongId}
-                onClose={() => setSelectedSongId(null)}
+                fullScreen={{
+                  isOn: isFullScreen,
+                  onToggle: () => setIsFullScreen(!isFullScreen),
+                }}
+                onClose={closeSheet}
               />
             ) : (
               <NoSelection />
@@ -75,4 +91,5 @@ const useStyles = createUseStyles((colors) => ({
     borderRightColor: colors.border,
   },
   wideColumn: { flex: 1 },
+  hidden: { display: 'none' },
 }))
