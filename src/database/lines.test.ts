@@ -1,6 +1,8 @@
+import { changeWord, insertWords } from '@/domain/editing/words'
 import { buildSong } from '../../dev/samples/buildSong'
 import { openTestDatabase } from '../../test/support/openTestDatabase'
 import { loadLines } from './lines'
+import { loadSongDocument, saveDocumentChanges } from './songs'
 
 /** Deletes records without their children, as a change from another device does. */
 async function loadAfterDeleting(document, keysByType) {
@@ -57,4 +59,50 @@ test('a word keeps its deleted line when no other remains', async () => {
   const document = buildSong('alone')
   const lines = await loadAfterDeleting(document, { line: document.lines })
   expect(lines).toEqual([{ kind: 'lyric', words: ['alone'], chords: [] }])
+})
+
+describe('an edit beside a chord whose word was deleted', () => {
+  const document = buildSong('one two [G]three')
+  const songId = document.song.id
+  const [{ id: lineId, words }] = document.lines
+  let database
+
+  const loadDocument = () =>
+    database.read((connection) => loadSongDocument(connection, songId))
+
+  async function saveEdit(edit) {
+    const previous = await loadDocument()
+    await database.write((transaction) =>
+      saveDocumentChanges(transaction, previous, edit(previous)),
+    )
+  }
+
+  beforeEach(async () => {
+    database = await openTestDatabase([document])
+    await database.write(async (transaction) => {
+      await transaction.deleteRecords('word', [{ songId, id: words[2].id }])
+      await transaction.execute('DELETE FROM outbox')
+    })
+  })
+
+  test('leaves the chord on the word that showed it', async () => {
+    await saveEdit((previous) =>
+      insertWords(previous, { lineId, nextWordId: null }, 'four', () => 'new'),
+    )
+
+    const [line] = (await loadDocument()).lines
+    expect(line.placements[0].wordId).toBe(words[1].id)
+  })
+
+  test('does not write the chord when it would not move', async () => {
+    await saveEdit((previous) =>
+      changeWord(previous, words[0].id, 'won', () => 'new'),
+    )
+
+    expect(
+      await database.read((connection) =>
+        connection.execute('SELECT type FROM outbox'),
+      ),
+    ).toEqual([{ type: 'word' }])
+  })
 })

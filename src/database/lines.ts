@@ -13,7 +13,7 @@ import {
   toWordRow,
 } from './songRows'
 import { selectRows } from './sql'
-import type { RecordType, Transaction } from './transaction'
+import type { Transaction } from './transaction'
 
 type LineRow = Omit<Line, 'words' | 'placements'> & { deleted: number }
 type WordRow = Word & { lineId: string; deleted: number }
@@ -86,6 +86,43 @@ export async function loadLines(
   )
 }
 
+type SheetRecordType = 'line' | 'word' | 'placement'
+
+const SHEET_RECORD_TYPES: SheetRecordType[] = ['line', 'word', 'placement']
+
+function listRows(
+  type: SheetRecordType,
+  lines: Line[],
+  songId: string,
+): RecordRow[] {
+  return lines.flatMap((line) => {
+    if (type === 'line') return toLineRow(line, songId)
+    return type === 'word'
+      ? line.words.map((word) => toWordRow(word, line.id, songId))
+      : line.placements.map((placement) =>
+          toPlacementRow(placement, line.id, songId),
+        )
+  })
+}
+
+function listChangedRows(
+  previousRows: RecordRow[],
+  nextRows: RecordRow[],
+): RecordRow[] {
+  const previousRowById = new Map(previousRows.map((row) => [row.id, row]))
+  return nextRows.filter((row) => {
+    const previousRow = previousRowById.get(row.id)
+    return Object.keys(row).some(
+      (column) => row[column] !== previousRow?.[column],
+    )
+  })
+}
+
+function excludeLines(lines: Line[], excludedLines: Line[]): Line[] {
+  const excluded = new Set(excludedLines)
+  return lines.filter((line) => !excluded.has(line))
+}
+
 /** Writes the lines, words and placements that differ between two versions of a sheet. */
 export async function saveLineChanges(
   transaction: Transaction,
@@ -95,19 +132,11 @@ export async function saveLineChanges(
 ): Promise<void> {
   const previousChanged = excludeLines(previousLines, nextLines)
   const nextChanged = excludeLines(nextLines, previousLines)
-
-  async function saveRowChanges(
-    type: RecordType,
-    toRows: (line: Line) => RecordRow[],
-  ): Promise<void> {
-    const previousRows = previousChanged.flatMap(toRows)
-    const nextRows = nextChanged.flatMap(toRows)
-    const previousRowById = new Map(previousRows.map((row) => [row.id, row]))
+  for (const type of SHEET_RECORD_TYPES) {
+    const previousRows = listRows(type, previousChanged, songId)
+    const nextRows = listRows(type, nextChanged, songId)
     const nextIds = new Set(nextRows.map((row) => row.id))
-    await transaction.saveRecords(
-      type,
-      nextRows.filter((row) => !isSameRow(row, previousRowById.get(row.id))),
-    )
+    await transaction.saveRecords(type, listChangedRows(previousRows, nextRows))
     await transaction.deleteRecords(
       type,
       previousRows
@@ -115,26 +144,51 @@ export async function saveLineChanges(
         .map(({ id }) => ({ songId, id })),
     )
   }
-
-  await saveRowChanges('line', (line) => [toLineRow(line, songId)])
-  await saveRowChanges('word', (line) =>
-    line.words.map((word) => toWordRow(word, line.id, songId)),
-  )
-  await saveRowChanges('placement', (line) =>
-    line.placements.map((placement) =>
-      toPlacementRow(placement, line.id, songId),
-    ),
-  )
 }
 
-function excludeLines(lines: Line[], excludedLines: Line[]): Line[] {
-  const excluded = new Set(excludedLines)
-  return lines.filter((line) => !excluded.has(line))
+/** The words and placements that have lost their parent, and the lines that they name. */
+async function listOrphanIds(
+  connection: SqlConnection,
+  songId: string,
+): Promise<Set<string>> {
+  const rows = await selectRows<{ id: string; lineId: string }>(
+    connection,
+    `SELECT id, lineId FROM words WHERE songId = ?1 AND deleted = 0
+       AND lineId NOT IN (SELECT id FROM lines WHERE songId = ?1 AND deleted = 0)
+     UNION ALL
+     SELECT id, lineId FROM placements WHERE songId = ?1 AND deleted = 0
+       AND coalesce(wordId, lineId) NOT IN (
+         SELECT id FROM words WHERE songId = ?1 AND deleted = 0
+         UNION ALL SELECT id FROM lines WHERE songId = ?1 AND deleted = 0 AND kind = 'chords'
+       )`,
+    [songId],
+  )
+  return new Set(rows.flatMap(({ id, lineId }) => [id, lineId]))
 }
 
-function isSameRow(row: RecordRow, otherRow: RecordRow | undefined): boolean {
-  return (
-    otherRow !== undefined &&
-    Object.keys(row).every((column) => row[column] === otherRow[column])
-  )
+/**
+ * An orphan's position follows from its neighbors, so an edit of those can move
+ * it. This stores the position that `lines` shows, for such orphans only: each
+ * write could overwrite another device's edit of that record.
+ */
+export async function pinDisplacedOrphans(
+  transaction: Transaction,
+  songId: string,
+  lines: Line[],
+): Promise<void> {
+  const orphanIds = await listOrphanIds(transaction, songId)
+  // Pinning one orphan can displace another.
+  for (let hasPinned = orphanIds.size > 0; hasPinned;) {
+    hasPinned = false
+    const loadedLines = await loadLines(transaction, songId)
+    for (const type of SHEET_RECORD_TYPES) {
+      const displacedRows = listChangedRows(
+        listRows(type, loadedLines, songId),
+        listRows(type, lines, songId),
+      ).filter(({ id }) => orphanIds.has(id))
+      await transaction.saveRecords(type, displacedRows)
+      displacedRows.forEach(({ id }) => orphanIds.delete(id))
+      hasPinned ||= displacedRows.length > 0
+    }
+  }
 }

@@ -1,6 +1,6 @@
 import type { Song, SongDocument } from '@/domain/sheet/model'
 import type { SqlConnection, SqlRow } from '@/services/sqlConnection'
-import { loadLines, saveLineChanges } from './lines'
+import { loadLines, pinDisplacedOrphans, saveLineChanges } from './lines'
 import { parseSongRow, toSongRow } from './songRows'
 import type { Transaction } from './transaction'
 
@@ -71,7 +71,9 @@ export async function saveDocumentChanges(
     songId,
     getChangedFields(previous.song, next.song),
   )
+  if (previous.lines === next.lines) return
   await saveLineChanges(transaction, songId, previous.lines, next.lines)
+  await pinDisplacedOrphans(transaction, songId, next.lines)
 }
 
 /** Leaves a tombstone, which stands for the song's lines, words and chords too. */
