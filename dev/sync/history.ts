@@ -6,7 +6,7 @@ const DELETED = 'deleted'
 export interface RecordVersion {
   songId: string | null
   stamp: number
-  /** The row as JSON, or `DELETED`. The simulation never writes the same row twice. */
+  /** The row as JSON, or `DELETED`. */
   content: string
 }
 
@@ -36,6 +36,18 @@ export async function takeSnapshot(
     }
   }
   return snapshot
+}
+
+/** Whether `winner` is an automatic write, and a user edited the same version of the record. */
+function hasBeatenUserEdit(winner: Edit, edits: Edit[]): boolean {
+  const { isAutomatic, previousContent } = winner
+  return (
+    isAutomatic &&
+    edits.filter(({ content }) => content === previousContent).length === 1 &&
+    edits.some(
+      (edit) => !edit.isAutomatic && edit.previousContent === previousContent,
+    )
+  )
 }
 
 /** Every edit that any device made, against which the final library is judged. */
@@ -100,13 +112,16 @@ export class History {
     if (this.isSongDeleted(`song ${edits[0].songId}`))
       return content === undefined ? null : 'outlived its song'
 
-    const winner = edits.find((edit) => edit.content === content)
+    const [winner, repeatedWinner] = edits.filter(
+      (edit) => edit.content === content,
+    )
     if (!winner) return 'matches no edit'
-    if (
-      content !== DELETED &&
-      edits.some(({ previousContent }) => previousContent === content)
-    ) {
-      return 'lost an edit to the version that the edit replaced'
+    // Undo can write the same row twice, and then the content does not identify the edit.
+    if (!repeatedWinner) {
+      if (edits.some(({ previousContent }) => previousContent === content))
+        return 'lost an edit to the version that the edit replaced'
+      if (hasBeatenUserEdit(winner, edits))
+        return 'lost a user’s edit to late lyrics'
     }
     // The server's own time decides for a clock that is far ahead, and the history cannot know it.
     if (edits.some(({ stamp }) => stamp >= this.futureMs)) return null
@@ -117,13 +132,6 @@ export class History {
         ? first
         : second,
     )
-    if (latest.content !== content) return 'is not the latest edit'
-    const hasBeatenUser = edits.some(
-      (edit) =>
-        !edit.isAutomatic && edit.previousContent === winner.previousContent,
-    )
-    return winner.isAutomatic && content !== DELETED && hasBeatenUser
-      ? 'lost a user’s edit to late lyrics'
-      : null
+    return latest.content === content ? null : 'is not the latest edit'
   }
 }

@@ -1,219 +1,201 @@
 import { deleteFolder, listFolders, saveFolder } from '@/database/folders'
-import { selectRows } from '@/database/sql'
+import { listSongIds } from '@/database/library'
 import {
   deleteSong,
-  insertSongDocument,
   loadSongDocument,
   saveDocumentChanges,
   updateSong,
 } from '@/database/songs'
 import type { Transaction } from '@/database/transaction'
-import type { SungWord } from '@/domain/lyrics/mergeTranscripts'
-import type { Line, SongDocument, Word } from '@/domain/sheet/model'
-import { getIndexBetween } from '@/domain/sheet/order'
-import { arrangeSheet } from '@/domain/transcription/arrangeSheet'
-import { createTranscription } from '@/domain/transcription/createTranscription'
+import {
+  addChord,
+  changeChords,
+  type ChordTarget,
+  deleteChord,
+  moveChord,
+} from '@/domain/editing/chords'
+import { listPlacements } from '@/domain/editing/document'
+import {
+  deleteLine,
+  insertLine,
+  joinNextLine,
+  splitLine,
+} from '@/domain/editing/lines'
+import {
+  type Change,
+  invertChange,
+  replayChange,
+} from '@/domain/editing/replayChange'
+import { changeSongDetails } from '@/domain/editing/songDetails'
+import { changeWord, insertWords, removeWord } from '@/domain/editing/words'
+import type { SongDocument } from '@/domain/sheet/model'
+import type { Chance } from './chance'
 
-export interface Chance {
-  pickItem: <Item>(items: readonly Item[]) => Item
-  isTrue: (probability: number) => boolean
-  /** Never the same twice, so that every edit can be told apart. */
-  createLabel: () => string
+export interface EditContext {
+  chance: Chance
+  /** The device's own actions. It outlasts syncs, as an open sheet's does. */
+  undoStack: Change[]
+  reportViolation: (violation: string) => void
 }
 
-type RandomEdit = (transaction: Transaction, chance: Chance) => Promise<void>
-
-const CREATED_AT = '2026-01-01T00:00:00.000Z'
-const BAR_TIMES_SEC = [0, 2, 4, 6, 8]
-
-function buildWord(index: number, chance: Chance): Word {
-  return {
-    id: chance.createLabel(),
-    index,
-    text: chance.createLabel(),
-    startSec: 0.1 + 0.2,
-    endSec: null,
-  }
-}
-
-function buildSungWords(): SungWord[] {
-  return [0, 0.7, 1.4, 4, 4.7, 5.4].map((startSec, index) => ({
-    text: `word${index}`,
-    startSec,
-    endSec: startSec + 0.6,
-    startsPhrase: index % 3 === 0,
-  }))
-}
-
-/** Returns the sheet of a short recording, which has only chords while its lyrics are pending. */
-export function buildRandomSong(
-  chance: Chance,
-  hasLyrics: boolean,
-): SongDocument {
-  const chords = ['G', 'C', 'D', 'G'].map((chord, index) => ({
-    chord,
-    startSec: BAR_TIMES_SEC[index],
-    endSec: BAR_TIMES_SEC[index + 1],
-    alternatives: [],
-  }))
-  const { song, lines } = createTranscription(
-    {
-      chords,
-      key: 'G',
-      tempo: 120,
-      barTimesSec: BAR_TIMES_SEC,
-      durationSec: 8,
-    },
-    {
-      title: chance.createLabel(),
-      words: hasLyrics ? buildSungWords() : [],
-      source: 'listen',
-      createdAt: CREATED_AT,
-      generateId: chance.createLabel,
-    },
-  )
-  return {
-    song: { ...song, lyricsStatus: hasLyrics ? 'done' : 'pending' },
-    lines,
-  }
-}
-
-export async function addLateLyrics(
+type RandomEdit = (
   transaction: Transaction,
-  songId: string,
-  chance: Chance,
-): Promise<void> {
-  const document = await loadSongDocument(transaction, songId)
-  if (!document) return
-  const { song, lines } = arrangeSheet(document, {
-    words: buildSungWords(),
-    barTimesSec: BAR_TIMES_SEC,
+  context: EditContext,
+) => Promise<void>
+
+/** What the user taps and types. An empty sheet gives IDs that match nothing. */
+interface Selection {
+  lineId: string
+  wordId: string
+  placementId: string
+  target: ChordTarget
+  symbol: string
+  text: string
+  generateId: () => string
+}
+
+type SheetEdit = (document: SongDocument, selection: Selection) => SongDocument
+
+const CHORD_SYMBOLS = ['Am', 'D7', 'F#m', 'Bb', 'Esus4', 'Cmaj7', 'G/B']
+
+function pickSelection(document: SongDocument, chance: Chance): Selection {
+  const line = chance.pickItem(document.lines)
+  const lineId = line?.id ?? ''
+  const wordId = chance.pickItem(line?.words ?? [])?.id ?? null
+  return {
+    lineId,
+    wordId: wordId ?? '',
+    placementId: chance.pickItem(listPlacements(document))?.id ?? '',
+    target: { lineId, wordId, characterOffset: 0, barIndex: null },
+    symbol: chance.pickItem(CHORD_SYMBOLS),
+    text: chance.createLabel(),
     generateId: chance.createLabel,
-  })
-  await saveDocumentChanges(transaction, document, {
-    song: { ...song, lyricsStatus: 'done' },
-    lines,
-  })
-}
-
-function editSong(
-  edit: (
-    transaction: Transaction,
-    document: SongDocument,
-    chance: Chance,
-  ) => Promise<void>,
-): RandomEdit {
-  return async (transaction, chance) => {
-    const songs = await selectRows<{ id: string }>(
-      transaction,
-      'SELECT id FROM songs WHERE deleted = 0 ORDER BY id',
-    )
-    const document =
-      songs.length > 0 &&
-      (await loadSongDocument(transaction, chance.pickItem(songs).id))
-    if (document) await edit(transaction, document, chance)
   }
 }
 
-/** `edit` returns the lines that replace one line. */
-function editLine(edit: (line: Line, chance: Chance) => Line[]): RandomEdit {
-  return editSong((transaction, document, chance) => {
-    const target = chance.pickItem(document.lines)
-    const lines = document.lines.flatMap((line) =>
-      line === target ? edit(line, chance) : [line],
-    )
-    return saveDocumentChanges(transaction, document, { ...document, lines })
-  })
-}
-
-const correctWord = editLine((line, chance) => {
-  const target = chance.pickItem(line.words)
-  return [
-    {
-      ...line,
-      words: line.words.map((word) =>
-        word === target ? { ...word, text: chance.createLabel() } : word,
-      ),
-    },
-  ]
-})
-
-const insertWord = editLine((line, chance) => {
-  const word = buildWord(getIndexBetween(line.words[0], line.words[1]), chance)
-  return [{ ...line, words: [...line.words, word] }]
-})
-
-const removeWord = editLine((line, chance) => {
-  const target = chance.pickItem(line.words)
-  return [{ ...line, words: line.words.filter((word) => word !== target) }]
-})
-
-/** What undo writes after a removal. */
-const restoreWord: RandomEdit = async (transaction, chance) => {
-  const words = await selectRows<{ id: string; songId: string }>(
-    transaction,
-    'SELECT id, songId, lineId, "index" FROM words WHERE deleted = 1 ORDER BY id',
+/** The sheet as the user sees it. */
+function describeSheet({ lines }: SongDocument): string {
+  return JSON.stringify(
+    lines.map(({ id, kind, words, placements }) => [
+      id,
+      kind,
+      words.map(({ text }) => text),
+      placements.map(({ chord, wordId }) => `${chord} on ${wordId}`),
+    ]),
   )
-  if (words.length > 0)
-    await transaction.saveRecords('word', [
-      { ...chance.pickItem(words), text: chance.createLabel() },
-    ])
 }
 
-const changeChord = editLine((line, chance) => {
-  const target = chance.pickItem(line.placements)
-  const changes = {
-    chord: chance.pickItem(['Am', 'D7']),
-    writtenChord: chance.createLabel(),
-    edited: true,
+async function pickSongId(
+  transaction: Transaction,
+  chance: Chance,
+): Promise<string | undefined> {
+  return chance.pickItem(await listSongIds(transaction, null))
+}
+
+function createSheetEdit(edit: SheetEdit): RandomEdit {
+  return async (transaction, context) => {
+    const songId = await pickSongId(transaction, context.chance)
+    const before = songId && (await loadSongDocument(transaction, songId))
+    if (!before) return
+    const after = edit(before, pickSelection(before, context.chance))
+    await saveDocumentChanges(transaction, before, after)
+    context.undoStack.push({ before, after })
+
+    const loaded = await loadSongDocument(transaction, songId)
+    if (loaded && describeSheet(loaded) !== describeSheet(after)) {
+      context.reportViolation(
+        `the edit from ${describeSheet(before)} to ${describeSheet(after)} loads as ${describeSheet(loaded)}`,
+      )
+    }
   }
-  return [
-    {
-      ...line,
-      placements: line.placements.map((placement) =>
-        placement === target ? { ...placement, ...changes } : placement,
-      ),
-    },
-  ]
-})
+}
 
-const removeLine = editLine(() => [])
+const undoLastEdit: RandomEdit = async (transaction, context) => {
+  const change = context.undoStack.pop()
+  const before =
+    change && (await loadSongDocument(transaction, change.after.song.id))
+  if (!before) return
+  const after = replayChange(before, invertChange(change))
+  await saveDocumentChanges(transaction, before, after)
+}
 
-const renameAndMoveSong = editSong(async (transaction, { song }, chance) => {
+const moveSong: RandomEdit = async (transaction, { chance }) => {
+  const songId = await pickSongId(transaction, chance)
   const folder = chance.pickItem([null, ...(await listFolders(transaction))])
-  await updateSong(transaction, song.id, {
-    title: chance.createLabel(),
-    folderId: folder?.id ?? null,
-  })
-})
+  if (songId)
+    await updateSong(transaction, songId, { folderId: folder?.id ?? null })
+}
 
-const removeSong = editSong((transaction, { song }) =>
-  deleteSong(transaction, song.id),
-)
+const removeSong: RandomEdit = async (transaction, { chance }) => {
+  const songId = await pickSongId(transaction, chance)
+  if (songId) await deleteSong(transaction, songId)
+}
 
-const addSong: RandomEdit = (transaction, chance) =>
-  insertSongDocument(transaction, buildRandomSong(chance, true))
-
-const changeFolder: RandomEdit = async (transaction, chance) => {
+const changeFolder: RandomEdit = async (transaction, { chance }) => {
   const folder = chance.pickItem([null, ...(await listFolders(transaction))])
   if (folder && chance.isTrue(0.3)) return deleteFolder(transaction, folder.id)
   await saveFolder(transaction, {
     id: folder?.id ?? chance.createLabel(),
     name: chance.createLabel(),
-    createdAt: CREATED_AT,
+    createdAt: new Date(0).toISOString(),
   })
 }
 
+const WEIGHTED_SHEET_EDITS: [weight: number, edit: SheetEdit][] = [
+  [
+    6,
+    (document, { wordId, text, generateId }) =>
+      changeWord(document, wordId, text, generateId),
+  ],
+  [
+    5,
+    (document, { placementId, symbol }) =>
+      changeChords(document, [placementId], symbol),
+  ],
+  [3, (document, { text }) => changeSongDetails(document, { title: text })],
+  [2, (document, { wordId }) => removeWord(document, wordId)],
+  [
+    2,
+    (document, { lineId, wordId, text, generateId }) =>
+      insertWords(document, { lineId, nextWordId: wordId }, text, generateId),
+  ],
+  [
+    1,
+    (document, { target, symbol, generateId }) =>
+      addChord(document, target, symbol, generateId()),
+  ],
+  [
+    1,
+    (document, { placementId, target }) =>
+      moveChord(document, placementId, target),
+  ],
+  [1, (document, { placementId }) => deleteChord(document, placementId)],
+  [
+    1,
+    (document, { lineId, text, generateId }) =>
+      insertLine(
+        document,
+        { kind: 'lyric', nextLineId: lineId },
+        text,
+        generateId,
+      ),
+  ],
+  [
+    1,
+    (document, { wordId, generateId }) =>
+      splitLine(document, wordId, generateId),
+  ],
+  [1, (document, { lineId }) => joinNextLine(document, lineId)],
+  [1, (document, { lineId }) => deleteLine(document, lineId)],
+]
+
 /** An edit is listed as often as it should be drawn. */
 export const RANDOM_EDITS: RandomEdit[] = [
-  ...Array<RandomEdit>(6).fill(correctWord),
-  ...Array<RandomEdit>(4).fill(changeChord),
-  ...Array<RandomEdit>(3).fill(renameAndMoveSong),
-  ...Array<RandomEdit>(2).fill(removeWord),
-  insertWord,
-  restoreWord,
-  removeLine,
+  ...WEIGHTED_SHEET_EDITS.flatMap(([weight, edit]) =>
+    Array<RandomEdit>(weight).fill(createSheetEdit(edit)),
+  ),
+  ...Array<RandomEdit>(4).fill(undoLastEdit),
+  moveSong,
   changeFolder,
-  addSong,
   removeSong,
 ]

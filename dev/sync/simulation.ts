@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { insertSongDocument } from '@/database/songs'
-import type { Transaction, WriteOrigin } from '@/database/transaction'
-import { createRandom } from '../../test/audio/random'
+import type { Change } from '@/domain/editing/replayChange'
+import type { Recording } from '@/domain/sheet/model'
+import { type Chance, createChance } from './chance'
 import { History, type Snapshot, takeSnapshot } from './history'
-import {
-  addLateLyrics,
-  buildRandomSong,
-  type Chance,
-  RANDOM_EDITS,
-} from './randomEdits'
+import { RANDOM_EDITS } from './randomEdits'
+import { applyLateLyrics, saveRecordedSong } from './recordedSong'
 import { SimulatedDevice } from './simulatedDevice'
 
 const STEP_COUNT = 80
@@ -20,17 +16,6 @@ const CLOCK_SKEWS_MS = [0, 0, 0, -10 * MINUTE_MS, 3 * MINUTE_MS, 60 * MINUTE_MS]
 export interface SimulationResult {
   violations: string[]
   counts: { edits: number; syncs: number; lostMessages: number; kills: number }
-}
-
-function createChance(seed: number): Chance {
-  // The multiplier spreads consecutive seeds, whose first numbers would be alike.
-  const getRandom = createRandom(((seed * 1_000_003) % 2147483646) + 1)
-  let labelCount = 0
-  return {
-    pickItem: (items) => items[Math.floor(getRandom() * items.length)],
-    isTrue: (probability) => getRandom() < probability,
-    createLabel: () => `label-${(labelCount += 1)}`,
-  }
 }
 
 function describeSnapshot(snapshot: Snapshot): string {
@@ -46,8 +31,9 @@ class Simulation {
   private readonly syncingDevices = new Set<SimulatedDevice>()
   private readonly pendingLyrics: {
     device: SimulatedDevice
-    songId: string
+    recording: Recording
   }[] = []
+  private readonly undoStacks: Record<string, Change[]> = {}
   private readonly deletionsSeen = new Set<string>()
   private readonly violations: string[] = []
   private readonly counts = { syncs: 0, lostMessages: 0, kills: 0 }
@@ -66,9 +52,8 @@ class Simulation {
   async run(): Promise<SimulationResult> {
     for (const id of ['a', 'b', 'c'])
       this.devices.push(await this.addDevice(id))
-    await this.write(this.devices[0], 'user', (transaction) =>
-      insertSongDocument(transaction, buildRandomSong(this.chance, true)),
-    )
+    await this.recordSong(this.devices[0])
+    await this.deliverLyrics()
     await this.recordSong(this.devices[0])
     await this.settle()
 
@@ -110,7 +95,7 @@ class Simulation {
     const { chance } = this
     if (chance.isTrue(0.1))
       device.isOnline = !device.isOnline || chance.isTrue(0.3)
-    if (chance.isTrue(0.04)) await this.recordSong(device)
+    if (chance.isTrue(0.06)) await this.recordSong(device)
     if (chance.isTrue(0.06)) await this.deliverLyrics()
     await (chance.isTrue(0.6)
       ? this.editLibrary(device)
@@ -130,41 +115,49 @@ class Simulation {
     }
   }
 
-  private async write(
+  /** Runs `write`, and adds what it changed to the history. */
+  private async trackWrite<Result>(
     device: SimulatedDevice,
-    origin: WriteOrigin,
-    operation: (transaction: Transaction) => Promise<void>,
-  ): Promise<void> {
+    origin: 'user' | 'automatic',
+    write: () => Promise<Result>,
+  ): Promise<Result> {
     this.nowMs += STEP_MS
     const before = await device.inspect(takeSnapshot)
-    await device.database.write(operation, origin)
+    const result = await write()
     this.history.recordEdits(
       device.id,
       origin === 'automatic',
       before,
       await device.inspect(takeSnapshot),
     )
+    return result
   }
 
   private editLibrary(device: SimulatedDevice): Promise<void> {
-    return this.write(device, 'user', (transaction) =>
-      this.chance.pickItem(RANDOM_EDITS)(transaction, this.chance),
+    const edit = this.chance.pickItem(RANDOM_EDITS)
+    const context = {
+      chance: this.chance,
+      undoStack: (this.undoStacks[device.id] ??= []),
+      reportViolation: (violation: string) => this.violations.push(violation),
+    }
+    return this.trackWrite(device, 'user', () =>
+      device.database.write((transaction) => edit(transaction, context)),
     )
   }
 
   private async recordSong(device: SimulatedDevice): Promise<void> {
-    const document = buildRandomSong(this.chance, false)
-    await this.write(device, 'user', (transaction) =>
-      insertSongDocument(transaction, document),
+    const recording = await this.trackWrite(device, 'user', () =>
+      saveRecordedSong(device.database, this.chance),
     )
-    this.pendingLyrics.push({ device, songId: document.song.id })
+    this.pendingLyrics.push({ device, recording })
   }
 
   private async deliverLyrics(): Promise<void> {
     const pending = this.pendingLyrics.shift()
     if (!pending) return
-    await this.write(pending.device, 'automatic', (transaction) =>
-      addLateLyrics(transaction, pending.songId, this.chance),
+    const { device, recording } = pending
+    await this.trackWrite(device, 'automatic', () =>
+      applyLateLyrics(device.database, recording),
     )
   }
 

@@ -15,6 +15,9 @@ import {
 } from '@/database/songs'
 import { countWaitingChanges } from '@/database/syncOutbox'
 import { loadSyncState, updateSyncState } from '@/database/syncState'
+import { changeWord } from '@/domain/editing/words'
+import { createSongSession } from '@/features/editing/songSession'
+import { generateId } from '@/services/generateId'
 import { buildSong } from '../../dev/samples/buildSong'
 import { startServer } from '../../dev/startServer'
 import { SimulatedDevice } from '../../dev/sync/simulatedDevice'
@@ -254,6 +257,70 @@ describe('conflicts', () => {
     expect((await loadDocument(phone)).lines[0].placements).toMatchObject([
       { chord: 'G', wordId: words[2].id },
     ])
+  })
+})
+
+describe('an open sheet', () => {
+  let session
+
+  /** The session alternates reads and writes, each queued behind the last. */
+  async function flushSession() {
+    for (let turn = 0; turn < 5; turn += 1) await loadDocument(phone)
+  }
+
+  async function runInSession(action) {
+    action()
+    await flushSession()
+  }
+
+  const correctFirstWord = (text) =>
+    runInSession(() =>
+      session.applyEdit((current) =>
+        changeWord(current, current.lines[0].words[0].id, text, generateId),
+      ),
+    )
+
+  beforeEach(async () => {
+    session = createSongSession(phone.database, songId, (error) => {
+      throw error
+    })
+    await runInSession(session.open)
+  })
+
+  test('undo keeps another device’s edit of the same line', async () => {
+    await correctFirstWord('Amusing')
+    await setWord(tablet, 1, 'race')
+    await syncDevices(tablet, phone)
+    await flushSession()
+
+    await runInSession(session.undo)
+    await syncDevices(phone, tablet)
+
+    expect(await loadWords(tablet)).toEqual(['Amazing', 'race', 'żółć', '🎸'])
+  })
+
+  test('undo keeps another device’s later edit of the same word', async () => {
+    await correctFirstWord('Amusing')
+    await syncDevices(phone, tablet)
+    await setWord(tablet, 0, 'Later')
+    await syncDevices(tablet, phone)
+    await flushSession()
+
+    await runInSession(session.undo)
+    await syncDevices(phone, tablet)
+
+    expect((await loadWords(tablet))[0]).toBe('Later')
+  })
+
+  test('undo cannot bring back a song that another device deleted', async () => {
+    await correctFirstWord('Amusing')
+    await removeSong(tablet)
+    await syncDevices(tablet, phone)
+    await flushSession()
+
+    await runInSession(session.undo)
+
+    expect(await loadDocument(phone)).toBeNull()
   })
 })
 

@@ -1,0 +1,20 @@
+import { createRandom } from '../../test/audio/random'
+
+export interface Chance {
+  /** Undefined only when `items` is empty. */
+  pickItem: <Item>(items: readonly Item[]) => Item
+  isTrue: (probability: number) => boolean
+  /** Never the same twice, so that edits can be told apart. */
+  createLabel: () => string
+}
+
+export function createChance(seed: number): Chance {
+  // The multiplier spreads consecutive seeds, whose first numbers would be alike.
+  const getRandom = createRandom(((seed * 1_000_003) % 2147483646) + 1)
+  let labelCount = 0
+  return {
+    pickItem: (items) => items[Math.floor(getRandom() * items.length)],
+    isTrue: (probability) => getRandom() < probability,
+    createLabel: () => `label-${(labelCount += 1)}`,
+  }
+}
