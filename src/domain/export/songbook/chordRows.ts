@@ -2,7 +2,7 @@ import type { Line } from '../../sheet/model'
 import { groupByBar, HELD_BAR_SIGN } from '../groupByBar'
 import type { GetLabel } from './lyricRows'
 import { measureText, wrapText } from './measureText'
-import type { Block, PageItem } from './page'
+import { type Block, mirrorBlock, type PageItem } from './page'
 import { createTextItem } from './textBlocks'
 
 const ROW_HEIGHT = 20
@@ -35,6 +35,7 @@ export function createChordRows(
   line: Line,
   getLabel: GetLabel,
   width: number,
+  isReversed: boolean,
 ): Block[] {
   const bars = groupByBar(line.placements)
   const cells = bars
@@ -43,7 +44,8 @@ export function createChordRows(
 
   const rows: PageItem[][] = []
   let x = Infinity
-  for (const text of cells) {
+  for (const cell of cells) {
+    const text = isReversed ? cell.split(/( +)/).reverse().join('') : cell
     const cellWidth = Math.max(
       measureText(text, 'chord') + 2 * BAR_PADDING,
       bars ? MIN_BAR_WIDTH : MIN_CHORD_WIDTH,
@@ -57,5 +59,6 @@ export function createChordRows(
     x += cellWidth
     if (bars) row.push(createRuleItem(x))
   }
-  return rows.map((items) => ({ height: ROW_HEIGHT, items }))
+  const blocks = rows.map((items) => ({ height: ROW_HEIGHT, items }))
+  return isReversed ? blocks.map((row) => mirrorBlock(row, width)) : blocks
 }

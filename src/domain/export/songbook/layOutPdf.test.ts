@@ -204,6 +204,19 @@ describe('in a right-to-left song', () => {
     ])
   })
 
+  test('the bars of a chord-only line read from the right', () => {
+    const document = buildSong('[C] [G] [F]\n[Am]שלום')
+    document.lines[0].placements.forEach((placement, index) => {
+      placement.barIndex = [0, 0, 1][index]
+    })
+    const bars = getItems(layOut(document), 'text').filter(
+      ({ style }) => style === 'chord',
+    )
+    bars.sort((first, second) => first.x - second.x)
+
+    expect(bars.map((item) => item.text)).toEqual(['F', 'G   C'])
+  })
+
   test('the first column is on the right', () => {
     const [page] = layOut(buildSong(Array(40).fill('[Am]שלום').join('\n')))
     const rows = getItems([page], 'lyric')

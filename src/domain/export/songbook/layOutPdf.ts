@@ -74,7 +74,7 @@ function createFooter(
 /** Larger type for a song that leaves room on one page; two columns for a long one. */
 function chooseLayout(document: SongDocument, options: PdfOptions): Page[] {
   const linkBlock = createLinkBlock(options.link, options.linkLabels)
-  const layOut = (columnCount: number, zoom: number): SheetLayout => {
+  const layOutPages = (columnCount: number, zoom: number): SheetLayout => {
     const layout = layOutSheet(document, options, {
       width: options.paper.width / zoom,
       height: options.paper.height / zoom,
@@ -85,15 +85,15 @@ function chooseLayout(document: SongDocument, options: PdfOptions): Page[] {
     return { ...layout, pages: appendLinkBlock(layout.pages, linkBlock) }
   }
 
-  const { pages, wrappedFraction } = layOut(1, 1)
+  const { pages, wrappedFraction } = layOutPages(1, 1)
   if (pages.length === 1) {
-    const enlarged = ZOOM_FACTORS.map((zoom) => layOut(1, zoom)).find(
+    const enlarged = ZOOM_FACTORS.map((zoom) => layOutPages(1, zoom)).find(
       (layout) =>
         layout.pages.length === 1 && layout.wrappedFraction <= wrappedFraction,
     )
     return enlarged?.pages ?? pages
   }
-  const twoColumns = layOut(2, 1)
+  const twoColumns = layOutPages(2, 1)
   const isBetter =
     twoColumns.pages.length < pages.length &&
     twoColumns.wrappedFraction <= MAX_WRAPPED_FRACTION

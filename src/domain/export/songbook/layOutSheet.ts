@@ -3,7 +3,7 @@ import type { DiagramOptions } from '../options'
 import { flowColumns } from './flowColumns'
 import { createDiagramRows, createTitleBlock } from './header'
 import {
-  alignBlockRight,
+  mirrorBlock,
   type Block,
   moveItems,
   type Page,
@@ -51,9 +51,7 @@ export function layOutSheet(
   const createDiagrams = (rowWidth: number): Block[] => {
     if (!options.diagrams) return []
     const rows = createDiagramRows(document, options.diagrams, rowWidth)
-    return isRightToLeft
-      ? rows.map((row) => alignBlockRight(row, rowWidth))
-      : rows
+    return isRightToLeft ? rows.map((row) => mirrorBlock(row, rowWidth)) : rows
   }
   const diagrams = stackBlocks(createDiagrams(contentWidth))
   const areDiagramsInHeader = diagrams.height <= MAX_HEADER_DIAGRAM_HEIGHT

@@ -112,11 +112,13 @@ export function moveItems(items: PageItem[], x: number, y: number): PageItem[] {
   return items.map((item) => ({ ...item, x: item.x + x, y: item.y + y }))
 }
 
-/** Moves a block's items, in their order, so that they end at `width`. */
-export function alignBlockRight(block: Block, width: number): Block {
-  if (block.items.length === 0) return block
-  const right = Math.max(...block.items.map((item) => item.x + item.width))
-  return { ...block, items: moveItems(block.items, width - right, 0) }
+/** Makes a row of `width` read from the right. Each item keeps its own direction. */
+export function mirrorBlock(block: Block, width: number): Block {
+  const items = block.items.map((item) => ({
+    ...item,
+    x: width - item.x - item.width,
+  }))
+  return { ...block, items }
 }
 
 export function createSpacer(height: number): Block {

@@ -2,7 +2,7 @@ import { createChordFormatter } from '../../sheet/display'
 import type { Line, SongDocument } from '../../sheet/model'
 import { createChordRows } from './chordRows'
 import { createLyricRows, type GetLabel } from './lyricRows'
-import { alignBlockRight, type Block, createSpacer } from './page'
+import { type Block, createSpacer } from './page'
 import { createTablatureStaves, createTextRows } from './textBlocks'
 import { isRightToLeft } from './textDirection'
 
@@ -33,27 +33,22 @@ function splitIntoStanzas(lines: Line[]): Line[][] {
 interface ColumnFormat {
   width: number
   getLabel: GetLabel
-  /** Sets labels, comments and chord-only lines on the side where the lyrics begin. */
-  isRightAligned: boolean
-}
-
-function createWordlessRows(
-  line: Line,
-  { width, getLabel }: ColumnFormat,
-): Block[] {
-  if (line.kind === 'section') {
-    return createTextRows(line.text.toUpperCase(), 'section', width)
-  }
-  return line.kind === 'comment'
-    ? createTextRows(line.text, 'comment', width)
-    : createChordRows(line, getLabel, width)
+  /** Sets labels, comments and chord-only lines from the right, like the lyrics. */
+  isReversed: boolean
 }
 
 function createRows(line: Line, format: ColumnFormat): Block[] {
-  const { width, getLabel, isRightAligned } = format
-  if (line.words.length > 0) return createLyricRows(line, getLabel, width)
-  const rows = createWordlessRows(line, format)
-  return isRightAligned ? rows.map((row) => alignBlockRight(row, width)) : rows
+  const { width, getLabel, isReversed } = format
+  const alignment = isReversed ? 'right' : undefined
+  if (line.kind === 'section') {
+    return createTextRows(line.text.toUpperCase(), 'section', width, alignment)
+  }
+  if (line.kind === 'comment') {
+    return createTextRows(line.text, 'comment', width, alignment)
+  }
+  return line.words.length > 0
+    ? createLyricRows(line, getLabel, width)
+    : createChordRows(line, getLabel, width, isReversed)
 }
 
 function layOutStanza(lines: Line[], format: ColumnFormat): Stanza {
@@ -88,7 +83,7 @@ export function layOutStanzas(document: SongDocument, width: number): Stanza[] {
   const format: ColumnFormat = {
     width,
     getLabel: (placement) => formatChord(placement).label,
-    isRightAligned: hasRightToLeftLyrics(document),
+    isReversed: hasRightToLeftLyrics(document),
   }
   return splitIntoStanzas(document.lines).map((lines) =>
     layOutStanza(lines, format),
