@@ -120,6 +120,8 @@ export const UKULELE_OPEN_SHAPES: Record<string, string> = {
   'G#m': '4342:3241',
   Csus2: '0233:0123',
   Dsus2: '2200:1200',
+  Bbsus2: '3011:3011',
+  Bsus2: '4124:3124',
   Esus4: '4452:2341',
   Gadd9: '0252:0141',
   Ddim: '7545:4213',

@@ -92,12 +92,17 @@ function listCandidates(
     lowest: number,
     highest: number,
   ): void {
-    if (countBits(requiredMask & ~mask) > tuning.length - string) return
     if (string === tuning.length) return addCandidate(mask, mutedCount, highest)
     const isBassString = bass !== null && mask === 0
+    const missingMask = requiredMask & ~mask
+    // With no string to spare, each must sound a tone that is still missing.
+    const hasSpareString = countBits(missingMask) < tuning.length - string
+    const usableMask = hasSpareString ? allowedMask : missingMask
     for (const fret of fretsByString[string]) {
       if (fret > lowest + maxFretSpan) break
       const pitch = tuning[string] + fret
+      const toneMask = 1 << (pitch % 12)
+      if (!(usableMask & toneMask)) continue
       if (isBassString ? pitch % 12 !== bass : pitch <= bassPitch) continue
       const nextLowest = fret > 0 && fret < lowest ? fret : lowest
       const nextHighest = fret > highest ? fret : highest
@@ -105,14 +110,14 @@ function listCandidates(
       frets[string] = fret
       chooseFret(
         string + 1,
-        mask | (1 << (pitch % 12)),
+        mask | toneMask,
         mutedCount,
         isBassString ? pitch : bassPitch,
         nextLowest,
         nextHighest,
       )
     }
-    if (mutedCount < maxMutedCount) {
+    if (hasSpareString && mutedCount < maxMutedCount) {
       frets[string] = MUTED
       chooseFret(string + 1, mask, mutedCount + 1, bassPitch, lowest, highest)
     }

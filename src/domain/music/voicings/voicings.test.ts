@@ -171,6 +171,7 @@ test.each([
   ['ukulele', 'F', '2010'],
   ['ukulele', 'Bb', '3211'],
   ['ukulele', 'E7', '1202'],
+  ['ukulele', 'Bbsus2', '3011'],
   ['ukulele', 'G/B', '0232'],
   ['ukulele', 'C/B', '0002'],
 ])('the %s plays %s as %s', (instrument, symbol, expectedFrets) => {
