@@ -13,8 +13,6 @@ import { VoicingFigure } from './VoicingFigure'
 
 interface ChordDiagramProps extends DisplayedChord {
   instrument: Instrument
-  /** Defaults to the instrument's natural width. */
-  width?: number
   onPress?: (chord: DisplayedChord) => void
 }
 
@@ -23,7 +21,6 @@ export const ChordDiagram = memo(function ChordDiagram({
   symbol,
   label,
   instrument,
-  width,
   onPress,
 }: ChordDiagramProps) {
   const { t } = useTranslation('diagrams')
@@ -45,7 +42,7 @@ export const ChordDiagram = memo(function ChordDiagram({
       <VoicingFigure
         symbol={symbol}
         voicing={voicing}
-        width={getDiagramSize(instrument, width).width}
+        width={getDiagramSize(instrument).width}
       />
     </>
   )

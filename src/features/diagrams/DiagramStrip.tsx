@@ -13,8 +13,6 @@ interface DiagramStripProps {
   chords: DisplayedChord[]
   instrument: Instrument
   onPressChord?: (chord: DisplayedChord) => void
-  /** Lays the diagrams out in rows, in place of one row that scrolls. */
-  wrap?: boolean
 }
 
 const MIN_GAPS = { guitar: 0, ukulele: 0, piano: spacing.xs }
@@ -37,7 +35,6 @@ export function DiagramStrip({
   chords,
   instrument,
   onPressChord,
-  wrap = false,
 }: DiagramStripProps): ReactElement | null {
   const styles = useStyles()
   const [cardWidth, setCardWidth] = useState(0)
@@ -62,21 +59,17 @@ export function DiagramStrip({
       onLayout={({ nativeEvent }) => setCardWidth(nativeEvent.layout.width)}
       style={styles.card}
     >
-      {wrap ? (
-        <View style={[styles.row, styles.wrapped]}>{diagrams}</View>
-      ) : (
-        <ScrollView
-          horizontal
-          alwaysBounceHorizontal={false}
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={[
-            styles.row,
-            { columnGap: getColumnGap(instrument, diagrams.length, cardWidth) },
-          ]}
-        >
-          {diagrams}
-        </ScrollView>
-      )}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[
+          styles.row,
+          { columnGap: getColumnGap(instrument, diagrams.length, cardWidth) },
+        ]}
+      >
+        {diagrams}
+      </ScrollView>
     </View>
   )
 }
@@ -93,5 +86,4 @@ const useStyles = createUseStyles((colors) => ({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  wrapped: { flexWrap: 'wrap', rowGap: spacing.sm },
 }))

@@ -1,7 +1,7 @@
 import prettyBytes from 'pretty-bytes'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Dialog } from '@/components/Dialog'
+import { ConfirmationDialog } from '@/components/ConfirmationDialog'
 import type { ModelState } from '@/domain/lyricsModel/modelState'
 
 interface RemoveModelDialogProps {
@@ -17,24 +17,19 @@ export function RemoveModelDialog({
 }: RemoveModelDialogProps): ReactElement {
   const { t } = useTranslation('lyricsModel')
   const subject = state.status === 'ready' ? 'model' : 'download'
-  function confirmRemoval() {
+  function confirmRemoval(): void {
     onRemove()
     onClose()
   }
   return (
-    <Dialog
+    <ConfirmationDialog
       title={t(`removal.${subject}Title`)}
       message={t(`removal.${subject}Message`, {
         size: prettyBytes(state.bytesDone),
       })}
-      actions={[
-        { label: t('removal.keep'), variant: 'neutral', onPress: onClose },
-        {
-          label: t('removal.remove'),
-          variant: 'danger',
-          onPress: confirmRemoval,
-        },
-      ]}
+      cancelLabel={t('removal.keep')}
+      confirmLabel={t('removal.remove')}
+      onConfirm={confirmRemoval}
       onClose={onClose}
     />
   )

@@ -50,13 +50,13 @@ function waitUnlessAborted(
   signal: AbortSignal,
 ): Promise<void> {
   return new Promise((resolve) => {
-    const finish = () => {
+    const endWait = () => {
       clearTimeout(timer)
-      signal.removeEventListener('abort', finish)
+      signal.removeEventListener('abort', endWait)
       resolve()
     }
-    const timer = setTimeout(finish, delayMs)
-    signal.addEventListener('abort', finish)
+    const timer = setTimeout(endWait, delayMs)
+    signal.addEventListener('abort', endWait)
   })
 }
 

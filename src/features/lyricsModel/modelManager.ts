@@ -76,7 +76,7 @@ function createSupportedManager(
   }
 
   /** The files on disk and the connection decide the state; nothing else is stored. */
-  async function advance(signal: AbortSignal): Promise<void> {
+  async function advanceState(signal: AbortSignal): Promise<void> {
     if (await fileSystem.exists(paths.model)) {
       return setStatus({ status: 'ready' }, bytesTotal)
     }
@@ -130,14 +130,14 @@ function createSupportedManager(
   }
 
   /** Stops the running download, applies `changeFiles`, then continues from the result. */
-  function restart(changeFiles?: () => Promise<void>): void {
+  function restartRun(changeFiles?: () => Promise<void>): void {
     currentRun.abort()
     currentRun = new AbortController()
     const { signal } = currentRun
     queue = queue
       .then(async () => {
         await changeFiles?.()
-        if (!signal.aborted) await advance(signal)
+        if (!signal.aborted) await advanceState(signal)
       })
       .catch(reportFailure)
   }
@@ -150,16 +150,16 @@ function createSupportedManager(
   return {
     store,
     start() {
-      restart(() => removeStaleFiles(fileSystem, paths))
+      restartRun(() => removeStaleFiles(fileSystem, paths))
       const unsubscribeFromNetwork = network.subscribe(() => {
         // Any other failure stays on screen until the user acts on it.
         if (store.getState().status !== 'failed' || hasLostConnection())
-          restart()
+          restartRun()
       })
       // iOS closes the connections of a suspended app.
       const unsubscribeFromForeground = appLifecycle.subscribeToForeground(
         () => {
-          if (hasLostConnection()) restart()
+          if (hasLostConnection()) restartRun()
         },
       )
       return () => {
@@ -169,17 +169,17 @@ function createSupportedManager(
       }
     },
     requestDownload: () =>
-      restart(async () => {
+      restartRun(async () => {
         await modelTransfer.createDirectoryWithoutBackup(paths.directory)
         await fileSystem.writeText(paths.request, '')
       }),
     pauseDownload: () =>
-      restart(async () => {
+      restartRun(async () => {
         await fileSystem.remove(paths.request)
         // Before the first range ends, an empty part file is what records the pause.
         await fileSystem.appendBytes(paths.part, new Uint8Array())
       }),
-    removeModel: () => restart(() => fileSystem.remove(paths.directory)),
+    removeModel: () => restartRun(() => fileSystem.remove(paths.directory)),
   }
 }
 

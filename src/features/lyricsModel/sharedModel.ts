@@ -19,7 +19,7 @@ export function createSharedModel(
   let queue: Promise<unknown> = Promise.resolve()
   let idleTimer: ReturnType<typeof setTimeout> | undefined
 
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queue.then(task)
     queue = Promise.allSettled([result])
     return result
@@ -33,7 +33,7 @@ export function createSharedModel(
     await Promise.allSettled([loadedModel?.release()])
   }
 
-  async function transcribe(
+  async function runTranscription(
     samples: Int16Array,
     language: string | null,
   ): Promise<SpeechResult> {
@@ -41,7 +41,10 @@ export function createSharedModel(
     try {
       model ??= await engine.loadModel(path)
       const result = await model.transcribe(samples, language)
-      idleTimer = setTimeout(() => void enqueue(unloadModel), IDLE_TIMEOUT_MS)
+      idleTimer = setTimeout(
+        () => void enqueueTask(unloadModel),
+        IDLE_TIMEOUT_MS,
+      )
       return result
     } catch (error) {
       // After a GPU error, such as iOS raises in the background, a context stays unusable.
@@ -52,7 +55,7 @@ export function createSharedModel(
 
   return {
     transcribe: (samples, language) =>
-      enqueue(() => transcribe(samples, language)),
-    release: () => enqueue(unloadModel),
+      enqueueTask(() => runTranscription(samples, language)),
+    release: () => enqueueTask(unloadModel),
   }
 }
