@@ -19,6 +19,12 @@ test.each([
   '[Music]',
   '(upbeat music)',
   '♪ ♪',
+  '♪ [Music] ♪',
+  '[ Music ]',
+  'Thank you for watching, and see you next time!',
+  '请不吝点赞 订阅 转发 打赏支持明镜与点点栏目',
+  '字幕由Amara.org社区提供',
+  '（音楽）',
 ])('drops the caption "%s"', (caption) => {
   expect(
     filterPhrases(singPhrase('how sweet', 0), singPhrase(caption, 5)),
@@ -28,6 +34,10 @@ test.each([
 test.each([
   'Thank you for the music',
   'I keep watching you',
+  'Thank you for watching over me',
+  'Thank you for listening',
+  'See you next time',
+  '(solo) estoy aquí (sin ti)',
   '(ooh baby)',
   'Thank you',
   '故郷',
@@ -49,6 +59,10 @@ test('removes the note signs around a lyric', () => {
 
 test('drops a phrase that nobody could sing so fast', () => {
   expect(filterPhrases(singPhrase('oh oh oh oh oh oh', 0, 0.02))).toEqual([])
+})
+
+test('counts each character of text without spaces towards the rate', () => {
+  expect(filterPhrases(singPhrase('啦'.repeat(60), 0, 2))).toEqual([])
 })
 
 test('drops a phrase that repeats at the same time', () => {

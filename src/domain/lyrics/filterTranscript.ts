@@ -1,11 +1,12 @@
 import { normalizeWord } from './normalizeWord'
 import type { TimedWord, Transcript } from './recognizer'
+import { findPartOffsets } from './wordParts'
 
 /** Whisper learnt these from video subtitles, and writes them over music. */
 const STOCK_CAPTION_PATTERNS = [
-  /^(thanks|thank you)( so much| very much| all)? for (watching|listening)\b/,
+  /^(thanks|thank you)( so much| very much| all)? for watching( (this|my|the) video| and .*(subscribe|next (video|time)).*)?$/,
   /^(please |dont forget to )?(like and )?subscribe( to (my|the|our) channel)?$/,
-  /^see you (in the )?next (video|time)$/,
+  /^see you in (the|my) next video$/,
   /^(subtitles|subtitled|subs|captions|captioning|transcribed|transcription|translated) by /,
   /\bamaraorg\b/,
   /^www\S+$/,
@@ -19,17 +20,21 @@ const STOCK_CAPTION_PATTERNS = [
   /^legendas? (pela|por) /,
   /^(субтитры|редактор субтитров) /,
   /^продолжение следует$/,
-  /^ご視聴ありがとうございました$/,
+  /^(最後まで)?ご視聴(いただき)?ありがとうございま(した|す)$/,
+  /^[请請]不吝[点點][赞贊讚]/,
+  /^([谢謝]{2}|感[谢謝])(大家)?[观觀]看$/,
+  /^(中文)?字幕(由|by|志[愿願]者|[制製]作)/,
+  /^[优優]{2}[独獨]播[剧劇][场場]/,
   /^시청해 ?주셔서 감사합니다$/,
 ]
 
 /** Each could be sung, so it is a caption only in a chunk that has nothing else. */
 const AMBIGUOUS_CAPTION_PATTERN =
-  /^(thank you|thanks|you|bye|the end|music|musik|musique|música|музыка|音楽)$/
+  /^((thank you|thanks)( for listening)?|see you next time|you|bye|the end|music|musik|musique|música|музыка|音楽)$/
 
 /** A description of sound: anything in square brackets or asterisks, or "(upbeat music)". */
 const SOUND_LABEL_PATTERN =
-  /^(\[.*\]|\*.*\*|\(.*(music|musi[kq]|música|instrumental|applause|singing|solo|playing|silence).*\))$/i
+  /^(\[[^\]]*\]|\*[^*]*\*|[(（][^)]*(music|musi[kq]|música|音楽|音乐|音樂|instrumental|applause|singing|solo|playing|silence)[^)]*[)）])$/i
 
 const NOTE_SIGN_PATTERN = /[♪♫♬♩🎵🎶]/gu
 
@@ -37,13 +42,13 @@ const NOTE_SIGN_PATTERN = /[♪♫♬♩🎵🎶]/gu
 const MAX_WORDS_PER_SEC = 10
 const MIN_WORD_COUNT_FOR_RATE = 3
 
-function removeNonWords(words: TimedWord[]): TimedWord[] {
+function removeNoteSigns(words: TimedWord[]): TimedWord[] {
   return words
     .map((word) => ({
       ...word,
       text: word.text.replace(NOTE_SIGN_PATTERN, '').trim(),
     }))
-    .filter(({ text }) => normalizeWord(text) !== '')
+    .filter(({ text }) => text !== '')
 }
 
 function normalizePhrase(words: TimedWord[]): string {
@@ -61,9 +66,10 @@ function isStockCaption(words: TimedWord[]): boolean {
 
 function hasImpossibleRate(words: TimedWord[]): boolean {
   const durationSec = words[words.length - 1].endSec - words[0].startSec
+  const partCount = words.flatMap(({ text }) => findPartOffsets(text)).length
   return (
-    words.length >= MIN_WORD_COUNT_FOR_RATE &&
-    words.length > MAX_WORDS_PER_SEC * durationSec
+    partCount >= MIN_WORD_COUNT_FOR_RATE &&
+    partCount > MAX_WORDS_PER_SEC * durationSec
   )
 }
 
@@ -86,8 +92,9 @@ export function filterTranscript({
   segments,
 }: Transcript): Transcript {
   const phrases = segments
-    .filter(({ words }) => !isSoundLabel(words))
-    .map(({ words }) => removeNonWords(words))
+    .map(({ words }) => removeNoteSigns(words))
+    .filter((words) => !isSoundLabel(words))
+    .map((words) => words.filter(({ text }) => normalizeWord(text) !== ''))
     .filter((words) => words.length > 0)
     .filter(
       (words, index, allPhrases) =>

@@ -52,6 +52,18 @@ test('keeps the first words after a long intro of empty chunks', () => {
   expect(mergeChunks([], [], singPhrase('at last', 56.2))).toBe('at last')
 })
 
+test('joins a phrase without spaces that the cut divides', () => {
+  expect(
+    mergeChunks(singPhrase('兎追いしか', 25, 5), singPhrase('しかの山', 28, 4)),
+  ).toBe('兎追いしかの山')
+})
+
+test('makes one word of each clause of text without spaces', () => {
+  expect(mergeChunks(singPhrase('春眠不觉晓，处处闻啼鸟。', 0, 10))).toBe(
+    '春眠不觉晓， 处处闻啼鸟。',
+  )
+})
+
 test('loses and doubles no word when the chunks disagree on times', () => {
   const timing = fc.record({
     durationSec: fc.double({ min: 0.25, max: 1.5, noNaN: true }),

@@ -1,29 +1,35 @@
 import { getChunkOffsetSec, OVERLAP_SEC } from './chunks'
 import { normalizeWord } from './normalizeWord'
 import type { TimedWord, Transcript } from './recognizer'
+import { splitWord, type WordPart } from './wordParts'
 
 export interface SungWord extends TimedWord {
   startsPhrase: boolean
 }
 
-const DUPLICATE_TOLERANCE_SEC = 0.5
+type SungPart = WordPart<SungWord>
 
-function listWords({ segments }: Transcript): SungWord[] {
+const DUPLICATE_TOLERANCE_SEC = 0.5
+const CLAUSE_END_PATTERN = /[,.!?、，。！？]$/
+
+function listParts({ segments }: Transcript): SungPart[] {
   return segments.flatMap(({ words }) =>
-    words.map((word, index) => ({ ...word, startsPhrase: index === 0 })),
+    words.flatMap((word, index) =>
+      splitWord({ ...word, startsPhrase: index === 0 }),
+    ),
   )
 }
 
-function getMiddleSec({ startSec, endSec }: SungWord): number {
+function getMiddleSec({ startSec, endSec }: SungPart): number {
   return (startSec + endSec) / 2
 }
 
 /** The nearest one, so that each of several repeats pairs with its own. */
 function findDuplicate(
-  word: SungWord,
-  candidates: SungWord[],
-): SungWord | undefined {
-  const getDistanceSec = ({ startSec }: SungWord): number =>
+  word: SungPart,
+  candidates: SungPart[],
+): SungPart | undefined {
+  const getDistanceSec = ({ startSec }: SungPart): number =>
     Math.abs(startSec - word.startSec)
   return candidates
     .filter(
@@ -40,10 +46,10 @@ function findDuplicate(
  * word on the wrong side stays when the other chunk heard nothing there.
  */
 function joinAtCut(
-  earlier: SungWord[],
-  later: SungWord[],
+  earlier: SungPart[],
+  later: SungPart[],
   cutSec: number,
-): SungWord[] {
+): SungPart[] {
   const head = earlier.filter(({ startSec }) => startSec < cutSec)
   const headEndSec = head[head.length - 1]?.endSec ?? 0
   const overlapWords = earlier.filter(
@@ -64,21 +70,41 @@ function joinAtCut(
   return [...head, ...missedWords, ...tail]
 }
 
+/** Unspaced text becomes one word a clause, so that a line can break after each. */
+function joinParts(parts: SungPart[]): SungWord[] {
+  const words: SungWord[] = []
+  for (const { characterOffset, ...part } of parts) {
+    const previous = words[words.length - 1]
+    const continuesWord =
+      characterOffset > 0 &&
+      previous !== undefined &&
+      part.startSec - previous.endSec <= DUPLICATE_TOLERANCE_SEC &&
+      !CLAUSE_END_PATTERN.test(previous.text)
+    if (continuesWord) {
+      previous.text += part.text
+      previous.endSec = part.endSec
+    } else {
+      words.push(part)
+    }
+  }
+  return words
+}
+
 /** Joins the transcripts of chunks 0, 1, 2... into words whose start times never decrease. */
 export function mergeTranscripts(transcripts: Transcript[]): SungWord[] {
-  const words = transcripts
-    .map(listWords)
+  const parts = transcripts
+    .map(listParts)
     .reduce(
-      (merged, chunkWords, index) =>
+      (merged, chunkParts, index) =>
         joinAtCut(
           merged,
-          chunkWords,
+          chunkParts,
           getChunkOffsetSec(index) + OVERLAP_SEC / 2,
         ),
       [],
     )
   let startSec = 0
-  return words.map((word) => {
+  return joinParts(parts).map((word) => {
     startSec = Math.max(startSec, word.startSec)
     return { ...word, startSec, endSec: Math.max(startSec, word.endSec) }
   })

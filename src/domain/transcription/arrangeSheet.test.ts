@@ -74,6 +74,25 @@ describe('a new sheet', () => {
     ).toEqual(['the sound[D]'])
   })
 
+  test.each([
+    ['sung quickly', 5, { 0: 'G', 2: 'D', 3.9: 'C' }],
+    ['sung slowly', 15, { 0: 'G', 8.5: 'D', 12: 'C' }],
+  ])(
+    'puts chords above their characters in a phrase without spaces, %s',
+    (_, phraseSec, chords) => {
+      const { lines } = transcribe(
+        chords,
+        singPhrase('春眠不觉晓', 0, phraseSec),
+      )
+
+      expect(
+        lines.map(({ placements }) =>
+          placements.map(({ characterOffset }) => characterOffset),
+        ),
+      ).toEqual([[0, 2, 4]])
+    },
+  )
+
   test('writes an instrumental passage four bars to a line', () => {
     const document = transcribe({ 0: 'G', 1: 'D', 4: 'Em', 7.9: 'C', 10: 'G' })
 

@@ -45,6 +45,14 @@ test('leaves a lone word on its own line after a long rest', () => {
   ).toEqual([SECOND, 'oh'])
 })
 
+test('gives each phrase without spaces its own line', () => {
+  const phrases = ['春眠不觉晓', '处处闻啼鸟', '夜来风雨声', '花落知多少']
+
+  expect(
+    breakText(phrases.flatMap((text, index) => singPhrase(text, 3 * index, 3))),
+  ).toEqual(phrases)
+})
+
 test('has no line for no words', () => {
   expect(breakLines([])).toEqual([])
 })

@@ -1,4 +1,5 @@
 import type { SungWord } from '../lyrics/mergeTranscripts'
+import { findPartOffsets } from '../lyrics/wordParts'
 
 /** The weights that dev/lyrics/evaluateLineBreaks.ts cross-validates. */
 export interface BreakWeights {
@@ -29,6 +30,15 @@ const MAX_PAUSE_SEC = 3
 const TYPICAL_CHARACTER_COUNT = 30
 const TYPICAL_LINE_SEC = 3
 const MAX_WORD_COUNT = 20
+/** A Han or kana character is a syllable, and is worth about this many letters. */
+const LETTERS_PER_UNSPACED_CHARACTER = 4
+
+function countLetters({ text }: SungWord): number {
+  const partCount = findPartOffsets(text).length
+  return partCount > 1
+    ? partCount * LETTERS_PER_UNSPACED_CHARACTER
+    : text.length
+}
 
 function getOnsetIntervalSec(previous: SungWord, word: SungWord): number {
   return Math.max(MIN_INTERVAL_SEC, word.startSec - previous.startSec)
@@ -77,6 +87,7 @@ export function breakLines(
   weights = BREAK_WEIGHTS,
 ): SungWord[][] {
   const breakScores = scoreBreaks(words, weights)
+  const letterCounts = words.map(countLetters)
   // For the first `end` words: the best score, and where its last line starts.
   const bestScores = [0]
   const lineStarts = [0]
@@ -88,7 +99,7 @@ export function breakLines(
       start >= Math.max(0, end - MAX_WORD_COUNT);
       start--
     ) {
-      characterCount += words[start].text.length + 1
+      characterCount += letterCounts[start] + 1
       const durationSec = Math.max(
         MIN_INTERVAL_SEC,
         words[end - 1].endSec - words[start].startSec,

@@ -3,8 +3,8 @@ import type { ChordPlacement, IdGenerator, Line } from '../sheet/model'
 import { INDEX_STEP } from '../sheet/order'
 import { type BarGrid, createBarGrid } from './bars'
 import { breakLines } from './breakLines'
+import { createAnchorFinder } from './createAnchorFinder'
 import { countValuesBelow } from './countValuesBelow'
-import { findWordIndex } from './findWordIndex'
 
 export interface TimedPlacement {
   placement: ChordPlacement
@@ -30,7 +30,7 @@ const BARS_PER_LINE = 4
 
 function createLyricLine(
   sungWords: SungWord[],
-  placementsByWord: Map<SungWord, TimedPlacement[]>,
+  placementsByWord: Map<SungWord, ChordPlacement[]>,
   generateId: IdGenerator,
 ): TimedLine {
   const words = sungWords.map(({ text, startSec, endSec }, position) => ({
@@ -41,11 +41,9 @@ function createLyricLine(
     endSec,
   }))
   const placements = sungWords.flatMap((sungWord, position) =>
-    (placementsByWord.get(sungWord) ?? []).map(({ placement, timeSec }) => ({
+    (placementsByWord.get(sungWord) ?? []).map((placement) => ({
       ...placement,
       wordId: words[position].id,
-      // A change in the pause after a word stands at that word's end.
-      characterOffset: timeSec > sungWord.endSec ? sungWord.text.length : 0,
       barIndex: null,
     })),
   )
@@ -125,22 +123,25 @@ export function layOutLines({
 }: LayoutInput): TimedLine[] {
   const barGrid = createBarGrid(barTimesSec)
   const wordStartsSec = words.map(({ startSec }) => startSec)
-  const placementsByWord = new Map<SungWord, TimedPlacement[]>()
+  const findAnchor = createAnchorFinder(words, barGrid?.barSec ?? null)
+  const placementsByWord = new Map<SungWord, ChordPlacement[]>()
   /** By the index of the word that follows the passage; `words.length` for the outro. */
   const passages = new Map<number, TimedPlacement[]>()
   for (const timed of placements) {
-    const wordIndex = findWordIndex(
-      wordStartsSec,
-      timed.timeSec,
-      barGrid?.barSec ?? null,
-    )
-    if (wordIndex === null)
+    const anchor = findAnchor(timed.timeSec)
+    if (anchor) {
+      const { word, characterOffset } = anchor
+      appendToList(placementsByWord, word, {
+        ...timed.placement,
+        characterOffset,
+      })
+    } else {
       appendToList(
         passages,
         countValuesBelow(wordStartsSec, timed.timeSec),
         timed,
       )
-    else appendToList(placementsByWord, words[wordIndex], timed)
+    }
   }
 
   const boundaries = [...new Set([0, ...passages.keys(), words.length])]
