@@ -22,16 +22,36 @@ export function countCompleteChunks(elapsedSec: number): number {
   return Math.max(0, Math.floor((elapsedSec - OVERLAP_SEC) / STRIDE_SEC))
 }
 
-/** `audio` is the whole recording at `CHUNK_SAMPLE_RATE`. */
-export function extractChunk(audio: SampleSource, index: number): AudioChunk {
+function createChunk(
+  index: number,
+  readSamples: (startIndex: number, endIndex: number) => Int16Array,
+): AudioChunk {
   const offsetSec = getChunkOffsetSec(index)
-  const samples = audio.readSamples(
+  const samples = readSamples(
     offsetSec * CHUNK_SAMPLE_RATE,
     (offsetSec + CHUNK_SEC) * CHUNK_SAMPLE_RATE,
   )
-  return { index, offsetSec, samples: convertToInt16(samples) }
+  return { index, offsetSec, samples }
+}
+
+/** `audio` is the whole recording at `CHUNK_SAMPLE_RATE`. */
+export function extractChunk(audio: SampleSource, index: number): AudioChunk {
+  return createChunk(index, (startIndex, endIndex) =>
+    convertToInt16(audio.readSamples(startIndex, endIndex)),
+  )
+}
+
+/** Converts nothing: the chunk is a view of `samples`, the whole recording at `CHUNK_SAMPLE_RATE`. */
+export function getChunkView(samples: Int16Array, index: number): AudioChunk {
+  return createChunk(index, (startIndex, endIndex) =>
+    samples.subarray(startIndex, endIndex),
+  )
 }
 
 export function isChunkSilent({ samples }: AudioChunk): boolean {
-  return samples.every((sample) => Math.abs(sample) <= SILENT_AMPLITUDE)
+  for (let index = 0, count = samples.length; index < count; index++) {
+    const sample = samples[index]
+    if (sample > SILENT_AMPLITUDE || sample < -SILENT_AMPLITUDE) return false
+  }
+  return true
 }

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand'
 import { createAnalyzer } from '@/domain/analysis/analyzer'
 import type { Analyzer } from '@/domain/analysis/types'
-import { createSampleSource, type PcmBlock } from '@/domain/audio/pcm'
+import { convertToInt16, type PcmBlock } from '@/domain/audio/pcm'
 import { createRateConverter } from '@/domain/audio/rateConverter'
 import { countCompleteChunks } from '@/domain/lyrics/chunks'
 import { CHUNK_SAMPLE_RATE } from '@/domain/lyrics/recognizer'
@@ -64,14 +64,14 @@ export async function startCapture({
   const analyzer = createAnalyzer()
   const convertForDisk = createRateConverter(RECORDING_SAMPLE_RATE)
   const convertForAnalysis = createRateConverter(CHUNK_SAMPLE_RATE)
-  const analysisSamples = new Float32Array(MAX_DURATION_SEC * CHUNK_SAMPLE_RATE)
-  let analysisCount = 0
+  // Converted block by block, since a whole chunk at once would drop frames.
+  const chunkSamples = new Int16Array(MAX_DURATION_SEC * CHUNK_SAMPLE_RATE)
+  let chunkSampleCount = 0
   let recordedCount = 0
 
   const liveRecording: LiveRecording = {
     recordingId,
-    getAudio: () =>
-      createSampleSource([analysisSamples.subarray(0, analysisCount)]),
+    getSamples: () => chunkSamples.subarray(0, chunkSampleCount),
     onWords: (words) =>
       liveDisplay.setState({
         sheet: buildLiveSheet(
@@ -82,16 +82,18 @@ export async function startCapture({
       }),
   }
 
-  function analyzeSamples(recordedSamples: Float32Array): void {
-    const samples = convertForAnalysis({
-      samples: recordedSamples,
-      sampleRate: RECORDING_SAMPLE_RATE,
-    })
-    const previousChunkCount = countCompleteChunks(
-      analysisCount / CHUNK_SAMPLE_RATE,
-    )
-    analysisSamples.set(samples, analysisCount)
-    analysisCount += samples.length
+  const getChunkCount = (): number =>
+    countCompleteChunks(chunkSampleCount / CHUNK_SAMPLE_RATE)
+
+  function appendChunkSamples(samples: Float32Array): void {
+    const previousChunkCount = getChunkCount()
+    chunkSamples.set(convertToInt16(samples), chunkSampleCount)
+    chunkSampleCount += samples.length
+    if (getChunkCount() > previousChunkCount)
+      lyricsQueue.setLiveRecording(liveRecording)
+  }
+
+  function analyzeSamples(samples: Float32Array): void {
     analyzer.pushSamples(samples, CHUNK_SAMPLE_RATE)
     liveDisplay.setState((display) =>
       advanceLiveDisplay(
@@ -101,12 +103,6 @@ export async function startCapture({
         recordedCount / RECORDING_SAMPLE_RATE,
       ),
     )
-    if (
-      countCompleteChunks(analysisCount / CHUNK_SAMPLE_RATE) >
-      previousChunkCount
-    ) {
-      lyricsQueue.setLiveRecording(liveRecording)
-    }
   }
 
   function handleBlock(block: PcmBlock): void {
@@ -117,7 +113,12 @@ export async function startCapture({
     recordedCount += samples.length
     if (writer.append(samples) >= FLUSH_INTERVAL_SEC)
       writer.flush().catch(() => onStopNeeded('storageFull'))
-    analyzeSamples(samples)
+    const analysisSamples = convertForAnalysis({
+      samples,
+      sampleRate: RECORDING_SAMPLE_RATE,
+    })
+    analyzeSamples(analysisSamples)
+    appendChunkSamples(analysisSamples)
     if (recordedCount === MAX_SAMPLE_COUNT) onStopNeeded('limit')
   }
 

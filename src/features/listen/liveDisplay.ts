@@ -24,6 +24,10 @@ const QUIET_LEVEL = 0.1
 const LIVE_TEXT_SIZE = 16
 /** About one chunk. Each result draws these lines anew, while capture needs the thread. */
 const LIVE_LINE_COUNT = 10
+/** More than those lines hold. Laying out only these keeps the cost steady as the song grows. */
+const LIVE_WORD_COUNT = 120
+/** The median by which a live chord begins after the same chord on the saved sheet. */
+const LIVE_CHORD_LAG_SEC = 0.1
 
 export const INITIAL_LIVE_DISPLAY: LiveDisplay = {
   chord: null,
@@ -60,21 +64,35 @@ export function advanceLiveDisplay(
 }
 
 export function buildLiveSheet(
-  analyzer: Analyzer,
+  analyzer: Pick<Analyzer, 'getLiveChords' | 'getLiveState'>,
   words: SungWord[],
   durationSec: number,
 ): SongDocument | null {
   if (words.length === 0) return null
   const { key, tempo } = analyzer.getLiveState()
+  const latestWords = words.slice(-LIVE_WORD_COUNT)
+  const chords = analyzer
+    .getLiveChords()
+    .filter(({ endSec }) => endSec > latestWords[0].startSec)
+    .map((chord) => ({
+      ...chord,
+      startSec: chord.startSec - LIVE_CHORD_LAG_SEC,
+    }))
   const { song, lines } = createTranscription(
     {
-      chords: analyzer.getLiveChords(),
+      chords,
       key,
       tempo,
       barTimesSec: [],
       durationSec,
     },
-    { title: '', words, source: 'listen', createdAt: '', generateId },
+    {
+      title: '',
+      words: latestWords,
+      source: 'listen',
+      createdAt: '',
+      generateId,
+    },
   )
   return {
     song: { ...song, textSize: LIVE_TEXT_SIZE },

@@ -10,7 +10,12 @@ import {
 } from '@/database/lyricsJobs'
 import { updateSong } from '@/database/songs'
 import type { SampleSource } from '@/domain/audio/pcm'
-import { countChunks, countCompleteChunks } from '@/domain/lyrics/chunks'
+import {
+  countChunks,
+  countCompleteChunks,
+  extractChunk,
+  getChunkView,
+} from '@/domain/lyrics/chunks'
 import {
   mergeTranscripts,
   type SungWord,
@@ -30,7 +35,7 @@ import { getLyricsPath, recognizeNextChunk } from './recognizeNextChunk'
 export interface LiveRecording {
   recordingId: string
   /** The audio so far, at `CHUNK_SAMPLE_RATE`. */
-  getAudio: () => SampleSource
+  getSamples: () => Int16Array
   onWords: (words: SungWord[]) => void
 }
 
@@ -77,23 +82,23 @@ export function createLyricsQueue(runtime: Runtime): LyricsQueue {
     ['device', 'online'].includes(getLyricsPath(runtime, onDeviceRecognizer))
 
   async function processLiveRecording(recording: LiveRecording): Promise<void> {
-    const { recordingId, getAudio, onWords } = recording
+    const { recordingId, getSamples, onWords } = recording
     while (liveRecording === recording && canRecognize()) {
       const job = await loadJob(recordingId)
-      if (job) onWords(mergeTranscripts(job.transcripts))
-      const audio = getAudio()
-      if (
-        (job?.transcripts.length ?? 0) >=
-        countCompleteChunks(audio.sampleCount / CHUNK_SAMPLE_RATE)
-      )
-        return
-      await recognizeNextChunk(runtime, {
+      const transcripts = job?.transcripts ?? []
+      const samples = getSamples()
+      const chunkCount = countCompleteChunks(samples.length / CHUNK_SAMPLE_RATE)
+      if (transcripts.length >= chunkCount) return
+      const transcript = await recognizeNextChunk(runtime, {
         recordingId,
         job,
-        audio,
+        chunk: getChunkView(samples, transcripts.length),
         onDeviceRecognizer,
       })
       failureCount = 0
+      // By now the screen may show another recording.
+      if (liveRecording === recording)
+        onWords(mergeTranscripts([...transcripts, transcript]))
     }
   }
 
@@ -134,7 +139,7 @@ export function createLyricsQueue(runtime: Runtime): LyricsQueue {
       await recognizeNextChunk(runtime, {
         recordingId: recording.id,
         job,
-        audio,
+        chunk: extractChunk(audio, job.transcripts.length),
         onDeviceRecognizer,
       })
       failureCount = 0

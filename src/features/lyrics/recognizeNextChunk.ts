@@ -4,10 +4,10 @@ import {
   type LyricsJob,
   saveCrashCount,
 } from '@/database/lyricsJobs'
-import type { SampleSource } from '@/domain/audio/pcm'
-import { extractChunk, isChunkSilent } from '@/domain/lyrics/chunks'
+import { isChunkSilent } from '@/domain/lyrics/chunks'
 import { filterTranscript } from '@/domain/lyrics/filterTranscript'
 import {
+  type AudioChunk,
   ChunkRejectedError,
   type LyricsRecognizer,
   type Transcript,
@@ -29,20 +29,20 @@ export function getLyricsPath(
   })
 }
 
-export interface ChunkRequest {
+interface ChunkRequest {
   recordingId: string
   /** Null before the first result of a recording in progress. */
   job: LyricsJob | null
-  audio: SampleSource
+  /** The first that has no result. */
+  chunk: AudioChunk
   onDeviceRecognizer: LyricsRecognizer | null
 }
 
 async function recognizeChunk(
   runtime: Runtime,
-  { recordingId, job, audio, onDeviceRecognizer }: ChunkRequest,
+  { recordingId, job, chunk, onDeviceRecognizer }: ChunkRequest,
 ): Promise<Transcript> {
   const { transcripts = [], crashCount = 0 } = job ?? {}
-  const chunk = extractChunk(audio, transcripts.length)
   if (isChunkSilent(chunk)) return { language: null, segments: [] }
   const language =
     transcripts.find((transcript) => transcript.language)?.language ?? null
@@ -76,14 +76,15 @@ async function recognizeChunk(
     : new Error(`No recognizer is available for chunk ${chunk.index}`)
 }
 
-/** Recognizes the first chunk that has no result, and stores its result. */
+/** Recognizes a chunk, and stores and resolves with its filtered result. */
 export async function recognizeNextChunk(
   runtime: Runtime,
   request: ChunkRequest,
-): Promise<void> {
+): Promise<Transcript> {
   const transcript = filterTranscript(await recognizeChunk(runtime, request))
-  const chunkIndex = request.job?.transcripts.length ?? 0
+  const { recordingId, chunk } = request
   await runtime.database.write((transaction) =>
-    insertTranscript(transaction, request.recordingId, chunkIndex, transcript),
+    insertTranscript(transaction, recordingId, chunk.index, transcript),
   )
+  return transcript
 }
