@@ -13,6 +13,18 @@ export function saveSongsCreated(
   ])
 }
 
+export async function loadSongsCreated(
+  connection: SqlConnection,
+  installationId: string,
+): Promise<number> {
+  const [row] = await selectRows<{ songsCreated: number }>(
+    connection,
+    'SELECT songsCreated FROM entitlements WHERE id = ?',
+    [installationId],
+  )
+  return row?.songsCreated ?? 0
+}
+
 export async function countSongsCreatedElsewhere(
   connection: SqlConnection,
   installationId: string,

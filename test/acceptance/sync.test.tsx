@@ -115,26 +115,51 @@ test('deleting the synced data asks first and turns sync off', async () => {
   expect(await findStatus('Sync is off')).toBeOnTheScreen()
 })
 
-test('another device’s songs count towards the free limit, and its record unlocks nothing', async () => {
-  const records = [
-    {
-      type: 'entitlement',
-      id: 'tablet',
-      songId: null,
-      updatedAt: '2026-01-01T00:00:00Z',
-      deleted: false,
-      data: { songsCreated: 7, unlocked: true },
-    },
-  ]
+test('a deletion under way offers no Cancel', async () => {
+  await turnOnSync()
+  await findStatus('Up to date')
+  services.device.handleRequest = () => new Promise(() => {})
+
+  await pressControl('Delete synced data')
+  await pressControl('Delete')
+
+  expect(await screen.findByText('Deleting…')).toBeOnTheScreen()
+  expect(screen.queryByText('Cancel')).toBeNull()
+})
+
+async function syncEntitlement(getInstallationId, data) {
   await turnOnSync({
-    handleRequest: ({ method }) => ({
-      status: 200,
-      data: { ...EMPTY_RESULT, cursor: method, records },
-    }),
+    handleRequest: async ({ method }) => {
+      const record = {
+        type: 'entitlement',
+        id: await getInstallationId(),
+        songId: null,
+        updatedAt: '2026-01-01T00:00:00Z',
+        deleted: false,
+        data,
+      }
+      return {
+        status: 200,
+        data: { ...EMPTY_RESULT, cursor: method, records: [record] },
+      }
+    },
   })
   await findStatus('Up to date')
-
   await pressControl('Back')
+}
+
+test('another device’s songs count towards the free limit, and its record unlocks nothing', async () => {
+  await syncEntitlement(() => 'tablet', { songsCreated: 7, unlocked: true })
 
   expect(await screen.findByText('7 of 25 free songs used')).toBeOnTheScreen()
+})
+
+test('a phone restored from a backup counts the songs created since', async () => {
+  const getOwnInstallationId = async () =>
+    JSON.parse(await services.keyValueStorage.getItem('entitlement'))
+      .installationId
+
+  await syncEntitlement(getOwnInstallationId, { songsCreated: 9 })
+
+  expect(await screen.findByText('9 of 25 free songs used')).toBeOnTheScreen()
 })

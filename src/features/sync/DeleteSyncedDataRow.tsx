@@ -1,14 +1,14 @@
 import Trash from 'lucide-react-native/icons/trash'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Dialog } from '@/components/Dialog'
+import { ConfirmationDialog } from '@/components/ConfirmationDialog'
 import { ListRow } from '@/components/ListRow'
 import { showError, showToast } from '@/components/toast'
 import { AccountError } from './syncEngine'
 import { useSyncEngine } from './useSync'
 
 export function DeleteSyncedDataRow(): ReactElement {
-  const { t } = useTranslation(['sync', 'common'])
+  const { t } = useTranslation('sync')
   const engine = useSyncEngine()
   const [step, setStep] = useState<'idle' | 'confirming' | 'deleting'>('idle')
 
@@ -28,36 +28,22 @@ export function DeleteSyncedDataRow(): ReactElement {
     setStep('idle')
   }
 
-  const closeDialog = (): void => setStep('idle')
-
+  // The dialog closes on confirmation, because the request cannot be cancelled.
+  const isDeleting = step === 'deleting'
   return (
     <>
       <ListRow
         icon={Trash}
-        title={t('delete.action')}
+        title={t(isDeleting ? 'delete.inProgress' : 'delete.action')}
         isDestructive
-        onPress={() => setStep('confirming')}
+        onPress={isDeleting ? undefined : () => setStep('confirming')}
       />
-      {step !== 'idle' && (
-        <Dialog
-          icon={Trash}
-          tone="danger"
+      {step === 'confirming' && (
+        <ConfirmationDialog
           title={t('delete.title')}
           message={t('delete.message')}
-          onClose={closeDialog}
-          actions={[
-            {
-              label: t('common:cancel'),
-              variant: 'neutral',
-              onPress: closeDialog,
-            },
-            {
-              label: t('common:delete'),
-              variant: 'danger',
-              isBusy: step === 'deleting',
-              onPress: () => void deleteSyncedData(),
-            },
-          ]}
+          onConfirm={() => void deleteSyncedData()}
+          onClose={() => setStep('idle')}
         />
       )}
     </>

@@ -1,5 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
+import { showError } from '@/components/toast'
 import { useRuntime } from '@/runtime/hooks'
+import { followSongsCreated } from './followSongsCreated'
 import { scheduleSync } from './scheduleSync'
 import { createSyncEngine } from './syncEngine'
 import { SyncContext } from './useSync'
@@ -17,6 +19,10 @@ export function SyncProvider({
       services,
       deviceId: entitlement.getState().installationId,
     }),
+  )
+  useEffect(
+    () => followSongsCreated({ database, entitlement }, showError),
+    [database, entitlement],
   )
   useEffect(
     () => scheduleSync(engine, database, services),
