@@ -53,8 +53,8 @@ export function toSongRow(song: Song): RecordRow {
 }
 
 export function toLineRow(line: Line, songId: string): RecordRow {
-  const { id, index, kind, text, startSec, endSec } = line
-  return { songId, id, index, kind, text, startSec, endSec }
+  const { id, index, kind, text, startSec, endSec, barCount = null } = line
+  return { songId, id, index, kind, text, startSec, endSec, barCount }
 }
 
 export function toWordRow(

@@ -35,6 +35,7 @@ export const createLibraryTables = [
     text TEXT NOT NULL DEFAULT '',
     startSec REAL,
     endSec REAL,
+    barCount INTEGER,
     updatedAt INTEGER NOT NULL,
     deleted INTEGER NOT NULL DEFAULT 0,
     PRIMARY KEY (songId, id)

@@ -6,11 +6,13 @@ interface BarMember {
 }
 
 /**
- * The chords of each bar, with an empty bar wherever a chord is held. A chord
- * without a bar joins the one before it. Returns null when no bar is known.
+ * The chords of each bar, with an empty bar wherever a chord is held, up to the
+ * line's `barCount`. A chord without a bar joins the one before it. Returns null
+ * when no bar is known.
  */
 export function groupByBar<Chord extends BarMember>(
   chords: Chord[],
+  barCount?: number | null,
 ): Chord[][] | null {
   if (chords.every((chord) => typeof chord.barIndex !== 'number')) return null
   const bars: Chord[][] = [[]]
@@ -18,5 +20,6 @@ export function groupByBar<Chord extends BarMember>(
     while (bars.length <= (chord.barIndex ?? 0)) bars.push([])
     bars[bars.length - 1].push(chord)
   }
+  while (bars.length < (barCount ?? 0)) bars.push([])
   return bars
 }

@@ -35,6 +35,7 @@ export interface DraftLine {
   chords: DraftChord[]
   startSec?: number
   endSec?: number
+  barCount?: number
 }
 
 /** A sheet without IDs, as an importer, a link or a transcription yields it. */
@@ -97,6 +98,7 @@ export function createSongDocument(
       text: line.text ?? '',
       startSec: line.startSec ?? null,
       endSec: line.endSec ?? null,
+      barCount: line.barCount ?? null,
       words,
       placements: sortPlacements(createPlacements(line.chords, words), words),
     }

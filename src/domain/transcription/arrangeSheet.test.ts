@@ -99,6 +99,24 @@ describe('a new sheet', () => {
     expect(formatSheet(document)).toEqual(['0:G 0:D 2:Em', '0:C 1:G'])
   })
 
+  test('counts the bars through which the last chord of a line is held', () => {
+    const { lines } = transcribe({ 0: 'G', 4: 'D', 8: 'Em', 54: 'C' })
+
+    expect(lines.map(({ barCount }) => barCount)).toEqual([4, 23, 3])
+  })
+
+  test.each([
+    ['on the bar line', 8.1],
+    ['with a pickup', 7.5],
+  ])('counts the bars of an intro when the singer enters %s', (_, entrySec) => {
+    const { lines } = transcribe(
+      { 0: 'G', 4: 'D' },
+      singPhrase('amazing grace', entrySec),
+    )
+
+    expect(lines[0].barCount).toBe(4)
+  })
+
   test('writes four chords to a line when the bars are unknown', () => {
     const document = transcribe(
       { 0: 'G', 1: 'D', 2: 'Em', 3: 'C', 4: 'G' },

@@ -28,7 +28,16 @@ function isPinned({ wordId, moved, timeSec }: ChordPlacement): boolean {
 
 function keepUserLines(lines: Line[]): Line[] {
   return lines
-    .map((line) => ({ ...line, placements: line.placements.filter(isPinned) }))
+    .map((line) =>
+      line.placements.every(isPinned)
+        ? line
+        : // The bars at its end go with the chords that leave it.
+          {
+            ...line,
+            placements: line.placements.filter(isPinned),
+            barCount: null,
+          },
+    )
     .filter(
       ({ kind, placements }) => kind !== 'chords' || placements.length > 0,
     )
@@ -55,6 +64,7 @@ function separateStanzas(stanzas: TimedLine[][]): NewLine[] {
     text: '',
     startSec: null,
     endSec: null,
+    barCount: null,
     words: [],
     placements: [],
   }

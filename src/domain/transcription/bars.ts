@@ -7,6 +7,8 @@ export interface BarGrid {
   barSec: number
   /** Counts from 0, and is -1 before the first bar. */
   getBarNumber: (timeSec: number) => number
+  /** How many bars are more than half over, so that a pickup ends no bar early. */
+  countPlayedBars: (timeSec: number) => number
 }
 
 /** Null when the bars are unknown. */
@@ -19,5 +21,7 @@ export function createBarGrid(barTimesSec: number[]): BarGrid | null {
     getBarNumber: (timeSec) =>
       countValuesBelow(barTimesSec, timeSec + ANTICIPATION_FRACTION * barSec) -
       1,
+    countPlayedBars: (timeSec) =>
+      countValuesBelow(barTimesSec, timeSec - barSec / 2),
   }
 }

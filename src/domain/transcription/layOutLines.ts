@@ -15,6 +15,7 @@ export interface TimedPlacement {
 export type TimedLine = Pick<Line, 'kind' | 'words' | 'placements'> & {
   startSec: number
   endSec: number
+  barCount: number | null
 }
 
 interface LayoutInput {
@@ -53,6 +54,7 @@ function createLyricLine(
     placements,
     startSec: words[0].startSec,
     endSec: words[words.length - 1].endSec,
+    barCount: null,
   }
 }
 
@@ -84,6 +86,22 @@ function dividePassage(
   return rows
 }
 
+/** Up to the next row. A passage's last row lasts until the singing resumes or the music ends. */
+function countRowBars(
+  row: TimedPlacement[],
+  nextRow: TimedPlacement[] | undefined,
+  passageEndSec: number,
+  barGrid: BarGrid,
+): number {
+  const endBarNumber = nextRow
+    ? barGrid.getBarNumber(nextRow[0].timeSec)
+    : Math.max(
+        barGrid.countPlayedBars(passageEndSec),
+        barGrid.getBarNumber(row[row.length - 1].timeSec) + 1,
+      )
+  return endBarNumber - barGrid.getBarNumber(row[0].timeSec)
+}
+
 function createChordLines(
   passage: TimedPlacement[],
   endSec: number,
@@ -100,6 +118,7 @@ function createChordLines(
     })),
     startSec: row[0].timeSec,
     endSec: rows[position + 1]?.[0].timeSec ?? endSec,
+    barCount: barGrid && countRowBars(row, rows[position + 1], endSec, barGrid),
   }))
 }
 
