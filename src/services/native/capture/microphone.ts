@@ -9,7 +9,8 @@ import type {
   MicrophoneOptions,
   MicrophoneStream,
 } from '@/services/capture/microphone'
-import { createSilencingDetector } from './createSilencingDetector'
+import NativeMicrophoneStatus from '../specs/NativeMicrophoneStatusAndroid'
+import { isBlockSilenced } from './isBlockSilenced'
 
 const BLOCKS_PER_SEC = 10
 
@@ -44,7 +45,7 @@ async function beginIosSession({
 /**
  * The notification runs the foreground service that records in the background.
  * Observing interruptions would take the audio focus, which pauses a song that
- * another app is playing, so a call is detected by its silence instead.
+ * another app is playing, so `isBlockSilenced` detects a call instead.
  */
 async function beginAndroidSession({
   notification,
@@ -73,7 +74,6 @@ async function startRecorder(
   recorder: AudioRecorder,
   { sampleRate, onBlock, onInterruption }: MicrophoneOptions,
 ): Promise<void> {
-  const isSilenced = createSilencingDetector()
   recorder.onError(onInterruption)
   const registration = recorder.onAudioReady(
     { sampleRate, bufferLength: sampleRate / BLOCKS_PER_SEC, channelCount: 1 },
@@ -82,8 +82,8 @@ async function startRecorder(
         samples: buffer.getChannelData(0),
         sampleRate: buffer.sampleRate,
       }
-      onBlock(block)
-      if (Platform.OS === 'android' && isSilenced(block)) onInterruption()
+      if (isBlockSilenced(block, NativeMicrophoneStatus)) onInterruption()
+      else onBlock(block)
     },
   )
   const result =
