@@ -80,6 +80,16 @@ describe('listening', () => {
     expect(server.requests.map(({ params }) => params.index)).toEqual([0, 1])
   })
 
+  test('keeps the screen awake until Stop', async () => {
+    const services = await renderApp()
+    await startListening()
+    expect(services.display.isAwake).toBe(true)
+
+    await pressControl('Stop listening')
+
+    await waitFor(() => expect(services.display.isAwake).toBe(false))
+  })
+
   test('says when it hears no sound', async () => {
     const services = await renderApp({ seed: WITHOUT_CONSENT })
     await startListening()

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { encodeWav } from '@/domain/audio/wav'
 import { encodeSampleWav } from '../../dev/samples/sampleAudio'
 import { loadDeviceState } from '../support/listening'
-import { pressControl, renderApp } from '../support/renderApp'
+import { pressControl, renderApp, restartApp } from '../support/renderApp'
 
 const SONG_BYTES = encodeSampleWav(8)
 
@@ -11,6 +11,16 @@ async function openFile(services, file, source = /^Files/) {
   await pressControl('Listen', 'tab')
   await pressControl('Open audio/video file')
   await pressControl(source)
+}
+
+/** Resolves during the analysis, with the function that lets it go on. */
+async function openSlowFile(services) {
+  let resolveDuration
+  services.audioDecoder.getDurationSec = () =>
+    new Promise((resolve) => (resolveDuration = resolve))
+  await openFile(services, { name: 'Song.wav', bytes: SONG_BYTES })
+  await screen.findByText('Reading the file…')
+  return () => act(async () => resolveDuration(8))
 }
 
 async function expectNothingSaved(services) {
@@ -86,14 +96,54 @@ test('an unreadable file is explained, and nothing is saved', async () => {
 
 test('Cancel ends the analysis, and nothing is saved', async () => {
   const services = await renderApp()
-  let finishReading
-  services.audioDecoder.getDurationSec = () =>
-    new Promise((resolve) => (finishReading = resolve))
-  await openFile(services, { name: 'Song.wav', bytes: SONG_BYTES })
+  const finishReading = await openSlowFile(services)
 
   await pressControl('Cancel')
-  await act(async () => finishReading(8))
+  await finishReading()
 
   await screen.findByRole('button', { name: 'Start listening' })
   await expectNothingSaved(services)
+})
+
+test('the screen stays awake during the analysis', async () => {
+  const services = await renderApp()
+
+  await openSlowFile(services)
+
+  expect(services.display.isAwake).toBe(true)
+})
+
+test('a kill during the analysis leaves no copy of the file', async () => {
+  const services = await renderApp()
+  await openSlowFile(services)
+
+  await restartApp(services)
+
+  await expectNothingSaved(services)
+})
+
+test('a file whose save meets full storage is saved once there is room', async () => {
+  const services = await renderApp()
+  const finishReading = await openSlowFile(services)
+  services.device.isStorageFull = true
+  await finishReading()
+  await screen.findByText(/storage is full/)
+  services.device.isStorageFull = false
+
+  await pressControl('Try again')
+
+  expect(await screen.findByLabelText('Title')).toBeOnTheScreen()
+})
+
+test('a file with no chords suggests another file', async () => {
+  const services = await renderApp()
+
+  await openFile(services, {
+    name: 'Memo.wav',
+    bytes: encodeWav(new Int16Array(32_000), 16_000),
+  })
+
+  expect(
+    await screen.findByText(/^Try a file in which an instrument plays/),
+  ).toBeOnTheScreen()
 })

@@ -49,6 +49,23 @@ describe('a kill', () => {
     expect((await loadDeviceState(services)).songs).toHaveLength(1)
   })
 
+  test('during the save recovers the recording once', async () => {
+    const services = await renderApp()
+    const { moveFile } = services.fileSystem
+    // The file is complete, and its song is never written.
+    jest
+      .spyOn(services.fileSystem, 'moveFile')
+      .mockImplementationOnce((...paths) =>
+        moveFile(...paths).then(() => new Promise(() => undefined)),
+      )
+    await recordMusic(services, 4)
+
+    await restartApp(services)
+
+    await findRecoveredNotice('0:04')
+    expect((await loadDeviceState(services)).songs).toHaveLength(1)
+  })
+
   test('at the Title prompt leaves the song to be named from the Library', async () => {
     const services = await renderApp()
     await recordMusic(services, 4)

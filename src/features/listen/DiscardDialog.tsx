@@ -1,7 +1,6 @@
-import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Dialog } from '@/components/Dialog'
+import { ConfirmationDialog } from '@/components/ConfirmationDialog'
 
 interface DiscardDialogProps {
   keepLabel: string
@@ -16,16 +15,13 @@ export function DiscardDialog({
 }: DiscardDialogProps): ReactElement {
   const { t } = useTranslation('listen')
   return (
-    <Dialog
-      icon={Trash}
-      tone="danger"
+    <ConfirmationDialog
       title={t('discard.title')}
       message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={keepLabel}
+      onConfirm={onDiscard}
       onClose={onClose}
-      actions={[
-        { label: keepLabel, variant: 'secondary', onPress: onClose },
-        { label: t('discard.confirm'), variant: 'danger', onPress: onDiscard },
-      ]}
     />
   )
 }

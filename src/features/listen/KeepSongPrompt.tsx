@@ -67,7 +67,10 @@ export function KeepSongPrompt({
       <Dialog
         icon={AudioLines}
         title={t('noChords.title')}
-        message={t('noChords.message', { duration })}
+        message={t(
+          song.source === 'file' ? 'noChords.fileMessage' : 'noChords.message',
+          { duration },
+        )}
         onClose={continueToTitle}
         actions={[
           {

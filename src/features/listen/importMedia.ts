@@ -3,7 +3,7 @@ import { getMediaType } from '@/domain/audio/mediaType'
 import type { SampleSource } from '@/domain/audio/pcm'
 import { CHUNK_SAMPLE_RATE } from '@/domain/lyrics/recognizer'
 import { MAX_DURATION_SEC } from '@/domain/sheet/model'
-import type { LocalFile } from '@/services/fileSystem'
+import type { FileSystem, LocalFile } from '@/services/fileSystem'
 import { generateId } from '@/services/generateId'
 import type { Services } from '@/services/types'
 import { analyzeAudio, forEachBlock, type WorkOptions } from './analyzeAudio'
@@ -18,6 +18,15 @@ import {
 export class MediaTooLongError extends Error {}
 
 const FLUSH_INTERVAL_SEC = 2
+
+function getWorkDirectory(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectory}/media`
+}
+
+/** A kill during the analysis leaves the picked copy behind, and a video's can take a gigabyte. */
+export function removeUnfinishedImports(fileSystem: FileSystem): Promise<void> {
+  return fileSystem.remove(getWorkDirectory(fileSystem))
+}
 
 function checkDuration(durationSec: number): void {
   if (Math.round(durationSec) > MAX_DURATION_SEC) {
@@ -71,7 +80,7 @@ export async function importMedia(
   const { audioDecoder, fileSystem } = services
   const { extension, isVideo } = getMediaType(picked.name, picked.mimeType)
   const file = { id: generateId(), extension: isVideo ? 'wav' : extension }
-  const directory = `${fileSystem.cacheDirectory}/media-${file.id}`
+  const directory = `${getWorkDirectory(fileSystem)}/${file.id}`
   const sourcePath = `${directory}/source.${extension}`
   const audioPath = isVideo ? `${directory}/sound.wav` : sourcePath
   try {

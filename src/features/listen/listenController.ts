@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand'
+import type { AnalysisResult } from '@/domain/analysis/types'
 import { getMediaType } from '@/domain/audio/mediaType'
 import { MAX_TITLE_LENGTH, type Song } from '@/domain/sheet/model'
 import type { Runtime } from '@/runtime/runtime'
@@ -64,6 +65,18 @@ const EMPTY_CAPTURE_PROBLEMS: Record<StopReason, ListenProblem | null> = {
 function classifyFileError(error: unknown): ListenProblem {
   if (error instanceof MediaTooLongError) return 'fileTooLong'
   return isStorageFullError(error) ? 'storageFull' : 'fileUnreadable'
+}
+
+/** When storage fills, the analyzer has heard more than the file holds. */
+function truncateAnalysis(
+  analysis: AnalysisResult,
+  durationSec: number,
+): AnalysisResult {
+  return {
+    ...analysis,
+    durationSec,
+    chords: analysis.chords.filter(({ startSec }) => startSec < durationSec),
+  }
 }
 
 /** A video is named by the camera, and an audio file usually after its song. */
@@ -150,10 +163,10 @@ export function createListenController(
       const finalized = await finalizeCapture(fileSystem, capture.recordingId)
       if (!finalized)
         return { phase: 'idle', problem: EMPTY_CAPTURE_PROBLEMS[stopReason] }
-      const analysis = {
-        ...capture.analyzer.finish(),
-        durationSec: finalized.durationSec,
-      }
+      const analysis = truncateAnalysis(
+        capture.analyzer.finish(),
+        finalized.durationSec,
+      )
       const song = await saveRecordedSong(runtime, {
         file: finalized.file,
         analysis,

@@ -2,6 +2,7 @@ import { createContext, useEffect, useState } from 'react'
 import { showError } from '@/components/toast'
 import { i18n } from '@/i18n'
 import type { Runtime } from '@/runtime/runtime'
+import { removeUnfinishedImports } from './importMedia'
 import { listOrphanRecordings, recoverRecording } from './recoverRecordings'
 
 export const IsRecoveringContext = createContext(false)
@@ -24,6 +25,7 @@ export function useRecovery(runtime: Runtime): boolean {
       }
     }
     recoverOrphans().catch(reportFailure)
+    removeUnfinishedImports(runtime.services.fileSystem).catch(showError)
     return () => abortController.abort()
   }, [runtime])
 
