@@ -10,7 +10,7 @@ import {
 import { AppText } from '@/components/AppText'
 import { LETTER } from '@/domain/export/options'
 import { INK_COLORS, type Page } from '@/domain/export/songbook/page'
-import { radii, spacing } from '@/theme/tokens'
+import { layout, radii, spacing } from '@/theme/tokens'
 import { createUseStyles } from '@/theme/useTheme'
 import type { ExportContent } from './exportContent'
 import { PageView, PRINT_FONTS } from './PageView'
@@ -86,7 +86,12 @@ export function ExportPreview({
           )}
         </ScrollView>
       )}
-      <AppText variant="caption" color="textMuted" isCentered>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        isCentered
+        maxFontSizeMultiplier={layout.maxBarFontScale}
+      >
         {summary}
       </AppText>
     </View>
