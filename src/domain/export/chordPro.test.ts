@@ -109,3 +109,11 @@ test.each([
 ])('defines %s for %s', (symbol, instrument, expected) => {
   expect(writeChordDefinition(symbol, instrument)).toBe(expected)
 })
+
+test('writes the held bars after the last chord', () => {
+  const chords = [{ symbol: 'G', wordIndex: null, barIndex: 0 }]
+
+  expect(exportLine({ kind: 'chords', chords, barCount: 3 })).toBe(
+    '| [G] | | |',
+  )
+})

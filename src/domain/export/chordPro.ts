@@ -44,8 +44,8 @@ function writeLyricLine({ words, chords }: DraftLine): string {
     .replace(/^((?:\[[^\]]*\])*)([#|])/, '$1\\$2')
 }
 
-function writeChordLine({ chords }: DraftLine): string {
-  const bars = groupByBar(chords)
+function writeChordLine({ chords, barCount }: DraftLine): string {
+  const bars = groupByBar(chords, barCount)
   if (!bars) return chords.map(writeChord).join(' ')
   return ['|', ...bars.flatMap((bar) => [...bar.map(writeChord), '|'])].join(
     ' ',

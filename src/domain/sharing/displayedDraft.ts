@@ -17,6 +17,7 @@ export function createDisplayedDraft(document: SongDocument): SheetDraft {
     return {
       kind: line.kind,
       text: line.text,
+      barCount: line.barCount ?? undefined,
       words: line.words.map(({ text }) => ({ text })),
       chords: line.placements.map((placement) => ({
         symbol: formatChord(placement).symbol,

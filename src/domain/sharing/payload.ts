@@ -40,6 +40,7 @@ const lineSchema = z
     kind: z.enum(LINE_KINDS).optional(),
     text: z.string().optional(),
     bars: z.array(indexSchema.max(MAX_BAR_INDEX).nullable()).optional(),
+    barCount: indexSchema.max(MAX_BAR_INDEX + 1).optional(),
   })
   .refine(({ words, chords }) =>
     chords.every(
@@ -74,6 +75,18 @@ function getImpliedKind(line: {
   return line.chords.length > 0 ? 'chords' : 'blank'
 }
 
+/** A line states its bar count only when held bars follow its last chord. */
+function getStatedBarCount({
+  chords,
+  barCount = 0,
+}: DraftLine): number | undefined {
+  const barIndexes = chords.flatMap(({ barIndex }) => barIndex ?? [])
+  const hasHeldEnding =
+    barIndexes.length > 0 &&
+    barIndexes.every((barIndex) => barIndex + 1 < barCount)
+  return hasHeldEnding ? Math.min(barCount, MAX_BAR_INDEX + 1) : undefined
+}
+
 function toPayloadLine(line: DraftLine): PayloadLine {
   const hasBars = line.chords.some((chord) => chord.barIndex !== undefined)
   return {
@@ -90,6 +103,7 @@ function toPayloadLine(line: DraftLine): PayloadLine {
           barIndex === undefined ? null : Math.min(barIndex, MAX_BAR_INDEX),
         )
       : undefined,
+    barCount: getStatedBarCount(line),
   }
 }
 
@@ -101,6 +115,7 @@ function toDraftLine(line: PayloadLine): DraftLine {
   return {
     kind: isTextLine ? (line.kind ?? 'blank') : impliedKind,
     text: isTextLine ? (line.text ?? '') : '',
+    barCount: line.barCount,
     words: words.map((text) => ({ text })),
     chords: chords.map(([wordIndex, symbol, characterOffset = 0], index) => ({
       symbol,

@@ -37,7 +37,7 @@ export function createChordRows(
   width: number,
   isReversed: boolean,
 ): Block[] {
-  const bars = groupByBar(line.placements)
+  const bars = groupByBar(line.placements, line.barCount)
   const cells = bars
     ? bars.flatMap((bar) => formatBar(bar.map(getLabel), width))
     : line.placements.map(getLabel)

@@ -87,6 +87,14 @@ test('prints the bars of a chord-only line, with a sign where a chord is held', 
   expect(getTexts(layOut(document), 'chord')).toEqual(['C   G', '%', 'F'])
 })
 
+test('prints the held bars after the last chord', () => {
+  const document = buildSong('[C]')
+  document.lines[0].placements[0].barIndex = 0
+  document.lines[0].barCount = 3
+
+  expect(getTexts(layOut(document), 'chord')).toEqual(['C', '%', '%'])
+})
+
 test('prints one diagram for each distinct chord', () => {
   const pages = layOut(buildSong('[C]a [G]b [C]c [N.C.]d'), {
     diagrams: { instrument: 'guitar', isLeftHanded: false },
