@@ -42,12 +42,17 @@
   <body>
     <div id="root"></div>
     <div id="splash">
-      <img
-        src="../../assets/icon/icon.svg"
-        alt=""
-        width="96"
-        style="border-radius: 22px"
-      />
+      <picture
+        ><source
+          media="(prefers-color-scheme: dark)"
+          srcset="
+            ../../ios/Earsheet/Images.xcassets/SplashLogo.imageset/logo-dark.svg
+          " />
+        <img
+          src="../../ios/Earsheet/Images.xcassets/SplashLogo.imageset/logo.svg"
+          alt=""
+          width="120"
+      /></picture>
     </div>
     <script type="module" src="./app.tsx"></script>
   </body>
