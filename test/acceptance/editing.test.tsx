@@ -20,7 +20,15 @@ const openSongText = (text, overrides = {}) =>
 async function editSongText(text) {
   const services = await openSongText(text)
   await pressControl('Edit')
+  await pressControl(/^Edit line 1:/)
   return services
+}
+
+/** Taps the text of a line that is not open, which a screen reader takes as one button. */
+function pressClosedText(text) {
+  return fireEvent.press(
+    screen.getByText(text, { includeHiddenElements: true }),
+  )
 }
 
 async function finishAndReadLines() {
@@ -107,8 +115,26 @@ describe('chords', () => {
     await openSongText('[C]one\ntwo')
     await pressControl('C major')
     await pressControl('Move')
+    await pressClosedText('two')
+    expect(readLines()).toEqual(['one', 'C major, two'])
+  })
+
+  test('opening another line during a move offers its words as buttons', async () => {
+    await openSongText('[C]one\ntwo')
+    await pressControl('C major')
+    await pressControl('Move')
+    await pressControl('Edit line 2: two')
     await pressControl('Move to “two”')
     expect(readLines()).toEqual(['one', 'C major, two'])
+  })
+
+  test('a word that has a chord takes a second one', async () => {
+    await openSongText('[C]one')
+    await pressControl('C major')
+    await pressControl('Add another chord on this word')
+    await turnWheel('Root', 'D')
+    await pressControl('Add chord')
+    expect(readLines()).toEqual(['C major, D major, one'])
   })
 
   test('a deleted chord returns with Undo, outside edit mode too', async () => {
@@ -140,6 +166,28 @@ describe('chords', () => {
 })
 
 describe('words and lines', () => {
+  test('only the open line shows its words as buttons', async () => {
+    await editSongText('one\ntwo')
+    await pressControl('Edit line 2: two')
+    expect(screen.getAllByRole('button', { name: /^Edit “/ })).toEqual([
+      screen.getByRole('button', { name: 'Edit “two”' }),
+    ])
+  })
+
+  test('a tap on a word of a closed line edits it at once', async () => {
+    await editSongText('one\ntwo')
+    await pressClosedText('two')
+    expect(screen.getByLabelText('Word')).toHaveDisplayValue('two')
+  })
+
+  test('the back button keeps a line that was being typed', async () => {
+    const services = await editSongText('one')
+    await pressControl('Add line')
+    await enterText('Words', 'two three')
+    await pressBackButton(services)
+    expect(await finishAndReadLines()).toEqual(['one', 'two three'])
+  })
+
   test('a word is corrected in place, undone and redone', async () => {
     await editSongText('[C]won two')
     await pressControl('Edit “won”')
@@ -210,9 +258,10 @@ describe('words and lines', () => {
 
 describe('song details', () => {
   async function openDetails() {
-    await openSongText('[C]one')
+    const services = await openSongText('[C]one')
     await pressControl('More')
     await pressControl('Song details')
+    return services
   }
 
   test('the header shows the corrected artist, key and tempo', async () => {
@@ -224,6 +273,13 @@ describe('song details', () => {
     expect(screen.getByText('Ann · Key G · 96 BPM · No capo')).toBeOnTheScreen()
   })
 
+  test('the back button keeps what was typed', async () => {
+    const services = await openDetails()
+    await enterText('Artist', 'Ann')
+    await pressBackButton(services)
+    expect(screen.getByText(/^Ann ·/)).toBeOnTheScreen()
+  })
+
   test('an impossible tempo is refused beside its field', async () => {
     await openDetails()
     await enterText('Tempo (BPM)', '999')
@@ -232,13 +288,30 @@ describe('song details', () => {
   })
 })
 
-test('a failed save is reported, and the sheet returns to what is stored', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined)
-  const { device } = await openSongText('[C]one')
-  device.isStorageFull = true
-  await pressControl('C major')
-  await pressControl('Delete chord')
-  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen()
-  expect(readLines()).toEqual(['C major, one'])
-  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull()
+describe('when storage is full', () => {
+  async function failToCorrectWord() {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined)
+    const services = await editSongText('won')
+    services.device.isStorageFull = true
+    await pressControl('Edit “won”')
+    await enterText('Word', 'one')
+    await pressControl('Done')
+    await screen.findByText(/storage is full/)
+    return services
+  }
+
+  test('a typed word is kept, and saved once there is room', async () => {
+    const services = await failToCorrectWord()
+    services.device.isStorageFull = false
+    await pressControl('Try again')
+    await restartApp(services)
+    await openSong()
+    expect(readLines()).toEqual(['one'])
+  })
+
+  test('discarding the change returns the sheet to what is stored', async () => {
+    await failToCorrectWord()
+    await pressControl('Discard')
+    expect(await finishAndReadLines()).toEqual(['won'])
+  })
 })

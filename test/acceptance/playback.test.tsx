@@ -6,8 +6,8 @@ import {
   buildTimedSong,
   createRecordingSeed,
 } from '../../dev/samples/recordedSong'
-import { openSheet } from '../support/openSheet'
-import { pressControl } from '../support/renderApp'
+import { openSheet, openSong } from '../support/openSheet'
+import { pressControl, renderApp } from '../support/renderApp'
 
 const SONG_TEXT = '[C]one [F]two\n[G]three\n[Am]four'
 const seed = createRecordingSeed(buildTimedSong(SONG_TEXT))
@@ -81,6 +81,25 @@ test('a sound that cannot start is reported', async () => {
   audioOutput.isUnavailable = true
   await pressControl('Play recording')
   expect(await screen.findByText(/can’t be played/)).toBeOnTheScreen()
+})
+
+test('nothing plays when listening has started behind the sheet', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined)
+  const { audioOutput, microphone } = await renderApp({
+    seed: { ...seed, settings: { onlineLyricsConsent: false } },
+  })
+  const { open } = microphone
+  let finishOpening
+  microphone.open = (options) =>
+    new Promise((resolve) => (finishOpening = () => resolve(open(options))))
+  await pressControl('Listen', 'tab')
+  await pressControl('Start listening')
+  await pressControl('Library', 'tab')
+  await openSong()
+  await act(async () => finishOpening())
+  await pressControl('Play recording')
+  expect(await screen.findByText(/Stop listening first/)).toBeOnTheScreen()
+  expect(audioOutput.request).toBeNull()
 })
 
 test('a chord is previewed over the recording at the recording’s pitch', async () => {

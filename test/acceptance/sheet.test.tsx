@@ -6,7 +6,7 @@ import {
   pressBackButton,
   readLines,
 } from '../support/openSheet'
-import { pressControl, restartApp } from '../support/renderApp'
+import { pressControl, renderApp, restartApp } from '../support/renderApp'
 
 const openSongText = (text, overrides = {}) =>
   openSheet({ songs: [buildSong(text, overrides)] })
@@ -96,6 +96,36 @@ test('the screen stays awake until the sheet is left', async () => {
   expect(display.isAwake).toBe(true)
   await pressControl('Back')
   expect(display.isAwake).toBe(false)
+})
+
+describe('a listed song that cannot be loaded', () => {
+  /** Returns the connection on which `sql` ran, before the song was tapped. */
+  async function openSongAfter(sql) {
+    const services = await renderApp({
+      seed: { songs: [buildSong('[C]Hello')] },
+    })
+    await screen.findByRole('button', { name: /^Test song/ })
+    const connection = await services.openSqlConnection()
+    await connection.execute(sql)
+    await pressControl(/^Test song/)
+    return connection
+  }
+
+  test('says so when it was deleted', async () => {
+    await openSongAfter('UPDATE songs SET deleted = 1')
+    expect(await screen.findByText('This song was deleted')).toBeOnTheScreen()
+  })
+
+  test('opens on a second try once the database answers', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined)
+    const connection = await openSongAfter(
+      'ALTER TABLE words RENAME TO lost_words',
+    )
+    await screen.findByText('This song won’t open')
+    await connection.execute('ALTER TABLE lost_words RENAME TO words')
+    await pressControl('Try again')
+    expect(await screen.findByText('Hello')).toBeOnTheScreen()
+  })
 })
 
 test('deleting the song returns to the library', async () => {

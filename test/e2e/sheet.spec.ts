@@ -63,6 +63,43 @@ test('a chord after the last word stands level with the other chords', async ({
   expect(await getChordTop('D major')).toBe(await getChordTop('C major'))
 })
 
+test('a wrapped row is indented, and the next line is not', async ({
+  page,
+}) => {
+  await openSheet(page, {
+    songs: [
+      buildSong('first and on and on and on and on and on and wrapped\nnext'),
+    ],
+  })
+  const getLeft = async (text) => (await page.getByText(text).boundingBox()).x
+  const rowStarts = await page
+    .getByRole('group')
+    .first()
+    .getByText(/./)
+    .evaluateAll((words) => {
+      const boxes = words.map((word) => word.getBoundingClientRect())
+      return boxes
+        .filter((box, position) => box.top !== boxes[position - 1]?.top)
+        .map((box) => box.left)
+    })
+  expect([...rowStarts, await getLeft('next')]).toEqual([20, 36, 20])
+})
+
+test('a chord takes a tap anywhere in a 44-point square', async ({ page }) => {
+  await openSheet(page, {
+    songs: [buildSong('[C]above the line\n[F]I sing along\n[G]below the line')],
+  })
+  const missedCorners = await getButton(page, 'F major')
+    .last()
+    .evaluate((button) => {
+      const { left, top } = button.getBoundingClientRect()
+      return [1, 43]
+        .flatMap((x) => [1, 43].map((y) => [left + x, top + y]))
+        .filter(([x, y]) => !button.contains(document.elementFromPoint(x, y)))
+    })
+  expect(missedCorners).toEqual([])
+})
+
 test('the mark follows the real recording', async ({ page }) => {
   await openSheet(page, createRecordingSeed(longSong))
   await getButton(page, 'Play recording').click()
@@ -134,6 +171,35 @@ test('the edited chord stays in view above the editor', async ({ page }) => {
         (await editor.boundingBox()).y - (await getTop(page, 'line7')),
     )
     .toBeGreaterThan(24)
+})
+
+test.describe('on a tablet', () => {
+  test.use({ viewport: DEVICE_SIZES.tablet })
+
+  test('the chord editor covers the sheet’s column', async ({ page }) => {
+    await openSheet(page, { songs: [longSong] })
+    await getButton(page, 'G major').first().click()
+    const editor = await page.getByRole('dialog').boundingBox()
+    const word = await page.getByText('line1', { exact: true }).boundingBox()
+    expect(word.x - editor.x).toBeCloseTo(20, 0)
+  })
+
+  test('hiding the library keeps autoscroll running', async ({ page }) => {
+    await openSheet(page, { songs: [longSong] })
+    await getButton(page, 'Autoscroll').click()
+    await getButton(page, 'Hide library').click()
+    await expect(page.getByRole('tab', { name: 'Library' })).toBeHidden()
+    await expect(getButton(page, 'Pause autoscroll')).toBeVisible()
+  })
+})
+
+test('an opened line scrolls into view', async ({ page }) => {
+  await openSheet(page, { songs: [longSong] })
+  await getButton(page, 'Edit').click()
+  await page
+    .getByRole('button', { name: /^Edit line 14:/ })
+    .dispatchEvent('click')
+  await expect(getButton(page, 'Edit “line13”')).toBeInViewport({ ratio: 1 })
 })
 
 test('without a native wheel, a chord is picked from the list or from the next row', async ({

@@ -106,6 +106,24 @@ function createStillScene(name: string, document: SongDocument): Scene {
   )
 }
 
+/** A scene in which `sql` changes the database between listing the song and opening it. */
+function createDamagedScene(name: string, sql: string): Scene {
+  return {
+    name,
+    setup: { seed: { songs: [importedSong] } },
+    async run(page, capture) {
+      const row = page.getByText(importedSong.song.title)
+      await row.waitFor()
+      await page.evaluate(async (statement) => {
+        const connection = await window.preview.services.openSqlConnection()
+        await connection.execute(statement)
+      }, sql)
+      await row.click()
+      await capture(`sheet-${name}`)
+    },
+  }
+}
+
 export const scenes: Scene[] = [
   createScene('display', recordedSeed, async (page, capture) => {
     await capture('sheet-transcribed')
@@ -150,6 +168,9 @@ export const scenes: Scene[] = [
   }),
   createScene('editing', recordedSeed, async (page, capture) => {
     await pressButton(page, 'Edit')
+    await page
+      .getByRole('button', { name: /^Edit line 4:/ })
+      .dispatchEvent('click')
     await capture('sheet-edit-mode')
     await pressButton(page, 'Edit “house”')
     await capture('sheet-word-editor')
@@ -172,6 +193,27 @@ export const scenes: Scene[] = [
     await pressButton(page, 'Save')
     await capture('sheet-save-failed')
   }),
+  createDamagedScene('deleted', 'UPDATE songs SET deleted = 1'),
+  createDamagedScene('unreadable', 'ALTER TABLE words RENAME TO lost_words'),
+  {
+    name: 'listening',
+    setup: {
+      seed: { ...recordedSeed, settings: { onlineLyricsConsent: false } },
+    },
+    async run(page, capture) {
+      await page.getByRole('tab', { name: 'Listen' }).click()
+      // The tabs show only until the microphone has opened.
+      await page.evaluate(() => {
+        window.preview.services.microphone.open = () =>
+          new Promise(() => undefined)
+      })
+      await pressButton(page, 'Start listening')
+      await page.getByRole('tab', { name: 'Library' }).click()
+      await page.getByText('House of the Rising Sun').click()
+      await pressButton(page, 'Play recording')
+      await capture('sheet-play-refused')
+    },
+  },
   createStillScene('long-lines', longSong),
   createStillScene(
     'chords-only-elsewhere',

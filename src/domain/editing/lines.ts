@@ -52,6 +52,7 @@ export function insertLine(
       text: isLyric ? '' : texts.join(' '),
       startSec: null,
       endSec: null,
+      barCount: null,
       words: isLyric
         ? createWords(texts, undefined, undefined, generateId)
         : [],

@@ -64,6 +64,7 @@ export function insertWords(
     {
       ...line,
       kind: 'lyric',
+      barCount: null,
       words: [...line.words, ...words],
       placements:
         line.words.length === 0 ? spreadChords(line, words) : line.placements,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/Button'
 import { ButtonRow } from '@/components/ButtonRow'
 import type { NewLine } from '@/domain/editing/lines'
+import { createLineInsertion } from './activity'
 import type { EditorController } from './editorController'
 
 /** Appends to the end of the sheet. */
@@ -20,11 +21,7 @@ export function AddLineButtons({
       icon={Plus}
       label={label}
       onPress={() =>
-        editor.startActivity({
-          kind: 'newLine',
-          lineId: null,
-          newLine: { kind, nextLineId: null },
-        })
+        editor.startActivity(createLineInsertion({ kind, nextLineId: null }))
       }
     />
   )

@@ -1,4 +1,5 @@
 import Move from 'lucide-react-native/icons/move'
+import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash'
 import Volume2 from 'lucide-react-native/icons/volume-2'
 import { type ReactElement, useMemo } from 'react'
@@ -23,23 +24,24 @@ import type { SongDocument } from '@/domain/sheet/model'
 import { VoicingFigure } from '@/features/diagrams/VoicingFigure'
 import { useServices } from '@/runtime/hooks'
 import { layout, spacing } from '@/theme/tokens'
+import type { ChordDraft } from './activity'
 import { ChordWheels } from './ChordWheels'
-import type { ChordDraft, EditorController } from './editorController'
+import type { EditorController } from './editorController'
 
 interface ChordEditorProps {
   document: SongDocument
   draft: ChordDraft
   editor: EditorController
   instrument: Instrument | null
+  /** The width of the sheet, which on a tablet is less than the window's. */
+  columnWidth: number
   onHear: (draft: ChordDraft) => void
   onHeightChange: (height: number) => void
 }
 
 const FIGURE_WIDTHS = { guitar: 68, ukulele: 68, piano: 92 }
-/** Below this width the diagram would squeeze the chord's name. */
-const MIN_WIDTH_FOR_FIGURE = 350
-/** On a phone in landscape the wheels stand beside the rest, so that the chord stays in view. */
-const MIN_HEIGHT_FOR_ONE_COLUMN = 500
+/** Below this width the diagram and the icon of Move would squeeze the text. */
+const NARROW_WIDTH = 350
 
 /** Leaves the sheet usable behind it, so that a tap on another chord saves this one and opens that. */
 export function ChordEditor({
@@ -47,6 +49,7 @@ export function ChordEditor({
   draft,
   editor,
   instrument,
+  columnWidth,
   onHear,
   onHeightChange,
 }: ChordEditorProps): ReactElement {
@@ -73,10 +76,11 @@ export function ChordEditor({
       !isSameChord(savedSymbol, symbol) &&
       t('chord.was', { chord: savedLabel }),
   ]
-  const isWide = height < MIN_HEIGHT_FOR_ONE_COLUMN && width > height
-  const hasRoomForFigure = !isWide && width / fontScale >= MIN_WIDTH_FOR_FIGURE
+  // On a phone in landscape the wheels stand beside the rest, so that the chord stays in view.
+  const isWide = height < layout.shortWindowHeight && width > height
+  const isNarrow = columnWidth / fontScale < NARROW_WIDTH
   const voicing =
-    instrument && hasRoomForFigure && getDefaultVoicing(symbol, instrument)
+    instrument && !isWide && !isNarrow && getDefaultVoicing(symbol, instrument)
 
   function changeSymbol(nextSymbol: string): void {
     haptics.trigger('selection')
@@ -96,9 +100,12 @@ export function ChordEditor({
       title={t('chord.title')}
       isTitleHidden
       isModal={false}
+      columnWidth={columnWidth}
       onClose={() => editor.endActivity()}
       onHeightChange={onHeightChange}
-      footer={<ChordButtons placementId={placementId} editor={editor} />}
+      footer={
+        <ChordButtons draft={draft} editor={editor} isNarrow={isNarrow} />
+      }
     >
       <View style={isWide && styles.columns}>
         <View style={isWide && styles.leadingColumn}>
@@ -174,13 +181,16 @@ export function ChordEditor({
 }
 
 function ChordButtons({
-  placementId,
+  draft,
   editor,
+  isNarrow,
 }: {
-  placementId: string | null
+  draft: ChordDraft
   editor: EditorController
+  isNarrow: boolean
 }): ReactElement {
   const { t } = useTranslation(['editing', 'common'])
+  const { placementId, lineId, wordId, characterOffset, barIndex } = draft
 
   function saveChord(): void {
     editor.updateDraft({ isChosen: true })
@@ -196,11 +206,27 @@ function ChordButtons({
             icon={Trash}
             label={t('chord.delete')}
             onPress={() => editor.deleteChord(placementId)}
-            style={styles.deleteButton}
+            style={styles.iconButton}
           />
+          {wordId !== null && (
+            <IconButton
+              variant="secondary"
+              icon={Plus}
+              label={t('chord.addAnother')}
+              onPress={() =>
+                editor.selectTarget({
+                  lineId,
+                  wordId,
+                  characterOffset,
+                  barIndex,
+                })
+              }
+              style={styles.iconButton}
+            />
+          )}
           <Button
             variant="secondary"
-            icon={Move}
+            icon={isNarrow ? undefined : Move}
             label={t('chord.move')}
             onPress={() => editor.startMove(placementId)}
           />
@@ -242,6 +268,6 @@ const styles = StyleSheet.create({
   suggestionsLabel: { alignSelf: 'center' },
   wheels: { marginTop: spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  deleteButton: { width: layout.buttonHeight, height: 'auto' },
+  iconButton: { width: layout.buttonHeight, height: 'auto' },
   mainButton: { flex: 1 },
 })

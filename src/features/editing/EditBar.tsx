@@ -16,7 +16,8 @@ import { findLine, findPlacement } from '@/domain/editing/document'
 import { createChordFormatter } from '@/domain/sheet/display'
 import type { SongDocument } from '@/domain/sheet/model'
 import { layout, spacing } from '@/theme/tokens'
-import type { Activity, EditorController, WordDraft } from './editorController'
+import { type Activity, createWordInsertion, type WordDraft } from './activity'
+import type { EditorController } from './editorController'
 import type { SongSession } from './songSession'
 
 interface EditBarProps {
@@ -102,9 +103,7 @@ function WordControls({
         variant="neutral"
         isCompact
         label={t('word.insert')}
-        onPress={() =>
-          editor.startActivity({ ...draft, wordId: null, text: '' })
-        }
+        onPress={() => editor.startActivity(createWordInsertion(draft))}
         style={styles.wordButton}
       />
       <Button

@@ -6,25 +6,35 @@ import { AppText } from '@/components/AppText'
 import { IconButton } from '@/components/IconButton'
 import { Touchable } from '@/components/Touchable'
 import { TextLine } from '@/features/sheet/TextLine'
+import { ClosedLine } from './ClosedLine'
 import { LineTiles, type LineTilesProps } from './LineTiles'
 import { useTileStyles } from './tileStyles'
 
 interface EditableLineProps extends LineTilesProps {
   lineNumber: number
+  /** Only the open line shows tiles, so that the rest still reads as a sheet. */
+  isOpen: boolean
 }
 
 /** One line in edit mode, with the button that opens its menu. */
 export const EditableLine = memo(function EditableLine({
   lineNumber,
+  isOpen,
   ...tileProps
 }: EditableLineProps) {
-  const { line, appearance, editor, isMoving } = tileProps
+  const { line, appearance, editor, activity, isMoving, markRef } = tileProps
   const { t } = useTranslation('editing')
   const styles = useTileStyles()
+  const hasTiles = line.kind === 'lyric' || line.kind === 'chords'
+  if (hasTiles && !isOpen) {
+    return <ClosedLine {...tileProps} lineNumber={lineNumber} />
+  }
+  const textLine = <TextLine line={line} styles={appearance.styles} />
+  if (!hasTiles && isMoving) return textLine
 
   function renderContent(): ReactElement {
-    const textLine = <TextLine line={line} styles={appearance.styles} />
-    switch (line.kind) {
+    const { id: lineId, kind, text } = line
+    switch (kind) {
       case 'lyric':
       case 'chords':
         return <LineTiles {...tileProps} />
@@ -41,11 +51,17 @@ export const EditableLine = memo(function EditableLine({
       default:
         return (
           <Touchable
-            aria-label={t('word.edit', { word: line.text })}
+            aria-label={t('word.edit', { word: text })}
             onPress={() =>
-              editor.startActivity({ kind: 'lineText', lineId: line.id })
+              editor.startActivity({
+                kind: 'lineText',
+                lineId,
+                newLine: { kind, nextLineId: null },
+                initialText: text,
+                text,
+              })
             }
-            style={styles.text}
+            style={[styles.text, kind === 'section' && styles.sectionText]}
           >
             {textLine}
           </Touchable>
@@ -54,11 +70,13 @@ export const EditableLine = memo(function EditableLine({
   }
 
   return (
-    <View style={[styles.line, line.kind === 'section' && styles.sectionLine]}>
+    <View
+      ref={isOpen && !activity ? markRef : undefined}
+      style={[styles.line, hasTiles && [styles.card, styles.openLine]]}
+    >
       {renderContent()}
       {!isMoving && (
         <IconButton
-          style={styles.menuButton}
           icon={EllipsisVertical}
           label={t('line.options', { number: lineNumber })}
           onPress={() =>

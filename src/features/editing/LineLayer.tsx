@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { findLine } from '@/domain/editing/document'
-import { changeLineText, insertLine } from '@/domain/editing/lines'
 import type { SongDocument } from '@/domain/sheet/model'
-import { generateId } from '@/services/generateId'
-import type { Activity, EditorController } from './editorController'
+import type { Activity } from './activity'
+import type { EditorController } from './editorController'
 import { LineMenu } from './LineMenu'
 import { LineTextDialog } from './LineTextDialog'
 
@@ -20,40 +18,12 @@ export function LineLayer({
   activity,
   editor,
 }: LineLayerProps): ReactElement | null {
-  const { t } = useTranslation('editing')
-  if (activity.kind === 'newLine') {
-    const { newLine } = activity
-    return (
-      <LineTextDialog
-        title={t(`line.newTitle.${newLine.kind}`)}
-        kind={newLine.kind}
-        initialText=""
-        onSave={(text) =>
-          editor.endActivity((current) =>
-            insertLine(current, newLine, text, generateId),
-          )
-        }
-        onCancel={() => editor.endActivity()}
-      />
-    )
+  if (activity.kind === 'lineText') {
+    return <LineTextDialog draft={activity} editor={editor} />
   }
-
-  const line = findLine(document, activity.lineId)
-  if (!line) return null
-  if (activity.kind === 'lineMenu') {
-    return <LineMenu document={document} line={line} editor={editor} />
-  }
-  if (activity.kind !== 'lineText') return null
-  const kind = line.kind === 'section' ? 'section' : 'comment'
-  return (
-    <LineTextDialog
-      title={t(`line.editTitle.${kind}`)}
-      kind={kind}
-      initialText={line.text}
-      onSave={(text) =>
-        editor.endActivity((current) => changeLineText(current, line.id, text))
-      }
-      onCancel={() => editor.endActivity()}
-    />
-  )
+  const line =
+    activity.kind === 'lineMenu' && findLine(document, activity.lineId)
+  return line ? (
+    <LineMenu document={document} line={line} editor={editor} />
+  ) : null
 }

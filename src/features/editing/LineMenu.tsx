@@ -18,6 +18,7 @@ import {
 } from '@/domain/editing/lines'
 import type { Line, SongDocument } from '@/domain/sheet/model'
 import { getLyricText } from '@/features/sheet/lyricUnits'
+import { createLineInsertion, createWordInsertion } from './activity'
 import type { EditorController } from './editorController'
 
 interface LineMenuProps {
@@ -36,7 +37,7 @@ export function LineMenu({
   const nextLineId = findNextLine(document, lineId)?.id ?? null
   const text = line.kind === 'section' ? line.text : getLyricText(line)
   const startNewLine = (newLine: NewLine): void =>
-    editor.startActivity({ kind: 'newLine', lineId: null, newLine })
+    editor.startActivity(createLineInsertion(newLine))
 
   return (
     <BottomSheet
@@ -49,13 +50,9 @@ export function LineMenu({
             icon={TextCursorInput}
             title={t('line.addWords')}
             onPress={() =>
-              editor.startActivity({
-                kind: 'word',
-                lineId,
-                wordId: null,
-                nextWordId: null,
-                text: '',
-              })
+              editor.startActivity(
+                createWordInsertion({ lineId, nextWordId: null }),
+              )
             }
           />
         )}

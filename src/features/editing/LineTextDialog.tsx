@@ -1,18 +1,16 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Chip } from '@/components/Chip'
 import { Dialog } from '@/components/Dialog'
 import { TextField } from '@/components/TextField'
-import type { NewLine } from '@/domain/editing/lines'
 import { spacing } from '@/theme/tokens'
+import type { LineDraft } from './activity'
+import type { EditorController } from './editorController'
 
 interface LineTextDialogProps {
-  title: string
-  kind: NewLine['kind']
-  initialText: string
-  onSave: (text: string) => void
-  onCancel: () => void
+  draft: LineDraft
+  editor: EditorController
 }
 
 const SECTION_NAMES = [
@@ -26,23 +24,26 @@ const SECTION_NAMES = [
 
 /** Only Cancel discards what was typed: the back button and a tap outside keep it. */
 export function LineTextDialog({
-  title,
-  kind,
-  initialText,
-  onSave,
-  onCancel,
+  draft: { lineId, newLine, text },
+  editor,
 }: LineTextDialogProps): ReactElement {
   const { t } = useTranslation(['editing', 'common'])
-  const [text, setText] = useState(initialText)
-  const saveText = (): void => onSave(text)
+  const { kind } = newLine
+  const setText = (nextText: string): void =>
+    editor.updateDraft({ text: nextText })
+  const saveText = (): void => editor.startActivity(null)
   return (
     <Dialog
-      title={title}
+      title={t(`line.${lineId ? 'editTitle' : 'newTitle'}.${kind}`)}
       onClose={saveText}
       actions={[
-        { label: t('common:cancel'), variant: 'secondary', onPress: onCancel },
         {
-          label: initialText ? t('common:save') : t('line.add'),
+          label: t('common:cancel'),
+          variant: 'secondary',
+          onPress: () => editor.endActivity(),
+        },
+        {
+          label: lineId ? t('common:save') : t('line.add'),
           onPress: saveText,
         },
       ]}

@@ -13,11 +13,8 @@ import {
   splitIntoUnits,
 } from '@/features/sheet/lyricUnits'
 import type { SheetAppearance } from '@/features/sheet/useSheetAppearance'
-import {
-  type Activity,
-  type EditorController,
-  getSelectedPlacementId,
-} from './editorController'
+import { type Activity, getSelectedPlacementId } from './activity'
+import type { EditorController } from './editorController'
 import { useTileStyles } from './tileStyles'
 import { WordField } from './WordField'
 
@@ -31,19 +28,6 @@ export interface LineTilesProps {
   isMoving: boolean
   /** Receives the view of the selected chord or word. */
   markRef: RefCallback<HostInstance>
-}
-
-function isDraftTarget(
-  activity: Activity | null,
-  target: ChordTarget,
-): boolean {
-  return (
-    activity?.kind === 'chord' &&
-    activity.placementId === null &&
-    activity.wordId === target.wordId &&
-    activity.characterOffset === target.characterOffset &&
-    activity.barIndex === target.barIndex
-  )
 }
 
 /** The words and chords of a lyric or chord-only line, each as a button. */
@@ -60,6 +44,10 @@ export function LineTiles({
   const isReversed = isRightToLeft(getLyricText(line))
   const rowStyle = [styles.row, isReversed && styles.reversedRow]
   const wordDraft = activity?.kind === 'word' ? activity : null
+  const newChord =
+    activity?.kind === 'chord' && activity.placementId === null
+      ? activity
+      : null
 
   function renderChord(
     placement: ChordPlacement,
@@ -86,9 +74,11 @@ export function LineTiles({
     )
   }
 
-  function renderSlot(target: ChordTarget, label: string): ReactElement {
-    const isDraft =
-      activity?.kind === 'chord' && isDraftTarget(activity, target)
+  function renderSlot(
+    target: ChordTarget,
+    label: string,
+    isDraft: boolean,
+  ): ReactElement {
     return (
       <Touchable
         aria-label={label}
@@ -101,7 +91,7 @@ export function LineTiles({
             isDraft ? [styles.chord, styles.selectedChord] : styles.emptySlot
           }
         >
-          {isDraft ? toTypographicSymbol(activity.symbol) : '+'}
+          {isDraft ? toTypographicSymbol(newChord?.symbol ?? '') : '+'}
         </Text>
       </Touchable>
     )
@@ -131,6 +121,12 @@ export function LineTiles({
       barIndex: null,
     }
     const placements = unit.segments.flatMap((segment) => segment.placements)
+    // A second chord may begin inside the unit, or after the word's last letter.
+    const isDraft =
+      newChord?.wordId === word.id &&
+      newChord.characterOffset >= characterOffset &&
+      (unit.isWordEnd ||
+        newChord.characterOffset < characterOffset + text.length)
     return (
       <View
         key={unit.key}
@@ -138,11 +134,11 @@ export function LineTiles({
       >
         <View style={[rowStyle, styles.chordsOverWord]}>
           {placements.map((placement) => renderChord(placement, target))}
-          {placements.length === 0 &&
+          {(placements.length === 0 || isDraft) &&
             (isMoving ? (
               <View style={styles.target} />
             ) : (
-              renderSlot(target, t('chord.addOver', { word: text }))
+              renderSlot(target, t('chord.addOver', { word: text }), isDraft)
             ))}
         </View>
         {isEdited ? (
@@ -188,7 +184,7 @@ export function LineTiles({
         style={[styles.row, barIndex !== null && styles.bar]}
       >
         {placements.map((placement) => renderChord(placement, target))}
-        {renderSlot(target, label)}
+        {renderSlot(target, label, newChord?.barIndex === barIndex)}
       </View>
     )
   }
@@ -197,7 +193,7 @@ export function LineTiles({
   const tiles: (ReactElement | null)[] =
     line.kind === 'lyric'
       ? units.map(renderUnit)
-      : (groupByBar(line.placements)?.map(renderBar) ?? [
+      : (groupByBar(line.placements, line.barCount)?.map(renderBar) ?? [
           renderBar(line.placements, null),
         ])
   if (wordDraft?.wordId === null) {

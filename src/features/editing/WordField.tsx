@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { type HostInstance, Text, TextInput, View } from 'react-native'
 import { layout, radii, spacing, typography } from '@/theme/tokens'
 import { createUseStyles, useColors } from '@/theme/useTheme'
-import type { EditorController, WordDraft } from './editorController'
+import type { WordDraft } from './activity'
+import type { EditorController } from './editorController'
 
 interface WordFieldProps {
   draft: WordDraft

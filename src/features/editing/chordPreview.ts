@@ -4,7 +4,7 @@ import { transposeSymbol } from '@/domain/music/chord'
 import { getChordPitches } from '@/domain/music/chordTones'
 import { getStoredSymbol } from '@/domain/sheet/display'
 import type { SongDocument } from '@/domain/sheet/model'
-import type { ChordDraft } from './editorController'
+import type { ChordDraft } from './activity'
 
 interface ChordPreview {
   pitches: number[]

@@ -1,55 +1,24 @@
 import { createStore, type StoreApi } from 'zustand'
 import {
-  addChord,
-  changeChords,
   type ChordTarget,
   deleteChord,
-  findMatchingPlacementIds,
   moveChord,
 } from '@/domain/editing/chords'
 import { findPlacement, findWord } from '@/domain/editing/document'
-import { type NewLine, splitLine } from '@/domain/editing/lines'
+import { splitLine } from '@/domain/editing/lines'
 import { suggestChords } from '@/domain/editing/suggestChords'
-import {
-  changeWord,
-  insertWords,
-  removeWord,
-  type WordGap,
-} from '@/domain/editing/words'
-import { getDisplayedSymbol } from '@/domain/sheet/display'
+import { removeWord } from '@/domain/editing/words'
+import { getDisplayedSymbol, getDisplayShift } from '@/domain/sheet/display'
 import type { SongDocument } from '@/domain/sheet/model'
 import { generateId } from '@/services/generateId'
 import type { Haptics } from '@/services/haptics'
+import { type Activity, applyDraft, type ChordDraft } from './activity'
 import type { Edit, SongSession } from './songSession'
-
-export interface ChordDraft extends ChordTarget {
-  kind: 'chord'
-  /** Null for a chord that is being added. */
-  placementId: string | null
-  /** At displayed pitch. */
-  symbol: string
-  /** False while `symbol` is only the editor's first guess, which is never saved. */
-  isChosen: boolean
-  appliesToAll: boolean
-}
-
-export interface WordDraft extends WordGap {
-  kind: 'word'
-  /** Null for words that are being inserted into the gap. */
-  wordId: string | null
-  text: string
-}
-
-/** What the user is in the middle of. `lineId` is the line that shows it. */
-export type Activity =
-  | ChordDraft
-  | WordDraft
-  | { kind: 'move'; lineId: string; placementId: string }
-  | { kind: 'lineMenu' | 'lineText'; lineId: string }
-  | { kind: 'newLine'; lineId: null; newLine: NewLine }
 
 export interface EditorState {
   isEditMode: boolean
+  /** The one line that shows its tiles, in edit mode or during a move. */
+  openLineId: string | null
   activity: Activity | null
 }
 
@@ -65,6 +34,8 @@ export interface EditorController {
       | Partial<Pick<ChordDraft, 'symbol' | 'isChosen' | 'appliesToAll'>>
       | { text: string },
   ) => void
+  /** Saves the open draft. A move goes on. */
+  openLine: (lineId: string) => void
   openChord: (placementId: string) => void
   /** Adds a chord at `target`, or puts the chord that is being moved there. */
   selectTarget: (target: ChordTarget) => void
@@ -75,35 +46,13 @@ export interface EditorController {
   splitLine: (wordId: string) => void
 }
 
-/** The chord that is being edited or moved. */
-export function getSelectedPlacementId(
-  activity: Activity | null,
-): string | undefined {
-  const hasPlacement = activity?.kind === 'chord' || activity?.kind === 'move'
-  return hasPlacement ? (activity.placementId ?? undefined) : undefined
-}
-
-function applyDraft(document: SongDocument, activity: Activity): SongDocument {
-  if (activity.kind === 'word') {
-    return activity.wordId
-      ? changeWord(document, activity.wordId, activity.text, generateId)
-      : insertWords(document, activity, activity.text, generateId)
-  }
-  if (activity.kind !== 'chord' || !activity.isChosen) return document
-  const { placementId, symbol, appliesToAll } = activity
-  if (!placementId) return addChord(document, activity, symbol, generateId())
-  const placementIds = appliesToAll
-    ? findMatchingPlacementIds(document, placementId)
-    : [placementId]
-  return changeChords(document, placementIds, symbol)
-}
-
 export function createEditorController(
   session: SongSession,
   haptics: Haptics,
 ): EditorController {
   const store = createStore<EditorState>(() => ({
     isEditMode: false,
+    openLineId: null,
     activity: null,
   }))
   const getDocument = (): SongDocument | null =>
@@ -117,12 +66,16 @@ export function createEditorController(
 
   /** The next activity is built from the song as it is once the open draft is saved. */
   function switchActivity(
-    createActivity: (document: SongDocument) => Activity | null | undefined,
+    createActivity: (document: SongDocument) => Activity | null,
   ): void {
-    const { activity } = store.getState()
+    const { activity, openLineId } = store.getState()
     if (activity) applyEdit((document) => applyDraft(document, activity))
     const document = getDocument()
-    store.setState({ activity: (document && createActivity(document)) ?? null })
+    const nextActivity = (document && createActivity(document)) ?? null
+    store.setState({
+      activity: nextActivity,
+      openLineId: nextActivity?.lineId ?? openLineId,
+    })
   }
 
   function endActivity(edit?: Edit): void {
@@ -140,7 +93,12 @@ export function createEditorController(
 
     setEditMode(isEditMode) {
       startActivity(null)
-      store.setState({ isEditMode })
+      store.setState({ isEditMode, openLineId: null })
+    },
+
+    openLine(lineId) {
+      if (store.getState().activity?.kind !== 'move') startActivity(null)
+      store.setState({ openLineId: lineId })
     },
 
     updateDraft(changes) {
@@ -161,7 +119,8 @@ export function createEditorController(
           barIndex,
           placementId,
           symbol: getDisplayedSymbol(found.placement, document.song),
-          isChosen: true,
+          displayShift: getDisplayShift(document.song),
+          isChosen: false,
           appliesToAll: false,
         }
       })
@@ -180,6 +139,7 @@ export function createEditorController(
         kind: 'chord',
         placementId: null,
         symbol: suggestChords(document, null)[0],
+        displayShift: getDisplayShift(document.song),
         isChosen: false,
         appliesToAll: false,
       }))
@@ -205,6 +165,7 @@ export function createEditorController(
           lineId: line.id,
           wordId,
           nextWordId: line.words[line.words.indexOf(word) + 1]?.id ?? null,
+          initialText: word.text,
           text: word.text,
         }
       })

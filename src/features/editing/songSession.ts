@@ -30,6 +30,8 @@ interface Snapshot {
 
 export interface SessionState extends Snapshot {
   status: 'loading' | 'loaded' | 'failed'
+  /** Edits that were withdrawn because they could not be saved. */
+  failedChange: Change | null
 }
 
 /** One open song. A change shows at once, and is saved right behind it. */
@@ -43,6 +45,8 @@ export interface SongSession {
   updateSettings: (getChanges: (song: Song) => Partial<SongSettings>) => void
   undo: () => void
   redo: () => void
+  retryFailedChange: () => void
+  discardFailedChange: () => void
 }
 
 export function createSongSession(
@@ -55,6 +59,7 @@ export function createSongSession(
   const store = createStore<SessionState>(() => ({
     ...saved,
     status: 'loading',
+    failedChange: null,
   }))
   /** What has changed in the database since it was read. */
   let staleScope: 'song' | 'document' | null = null
@@ -74,10 +79,22 @@ export function createSongSession(
       }
       saved = { document, undoStack, redoStack }
     } catch (error) {
-      // Later edits may build on the failed one, so they are withdrawn with it.
-      store.setState(saved)
+      withdrawUnsavedChanges()
       onSaveError(error)
     }
+  }
+
+  /** Later edits may build on the failed one, so they are withdrawn with it. */
+  function withdrawUnsavedChanges(): void {
+    const { document: after, undoStack } = store.getState()
+    const before = saved.document
+    const hasNewEdit = undoStack.some(
+      (change) => !saved.undoStack.includes(change),
+    )
+    store.setState({
+      ...saved,
+      failedChange: before && after && hasNewEdit ? { before, after } : null,
+    })
   }
 
   async function loadChanges(): Promise<void> {
@@ -131,6 +148,14 @@ export function createSongSession(
     void synchronize()
   }
 
+  function applyEdit(edit: Edit): void {
+    changeDocument(edit, (change) =>
+      change.after === change.before
+        ? {}
+        : { undoStack: [...store.getState().undoStack, change], redoStack: [] },
+    )
+  }
+
   /** Each stack holds the changes that led away from it, so a step inverts the top one. */
   function stepHistory(
     source: 'undoStack' | 'redoStack',
@@ -150,6 +175,7 @@ export function createSongSession(
 
   return {
     store,
+    applyEdit,
     reload: () => markStale(true),
     undo: () => stepHistory('undoStack', 'redoStack'),
     redo: () => stepHistory('redoStack', 'undoStack'),
@@ -162,15 +188,15 @@ export function createSongSession(
       })
     },
 
-    applyEdit: (edit) =>
-      changeDocument(edit, (change) =>
-        change.after === change.before
-          ? {}
-          : {
-              undoStack: [...store.getState().undoStack, change],
-              redoStack: [],
-            },
-      ),
+    retryFailedChange() {
+      const { failedChange } = store.getState()
+      store.setState({ failedChange: null })
+      if (failedChange) {
+        applyEdit((document) => replayChange(document, failedChange))
+      }
+    },
+
+    discardFailedChange: () => store.setState({ failedChange: null }),
 
     updateSettings: (getChanges) =>
       changeDocument(({ song, lines }) => ({

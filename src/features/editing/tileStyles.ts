@@ -1,23 +1,37 @@
-import { fonts, layout, spacing, typography } from '@/theme/tokens'
+import { fonts, layout, radii, spacing, typography } from '@/theme/tokens'
 import { createUseStyles } from '@/theme/useTheme'
 
 export type TileStyles = ReturnType<typeof useTileStyles>
 
 const TILE_RADIUS = 9
 const TILE_INSET = 2
+/** A line's card reaches into the gutter, so that its words stay where they were. */
+const CARD_OVERHANG = 10
 
 /** In edit mode each word and chord is a tile, drawn smaller than its target. */
 export const useTileStyles = createUseStyles((colors) => ({
   line: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    marginLeft: -TILE_INSET,
-    paddingVertical: 6,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
+    marginRight: -CARD_OVERHANG,
   },
-  sectionLine: { paddingVertical: 0, borderBottomWidth: 0 },
-  menuButton: { marginRight: -spacing.md },
+  card: {
+    marginVertical: 2,
+    marginHorizontal: -CARD_OVERHANG,
+    borderRadius: radii.control,
+  },
+  closedLine: {
+    minHeight: layout.minTouchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: CARD_OVERHANG,
+    backgroundColor: colors.surface,
+  },
+  openLine: {
+    paddingLeft: spacing.xs,
+    paddingVertical: 6,
+    borderWidth: 1.5,
+    borderColor: colors.accent,
+  },
   content: { flex: 1 },
   row: {
     flexDirection: 'row',
@@ -75,13 +89,14 @@ export const useTileStyles = createUseStyles((colors) => ({
     marginVertical: 2,
     marginLeft: TILE_INSET,
     paddingLeft: spacing.xs,
-    borderLeftWidth: 1.5,
-    borderLeftColor: colors.border,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.controlTrack,
   },
+  /** Balances the padding above a section label. */
+  sectionText: { paddingBottom: spacing.md },
   text: {
     flex: 1,
     minHeight: layout.minTouchTarget,
     justifyContent: 'center',
-    paddingLeft: TILE_INSET,
   },
 }))

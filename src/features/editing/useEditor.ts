@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react'
 import { useStore } from 'zustand'
 import { useBackButton } from '@/components/useBackButton'
 import { useRuntime } from '@/runtime/hooks'
+import { isStale } from './activity'
 import {
   createEditorController,
   type EditorController,
@@ -21,6 +22,13 @@ export function useEditor(
   const { isEditMode, activity } = useStore(editor.store)
   const isFocused = useIsFocused()
   const isInUse = isEditMode || activity !== null
+  const hasStaleActivity = useStore(session.store, ({ document }) =>
+    Boolean(document && activity && isStale(document, activity)),
+  )
+
+  useEffect(() => {
+    if (hasStaleActivity) editor.startActivity(null)
+  }, [editor, hasStaleActivity])
 
   // Leaving the screen saves the open draft.
   useEffect(() => {

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useCallback, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { showError, showToast } from '@/components/toast'
+import { showError } from '@/components/toast'
 import { loadRecording } from '@/database/recordings'
 import {
   createTimeline,
@@ -74,8 +74,11 @@ export function useSongPlayback({ song, lines }: SongDocument): SongPlayback {
 
   /** Taking the audio session for playback would end the capture. */
   function playUnlessListening(play: () => void): void {
-    if (isListening) showToast(t('playback.listening'))
-    else play()
+    if (!isListening) return play()
+    showError(
+      new Error('Playback refused during capture'),
+      t('playback.listening'),
+    )
   }
 
   return {

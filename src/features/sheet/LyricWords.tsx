@@ -1,19 +1,20 @@
-import type { ReactElement, ReactNode } from 'react'
-import { Text, View } from 'react-native'
+import type { ReactElement } from 'react'
+import { Text, View, type ViewStyle } from 'react-native'
 import type { ChordPlacement, Line } from '@/domain/sheet/model'
-import type { LineStyles } from './lineStyles'
 import {
-  extendUnderChords,
-  type LyricSegment,
+  groupUnderChords,
+  type LyricGroup,
   type LyricUnit,
   splitIntoUnits,
 } from './lyricUnits'
+import type { SheetAppearance } from './useSheetAppearance'
 
 interface LyricWordsProps {
   line: Line
-  styles: LineStyles
+  appearance: SheetAppearance
   isReversed: boolean
-  renderChord: (placement: ChordPlacement) => ReactNode
+  renderChord: (placement: ChordPlacement) => ReactElement
+  onPressWord?: (unit: LyricUnit) => void
 }
 
 /** Unlike a plain trailing space, every platform measures it. */
@@ -22,57 +23,82 @@ const WORD_SPACE = '\u00A0'
 /** The words of a line under their chords, for a row that wraps. */
 export function LyricWords({
   line,
-  styles,
+  appearance: { styles, formatChord },
   isReversed,
   renderChord,
-}: LyricWordsProps): ReactElement[] {
+  onPressWord,
+}: LyricWordsProps): ReactElement {
   const rowStyle = [styles.row, isReversed && styles.reversedRow]
+  const units = splitIntoUnits(line)
+  const groups = groupUnderChords(
+    units,
+    (placement) => formatChord(placement).label,
+  )
 
-  function renderSegment(
-    { text, placements }: LyricSegment,
-    hasSpace: boolean,
-    key: string | number,
-  ): ReactElement {
+  function renderText(unit: LyricUnit, position: number): ReactElement {
+    const { text } = unit.segments[position]
+    const hasSpace =
+      unit.isWordEnd &&
+      unit !== units[units.length - 1] &&
+      position === unit.segments.length - 1
     // Empty text has no height, so a chord after the last word would sink onto the lyric.
-    const lyric = (
-      <Text key={key} style={styles.lyric}>
+    return (
+      <Text
+        key={`${unit.key}:${position}`}
+        onPress={onPressWord && (() => onPressWord(unit))}
+        style={styles.lyric}
+      >
         {hasSpace || text === '' ? text + WORD_SPACE : text}
       </Text>
     )
-    if (placements.length === 0) return lyric
-    return (
-      <View
-        key={key}
-        style={[styles.segment, isReversed && styles.reversedSegment]}
-      >
-        {placements.length === 1 ? (
-          renderChord(placements[0])
-        ) : (
-          <View style={[rowStyle, styles.chordStack]}>
-            {placements.map(renderChord)}
-          </View>
-        )}
-        {lyric}
+  }
+
+  /** A lone child needs no row, which spares a sheet hundreds of views. */
+  function renderRow(
+    children: ReactElement[],
+    style?: ViewStyle,
+  ): ReactElement {
+    return children.length === 1 ? (
+      children[0]
+    ) : (
+      <View key={children[0].key} style={[rowStyle, style]}>
+        {children}
       </View>
     )
   }
 
-  const units = extendUnderChords(splitIntoUnits(line))
-  const isSpaced = (unit: LyricUnit): boolean =>
-    unit.isWordEnd && unit !== units[units.length - 1]
-  return units.map((unit) =>
-    unit.segments.length === 1 ? (
-      renderSegment(unit.segments[0], isSpaced(unit), unit.key)
-    ) : (
-      <View key={unit.key} style={rowStyle}>
-        {unit.segments.map((segment, position, { length }) =>
-          renderSegment(
-            segment,
-            isSpaced(unit) && position === length - 1,
-            position,
-          ),
-        )}
+  function renderSegment(
+    { unit, coveredUnits }: LyricGroup,
+    position: number,
+  ): ReactElement {
+    const { placements } = unit.segments[position]
+    const text = renderText(unit, position)
+    if (placements.length === 0) return text
+    const coveredTexts =
+      position === unit.segments.length - 1
+        ? coveredUnits.map((coveredUnit) => renderText(coveredUnit, 0))
+        : []
+    return (
+      <View
+        key={text.key}
+        style={[styles.segment, isReversed && styles.reversedSegment]}
+      >
+        {renderRow(placements.map(renderChord), styles.chordStack)}
+        {renderRow([text, ...coveredTexts])}
       </View>
-    ),
+    )
+  }
+
+  return (
+    <>
+      <View style={styles.outdent} />
+      {groups.map((group) =>
+        renderRow(
+          group.unit.segments.map((_segment, position) =>
+            renderSegment(group, position),
+          ),
+        ),
+      )}
+    </>
   )
 }

@@ -3,12 +3,13 @@ import { type ReactElement, useEffect, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useStore } from 'zustand'
 import type { SongDocument } from '@/domain/sheet/model'
+import type { ChordDraft } from '@/features/editing/activity'
 import { ChordEditor } from '@/features/editing/ChordEditor'
 import { getChordPreview } from '@/features/editing/chordPreview'
 import { EditBar } from '@/features/editing/EditBar'
-import type { ChordDraft } from '@/features/editing/editorController'
 import { LineLayer } from '@/features/editing/LineLayer'
 import type { SongSession } from '@/features/editing/songSession'
+import { UnsavedChangeDialog } from '@/features/editing/UnsavedChangeDialog'
 import { useEditor } from '@/features/editing/useEditor'
 import { PlaybackBar } from '@/features/playback/PlaybackBar'
 import { useSongPlayback } from '@/features/playback/useSongPlayback'
@@ -19,7 +20,7 @@ import { SheetIntro } from './SheetIntro'
 import { SheetList } from './SheetList'
 import { type Panel, SheetPanel } from './SheetPanel'
 import { SheetToolbar } from './SheetToolbar'
-import { SheetTopBar } from './SheetTopBar'
+import { type FullScreen, SheetTopBar } from './SheetTopBar'
 import { useAutoscroll } from './useAutoscroll'
 import { useSheetAppearance } from './useSheetAppearance'
 import { useSheetScroll } from './useSheetScroll'
@@ -27,7 +28,8 @@ import { useSheetScroll } from './useSheetScroll'
 interface OpenSongProps {
   document: SongDocument
   session: SongSession
-  onClose?: () => void
+  onClose: () => void
+  fullScreen?: FullScreen
 }
 
 /** Below this width the bottom bars drop their margins and icons. */
@@ -38,6 +40,7 @@ export function OpenSong({
   document,
   session,
   onClose,
+  fullScreen,
 }: OpenSongProps): ReactElement {
   const { song, lines } = document
   const defaultInstrument = useSetting('defaultInstrument')
@@ -127,6 +130,7 @@ export function OpenSong({
         onOpenPanel={openPanel}
         onUndo={canUndo && !isEditing ? session.undo : undefined}
         onBack={onClose}
+        fullScreen={fullScreen}
       />
       <SheetList
         lines={lines}
@@ -154,6 +158,7 @@ export function OpenSong({
           draft={chordDraft}
           editor={editor}
           instrument={instrument}
+          columnWidth={scroll.viewport.width}
           onHear={hearChord}
           onHeightChange={setEditorHeight}
         />
@@ -171,6 +176,7 @@ export function OpenSong({
           onSongDeleted={onClose}
         />
       )}
+      <UnsavedChangeDialog session={session} />
     </>
   )
 }

@@ -5,10 +5,16 @@ import { groupByBar, HELD_BAR_SIGN } from '@/domain/export/groupByBar'
 import { isRightToLeft } from '@/domain/export/songbook/textDirection'
 import type { ChordPlacement, Line } from '@/domain/sheet/model'
 import { describeLine } from './describeLine'
-import { getLyricText } from './lyricUnits'
+import { getLyricText, type LyricUnit } from './lyricUnits'
 import { LyricWords } from './LyricWords'
 import { TextLine } from './TextLine'
 import type { SheetAppearance } from './useSheetAppearance'
+
+/** Taps on the text itself, for a line that lies within a larger button. */
+export interface LineShortcuts {
+  onPressChord: (placement: ChordPlacement) => void
+  onPressWord: (unit: LyricUnit) => void
+}
 
 interface SheetLineProps {
   line: Line
@@ -17,48 +23,55 @@ interface SheetLineProps {
   markedPlacementId?: string
   /** Receives the marked chord's view. */
   markRef?: RefCallback<HostInstance>
+  /** Makes each chord a button. */
   onPressChord?: (placementId: string) => void
+  shortcuts?: LineShortcuts
 }
 
 /** One line as a musician reads it. */
 export const SheetLine = memo(function SheetLine({
   line,
-  appearance: { styles, formatChord, describePlacement },
+  appearance,
   markedPlacementId,
   markRef,
   onPressChord,
+  shortcuts,
 }: SheetLineProps) {
+  const { styles, formatChord, describePlacement } = appearance
   if (line.kind !== 'lyric' && line.kind !== 'chords') {
     return <TextLine line={line} styles={styles} />
   }
   const isReversed = isRightToLeft(getLyricText(line))
-  const bars = line.kind === 'chords' ? groupByBar(line.placements) : null
+  const bars =
+    line.kind === 'chords' ? groupByBar(line.placements, line.barCount) : null
 
   function renderChord(placement: ChordPlacement): ReactElement {
     const isMarked = placement.id === markedPlacementId
-    const style = [styles.chordTarget, isReversed && styles.reversedChordTarget]
     const label = (
       <Text
+        key={placement.id}
         ref={isMarked ? markRef : undefined}
-        style={[styles.chord, isMarked && styles.markedChord]}
+        onPress={shortcuts && (() => shortcuts.onPressChord(placement))}
+        style={[
+          styles.chord,
+          isReversed && styles.reversedChord,
+          isMarked && styles.markedChord,
+        ]}
       >
         {formatChord(placement).label}
       </Text>
     )
-    return onPressChord ? (
+    if (!onPressChord) return label
+    return (
       <Touchable
         key={placement.id}
         aria-label={describePlacement(placement)}
         aria-selected={isMarked}
         onPress={() => onPressChord(placement.id)}
-        style={style}
+        style={[styles.chordTarget, isReversed && styles.reversedChordTarget]}
       >
         {label}
       </Touchable>
-    ) : (
-      <View key={placement.id} style={style}>
-        {label}
-      </View>
     )
   }
 
@@ -91,17 +104,18 @@ export const SheetLine = memo(function SheetLine({
       }
       style={[
         styles.line,
-        styles.row,
-        isReversed && styles.reversedRow,
+        line.kind === 'lyric' &&
+          (isReversed ? styles.reversedLyricLine : styles.lyricLine),
         line.kind === 'chords' && (bars ? styles.bars : styles.chordRun),
       ]}
     >
       {line.kind === 'lyric' ? (
         <LyricWords
           line={line}
-          styles={styles}
+          appearance={appearance}
           isReversed={isReversed}
           renderChord={renderChord}
+          onPressWord={shortcuts?.onPressWord}
         />
       ) : (
         (bars?.map(renderBar) ?? line.placements.map(renderChord))

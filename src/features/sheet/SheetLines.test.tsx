@@ -30,6 +30,14 @@ test('a bar in which a chord is held shows the repeat sign', async () => {
   expect(readTexts()).toEqual(['C', '%', 'G'])
 })
 
+test('a chord that is held to the end of its line shows the repeat sign', async () => {
+  const song = buildSong('[C]')
+  song.lines[0].placements[0].barIndex = 0
+  song.lines[0].barCount = 2
+  await renderLines(song)
+  expect(readTexts()).toEqual(['C', '%'])
+})
+
 test('the strings of tablature form one block', async () => {
   const song = buildSong('# e|-0-\n# B|-1-')
   song.lines[0].kind = song.lines[1].kind = 'tablature'

@@ -45,7 +45,7 @@ async function renderPlayingList(text) {
   return async (positionSec) => {
     formatChord.mockClear()
     await act(async () => controller.store.setState({ positionSec }))
-    return formatChord.mock.calls.map(([placement]) => placement.chord)
+    return [...new Set(formatChord.mock.calls.map(([{ chord }]) => chord))]
   }
 }
 

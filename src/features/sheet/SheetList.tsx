@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useMemo } from 'react'
 import {
   type ListRenderItemInfo,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ViewProps,
 } from 'react-native'
@@ -14,15 +15,16 @@ import {
   type PlaybackMark,
 } from '@/domain/playback/timeline'
 import type { Line } from '@/domain/sheet/model'
-import { AddLineButtons } from '@/features/editing/AddLineButtons'
-import { EditableLine } from '@/features/editing/EditableLine'
 import {
   type Activity,
-  type EditorController,
   getSelectedPlacementId,
-} from '@/features/editing/editorController'
+} from '@/features/editing/activity'
+import { AddLineButtons } from '@/features/editing/AddLineButtons'
+import { EditableLine } from '@/features/editing/EditableLine'
+import type { EditorController } from '@/features/editing/editorController'
 import type { SongPlayback } from '@/features/playback/useSongPlayback'
 import { layout, spacing } from '@/theme/tokens'
+import { DEFAULT_TEXT_SIZE } from './lineStyles'
 import { mergeTablature } from './mergeTablature'
 import { PlayableLine } from './PlayableLine'
 import { useRevealSelection } from './useRevealSelection'
@@ -49,12 +51,15 @@ const INITIAL_LINE_COUNT = 16
 const KEEP_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 0 }
 const NO_MARK: PlaybackMark = {}
 
-function getSelectionKey(activity: Activity | null): string | null {
-  if (!activity) return null
+function getSelectionKey(
+  activity: Activity | null,
+  openLineId: string | null,
+): string | null {
+  if (!activity) return openLineId
   const wordId = 'wordId' in activity ? activity.wordId : null
   return [
     activity.kind,
-    activity.lineId,
+    openLineId,
     wordId,
     getSelectedPlacementId(activity),
   ].join()
@@ -72,13 +77,18 @@ export function SheetList({
 }: SheetListProps): ReactElement {
   const { listRef, listProps, followLine, viewport } = scroll
   const rows = useMemo(() => mergeTablature(lines), [lines])
-  const { isEditMode, activity } = useStore(editor.store)
+  const { isEditMode, openLineId, activity } = useStore(editor.store)
   const { viewportRef, markRef } = useRevealSelection(
     scroll,
-    getSelectionKey(activity),
+    isEditMode || activity ? getSelectionKey(activity, openLineId) : null,
     coveredHeight,
   )
   const isMoving = activity?.kind === 'move'
+  // The cap is on the length of a line, so larger text gets more of a tablet's width.
+  const { fontScale } = useWindowDimensions()
+  const textScale =
+    (fontScale * appearance.styles.lyric.fontSize) / DEFAULT_TEXT_SIZE
+  const maxWidth = layout.maxContentWidth * Math.max(1, textScale)
 
   const isPlayerShown =
     useStore(controller.store, ({ status }) => status !== 'closed') &&
@@ -111,6 +121,7 @@ export function SheetList({
         <EditableLine
           line={line}
           lineNumber={index + 1}
+          isOpen={line.id === openLineId}
           appearance={appearance}
           editor={editor}
           activity={lineActivity}
@@ -164,7 +175,7 @@ export function SheetList({
         keyboardShouldPersistTaps="always"
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: coveredHeight + 2 * spacing.xxl },
+          { maxWidth, paddingBottom: coveredHeight + 2 * spacing.xxl },
         ]}
       />
     </View>
@@ -175,7 +186,6 @@ const styles = StyleSheet.create({
   viewport: { flex: 1 },
   content: {
     width: '100%',
-    maxWidth: layout.maxContentWidth,
     alignSelf: 'center',
     paddingHorizontal: layout.gutter,
   },

@@ -34,7 +34,7 @@ interface SheetPanelProps {
   diagramMode: DiagramMode
   session: SongSession
   onChangePanel: (panel: Panel | null) => void
-  onSongDeleted?: () => void
+  onSongDeleted: () => void
 }
 
 /** Whatever a button of the top bar or the toolbar has opened over the song. */

@@ -1,6 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import FileDown from 'lucide-react-native/icons/file-down'
+import PanelLeftClose from 'lucide-react-native/icons/panel-left-close'
+import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Share2 from 'lucide-react-native/icons/share-2'
 import Undo2 from 'lucide-react-native/icons/undo-2'
@@ -19,6 +21,12 @@ import { layout, spacing } from '@/theme/tokens'
 import { createUseStyles } from '@/theme/useTheme'
 import type { Panel } from './SheetPanel'
 
+/** Whether the sheet hides the library beside it, on a tablet. */
+export interface FullScreen {
+  isOn: boolean
+  onToggle: () => void
+}
+
 interface SheetTopBarProps {
   title: string
   scrollOffset: SharedValue<number>
@@ -26,7 +34,8 @@ interface SheetTopBarProps {
   onToggleEditMode: () => void
   onOpenPanel: (panel: Panel) => void
   onUndo?: () => void
-  onBack?: () => void
+  onBack: () => void
+  fullScreen?: FullScreen
 }
 
 /** The bar's title fades in over these offsets, as the sheet's own scrolls away. */
@@ -40,6 +49,7 @@ export function SheetTopBar({
   onOpenPanel,
   onUndo,
   onBack,
+  fullScreen,
 }: SheetTopBarProps): ReactElement {
   const { t } = useTranslation(['sheet', 'editing', 'common'])
   const styles = useStyles()
@@ -54,17 +64,21 @@ export function SheetTopBar({
   return (
     <View>
       <View style={styles.bar}>
-        {onBack && (
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common:back')}
+          onPress={onBack}
+        />
+        {fullScreen && (
           <IconButton
-            icon={ChevronLeft}
-            label={t('common:back')}
-            onPress={onBack}
+            icon={fullScreen.isOn ? PanelLeftOpen : PanelLeftClose}
+            label={t(
+              fullScreen.isOn ? 'actions.showLibrary' : 'actions.hideLibrary',
+            )}
+            onPress={fullScreen.onToggle}
           />
         )}
-        <Animated.View
-          aria-hidden
-          style={[styles.title, !onBack && styles.leadingTitle, titleFade]}
-        >
+        <Animated.View aria-hidden style={[styles.title, titleFade]}>
           <AppText
             variant="rowTitle"
             numberOfLines={1}
@@ -114,12 +128,8 @@ const useStyles = createUseStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    width: '100%',
-    maxWidth: layout.maxContentWidth,
-    alignSelf: 'center',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
   title: { flex: 1, paddingRight: spacing.xs },
-  leadingTitle: { paddingLeft: spacing.md },
 }))

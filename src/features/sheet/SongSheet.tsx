@@ -11,15 +11,22 @@ import { showError } from '@/components/toast'
 import { createSongSession } from '@/features/editing/songSession'
 import { useRuntime } from '@/runtime/hooks'
 import { OpenSong } from './OpenSong'
+import type { FullScreen } from './SheetTopBar'
 
 interface SongSheetProps {
   songId: string
-  /** Shows the back button, and is called once the user deletes the song. */
-  onClose?: () => void
+  /** Called for Back, and once the user deletes the song. */
+  onClose: () => void
+  /** For a sheet that stands beside the library. */
+  fullScreen?: FullScreen
 }
 
 /** Everything that a musician does with one song. It fills its parent, and pads the bottom inset itself. */
-export function SongSheet({ songId, onClose }: SongSheetProps): ReactElement {
+export function SongSheet({
+  songId,
+  onClose,
+  fullScreen,
+}: SongSheetProps): ReactElement {
   const { t } = useTranslation(['sheet', 'common'])
   const { database } = useRuntime()
   const session = useMemo(
@@ -29,7 +36,7 @@ export function SongSheet({ songId, onClose }: SongSheetProps): ReactElement {
   const { document, status } = useStore(session.store)
   useEffect(() => session.open(), [session])
 
-  const backButton = onClose && (
+  const backButton = (
     <Button variant="secondary" label={t('common:back')} onPress={onClose} />
   )
 
@@ -41,6 +48,7 @@ export function SongSheet({ songId, onClose }: SongSheetProps): ReactElement {
           document={document}
           session={session}
           onClose={onClose}
+          fullScreen={fullScreen}
         />
       )
     if (status === 'loading') return <LoadingState />

@@ -13,9 +13,10 @@ export const DEFAULT_TEXT_SIZE = typography.lyric.fontSize
 export type LineStyles = ReturnType<typeof createLineStyles>
 
 const CHORD_PADDING = 5
-const CHORD_GAP = 10
+/** Lyrics may run this far into the gutter, which spares many lines a wrap. */
+const LINE_OVERHANG = 8
 /** With the narrowest chord, this makes a target of full width. */
-const CHORD_TARGET_OVERHANG = 28
+const CHORD_TARGET_OVERHANG = 24
 
 /** The styles of a sheet's lines at one text size. */
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- LineStyles is inferred from the result
@@ -34,11 +35,25 @@ export function createLineStyles(colors: Colors, textSize: number) {
     0,
     (layout.minTouchTarget - chordType.lineHeight) / 2,
   )
-  const chordInset = CHORD_GAP - CHORD_PADDING - CHORD_TARGET_OVERHANG
+  const wrapIndent = spacing.lg * scale
 
   return StyleSheet.create({
-    line: { paddingVertical: 5 * scale },
-
+    line: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'flex-end',
+      rowGap: 2,
+      paddingVertical: 5 * scale,
+    },
+    // The whole line is indented, and `outdent` pulls its first row back, so
+    // that a wrapped row cannot be taken for a new line.
+    lyricLine: { paddingLeft: wrapIndent, marginRight: -LINE_OVERHANG },
+    reversedLyricLine: {
+      flexDirection: 'row-reverse',
+      paddingRight: wrapIndent,
+      marginLeft: -LINE_OVERHANG,
+    },
+    outdent: { marginHorizontal: -wrapIndent / 2 },
     row: {
       flexDirection: 'row',
       flexWrap: 'wrap',
@@ -60,10 +75,13 @@ export function createLineStyles(colors: Colors, textSize: number) {
     chord: {
       ...chordType,
       paddingHorizontal: CHORD_PADDING,
+      marginLeft: -CHORD_PADDING,
+      marginRight: CHORD_PADDING,
       borderRadius: 7,
       overflow: 'hidden',
       color: colors.accent,
     },
+    reversedChord: { marginLeft: CHORD_PADDING, marginRight: -CHORD_PADDING },
     markedChord: { backgroundColor: colors.accent, color: colors.onAccent },
     // The target overhangs the label without taking room. It grows towards the
     // next chord, which lies above it, so it never covers another chord.
@@ -71,15 +89,16 @@ export function createLineStyles(colors: Colors, textSize: number) {
       zIndex: 1,
       paddingVertical: targetPadding,
       marginVertical: -targetPadding,
+      paddingLeft: CHORD_PADDING,
       marginLeft: -CHORD_PADDING,
       paddingRight: CHORD_TARGET_OVERHANG,
-      marginRight: chordInset,
+      marginRight: -CHORD_TARGET_OVERHANG,
     },
     reversedChordTarget: {
+      paddingRight: CHORD_PADDING,
       marginRight: -CHORD_PADDING,
-      paddingRight: 0,
       paddingLeft: CHORD_TARGET_OVERHANG,
-      marginLeft: chordInset,
+      marginLeft: -CHORD_TARGET_OVERHANG,
     },
     chordStack: { zIndex: 1 },
     chordRun: { columnGap: spacing.xl * scale, rowGap: spacing.sm },
@@ -89,8 +108,8 @@ export function createLineStyles(colors: Colors, textSize: number) {
       alignItems: 'center',
       paddingLeft: 10,
       paddingVertical: 6,
-      borderLeftWidth: 1.5,
-      borderLeftColor: colors.border,
+      borderLeftWidth: 1,
+      borderLeftColor: colors.controlTrack,
     },
     heldBar: {
       ...chordType,

@@ -1,5 +1,5 @@
 import { buildSong } from '../../../dev/samples/buildSong'
-import { extendUnderChords, splitIntoUnits } from './lyricUnits'
+import { groupUnderChords, splitIntoUnits } from './lyricUnits'
 
 function buildLine(text, characterOffset) {
   const [line] = buildSong(`[C]${text}`).lines
@@ -39,8 +39,17 @@ test.each([
   )
 })
 
-test('a chord reaches over the next characters of a Japanese line', () => {
+test.each([
+  ['over the next word', '[Dmaj7]I know you well', ['I know you', 'well']],
+  ['up to the next chord', '[Dmaj7]I [G]know', ['I', 'know']],
+  ['no further than a long word', '[D]house in', ['house', 'in']],
+  ['over Japanese characters', '[Am]やよいの', ['や よ い', 'の']],
+])('a chord reaches %s', (_name, text, expected) => {
+  const units = splitIntoUnits(buildSong(text).lines[0])
   expect(
-    formatUnits(extendUnderChords(splitIntoUnits(buildLine('やよいの', 0)))),
-  ).toEqual([['*やよい'], ['の']])
+    groupUnderChords(units, ({ chord }) => chord).map(
+      ({ unit, coveredUnits }) =>
+        [unit, ...coveredUnits].map((member) => member.text).join(' '),
+    ),
+  ).toEqual(expected)
 })

@@ -1,3 +1,5 @@
+import { findPartOffsets } from '@/domain/lyrics/wordParts'
+import { getCutOffset } from '@/domain/sheet/cutOffset'
 import type { ChordPlacement, Line, Word } from '@/domain/sheet/model'
 
 /** A run of letters, with the chords that begin on its first one. */
@@ -16,33 +18,8 @@ export interface LyricUnit {
   segments: LyricSegment[]
 }
 
-/** Kana and Han characters, before which a line may break. */
-const BREAK_OPPORTUNITY =
-  /[\u3041-\u30FA\u3400-\u9FFF\uF900-\uFAFF]|[\uD840-\uD87F][\uDC00-\uDFFF]/g
-/** Arabic letters join, so such a word is never cut at a chord. */
-const JOINING_LETTER = /[\u0600-\u08FF]/
-/** Cutting before one of these would break a character in two. */
-const CHARACTER_CONTINUATION = /[\p{M}\uDC00-\uDFFF]/u
-
-function findUnitOffsets(text: string): number[] {
-  const offsets = Array.from(
-    text.matchAll(BREAK_OPPORTUNITY),
-    (match) => match.index,
-  )
-  return offsets[0] === 0 ? offsets : [0, ...offsets]
-}
-
-function getCutOffset(text: string, characterOffset: number): number {
-  if (characterOffset === 0) return 0
-  if (characterOffset >= text.length) return text.length
-  if (JOINING_LETTER.test(text)) return 0
-  let offset = characterOffset
-  while (offset > 0 && CHARACTER_CONTINUATION.test(text[offset])) offset--
-  return offset
-}
-
 function splitWord(word: Word, placements: ChordPlacement[]): LyricUnit[] {
-  return findUnitOffsets(word.text).map((start, position, offsets) => {
+  return findPartOffsets(word.text).map((start, position, offsets) => {
     const isWordEnd = position === offsets.length - 1
     const end = isWordEnd ? word.text.length : offsets[position + 1]
     const text = word.text.slice(start, end)
@@ -76,37 +53,48 @@ export function splitIntoUnits({ words, placements }: Line): LyricUnit[] {
   )
 }
 
-/** Three full-width characters are as wide as most chords. */
-const CHARACTERS_UNDER_CHORD = 3
+/** A unit, and the chordless units after it that its last chord reaches over. */
+export interface LyricGroup {
+  unit: LyricUnit
+  coveredUnits: LyricUnit[]
+}
 
-/** Lets a chord reach over the next characters of its word, where it would otherwise open a gap. */
-export function extendUnderChords(units: LyricUnit[]): LyricUnit[] {
-  const extended: LyricUnit[] = []
+// Widths are estimated in lyric letters, since measuring would take a second layout pass.
+const CHORD_LETTER_WIDTH = 1.5
+const CHORD_GAP_WIDTH = 1.5
+
+/** From here up, most characters are as wide as two letters. */
+const FULL_WIDTH_CHARACTER = /[\u3000-\uFFFF]/g
+
+function estimateTextWidth(text: string, hasSpace: boolean): number {
+  const fullWidthCount = text.match(FULL_WIDTH_CHARACTER)?.length ?? 0
+  return text.length + fullWidthCount + (hasSpace ? 1 : 0)
+}
+
+/** Lets a wide chord reach over the text after its own, where it would otherwise open a gap. */
+export function groupUnderChords(
+  units: LyricUnit[],
+  getLabel: (placement: ChordPlacement) => string,
+): LyricGroup[] {
+  const groups: LyricGroup[] = []
+  let overhangWidth = 0
   for (const unit of units) {
-    const previous = extended[extended.length - 1]
-    const chordSegment =
-      unit.characterOffset > 0 &&
-      previous.segments[previous.segments.length - 1]
-    if (
-      !chordSegment ||
-      chordSegment.placements.length === 0 ||
-      chordSegment.text.length >= CHARACTERS_UNDER_CHORD ||
-      unit.segments.some(({ placements }) => placements.length > 0)
-    ) {
-      extended.push(unit)
-      continue
+    const { text, placements } = unit.segments[unit.segments.length - 1]
+    if (placements.length === 0 && overhangWidth > 0) {
+      groups[groups.length - 1].coveredUnits.push(unit)
+    } else {
+      groups.push({ unit, coveredUnits: [] })
+      overhangWidth = placements.reduce(
+        (width, placement) =>
+          width +
+          getLabel(placement).length * CHORD_LETTER_WIDTH +
+          CHORD_GAP_WIDTH,
+        0,
+      )
     }
-    extended[extended.length - 1] = {
-      ...previous,
-      text: previous.text + unit.text,
-      isWordEnd: unit.isWordEnd,
-      segments: [
-        ...previous.segments.slice(0, -1),
-        { ...chordSegment, text: chordSegment.text + unit.text },
-      ],
-    }
+    overhangWidth -= estimateTextWidth(text, unit.isWordEnd)
   }
-  return extended
+  return groups
 }
 
 export function getLyricText({ words }: Line): string {

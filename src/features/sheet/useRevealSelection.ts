@@ -15,12 +15,12 @@ const MARGIN_ABOVE = 8
 interface SelectionRefs {
   /** For the view around the list. */
   viewportRef: RefObject<View | null>
-  /** For the selected chord or word. */
+  /** For the selected chord, word or line. */
   markRef: RefCallback<HostInstance>
 }
 
 /**
- * Scrolls the selected chord or word clear of the editor and the keyboard, when
+ * Scrolls the selection clear of the editor and the keyboard, when
  * `selectionKey` or the free space changes.
  */
 export function useRevealSelection(

@@ -11,7 +11,10 @@ import type {
 } from '@/services/playback/audioPlayer'
 import { convertPathToFileUri } from '../fileUri'
 
-/** The recording is held decoded: five stereo minutes take 77 MB at this rate. */
+/**
+ * The recording is held decoded, and the library copies it for the source that
+ * plays: at this rate five minutes take 2 × 38 MB for each channel.
+ */
 const SAMPLE_RATE = 32_000
 const POSITION_INTERVAL_MS = 50
 const IDLE_TIMEOUT_MS = 1000
