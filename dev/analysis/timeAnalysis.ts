@@ -9,8 +9,8 @@ const BLOCK_SEC = 0.1
 
 export interface AnalysisTimes {
   totalMs: number
-  /** For 0.1 s of audio and the live state that follows it. */
-  longestBlockMs: number
+  /** For each 0.1 s of audio and the live state that follows it. */
+  blocksMs: number[]
   finishMs: number
 }
 
@@ -27,8 +27,7 @@ export function timeAnalysis(
   })
   const blockSize = BLOCK_SEC * sampleRate
   const analyzer = createAnalyzer()
-  let streamingMs = 0
-  let longestBlockMs = 0
+  const blocksMs: number[] = []
   for (
     let position = 0;
     position < durationSec * sampleRate;
@@ -38,15 +37,14 @@ export function timeAnalysis(
     const blockStartMs = Date.now()
     analyzer.pushSamples(loop.subarray(start, start + blockSize), sampleRate)
     analyzer.getLiveState()
-    const blockMs = Date.now() - blockStartMs
-    streamingMs += blockMs
-    longestBlockMs = Math.max(longestBlockMs, blockMs)
+    blocksMs.push(Date.now() - blockStartMs)
     onBlock?.()
   }
   const finishStartMs = Date.now()
   analyzer.finish()
   const finishMs = Date.now() - finishStartMs
-  return { totalMs: streamingMs + finishMs, longestBlockMs, finishMs }
+  const totalMs = blocksMs.reduce((sum, blockMs) => sum + blockMs, finishMs)
+  return { totalMs, blocksMs, finishMs }
 }
 
 /** The median time from a chord change to its appearance in the live state. */

@@ -156,7 +156,7 @@ def play_accompaniment(track: Track, score: Score, family: str, has_bass_part: b
     string_delay_sec = random.uniform(0.002, 0.02) if family == "guitar" else random.uniform(0, 0.004)
     ornament_probability = choose(random, (0, 0.08, 0.25))
     # Open strings and held notes that ring through the changes, which a sheet does not name.
-    pedal_tones = score.common_pitch_classes[: choose(random, (0, 1, 2), (8, 1.5, 0.5))]
+    pedal_tones = score.common_pitch_classes[: choose(random, (0, 1, 2), (8, 1.5, 0.5)) * (style != "power")]
     tilt = random.normal(0, 0.25)
     order = random.integers(1, 7, 8) if random.random() < 0.5 else np.arange(8)
     times = score.step_times_sec

@@ -31,7 +31,7 @@ QUALITY_WEIGHTS = {
 LOOP_CHORD_WEIGHTS = {
     "C": 10, "F": 10, "G": 10, "A:min": 10, "D:min": 4, "E:min": 4, "E": 2, "E:7": 1, "D": 1.2, "Bb": 0.8,
     "A": 0.7, "F:min": 0.5, "F:maj7": 1.5, "A:min7": 1.5, "D:min7": 1, "G:7": 1, "G/3": 1.5, "C/3": 1,
-    "C/5": 0.5, "D/3": 0.4, "G:sus4": 0.5,
+    "C/5": 0.5, "D/3": 0.4, "G:sus4": 0.7, "C:sus2": 0.6, "F:sus2": 0.8, "G:sus2": 0.4,
 }  # fmt: skip
 
 
@@ -216,6 +216,8 @@ def get_beat_labels(chord: Chord | None, performed: Chord | None, is_recorded: b
         return NO_CHORD_CLASS, IGNORED_CLASS, IGNORED_CLASS
     if performed is None or performed.root != chord.root:
         return chord.triad_class, IGNORED_CLASS, IGNORED_CLASS
+    if performed.bass_interval == 0 and performed.intervals in ((0, 2, 7), (0, 5, 7)):
+        chord = performed
     # A recording's label names its lowest note, which a sheet would write only if it is the third.
     has_written_bass = not is_recorded or performed.bass_interval in (0, 3, 4)
     return chord.triad_class, performed.seventh_index, performed.bass if has_written_bass else IGNORED_CLASS

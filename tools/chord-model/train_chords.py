@@ -16,6 +16,8 @@ from network import BASS_CHANNEL, CHANGE_CHANNEL, SEVENTH_CHANNELS, ChordNetwork
 BATCH_SIZE = 12
 CROP_FRAME_COUNT = 160
 LIVE_LOSS_WEIGHT = 0.4
+# By TRIADS, then no chord. Without this the network ignores the rare triads.
+TRIAD_WEIGHTS = torch.tensor([1, 1, 1, 2, 3, 1.5] * 12 + [1])
 ENVELOPE_SPREAD = 0.12
 REPORT_INTERVAL = 500
 
@@ -57,11 +59,13 @@ def compute_loss(output: Tensor, labels: Tensor) -> Tensor:
     seventh_logits = output[..., SEVENTH_CHANNELS].take_along_dim(roots[..., None, None], 2).squeeze(2)
     changes = (triads.diff(dim=1, prepend=triads[:, :1]) != 0).float()
 
-    def cross_entropy(logits: Tensor, targets: Tensor) -> Tensor:
-        return functional.cross_entropy(logits.flatten(0, 1), targets.flatten(), ignore_index=IGNORED_CLASS)
+    def cross_entropy(logits: Tensor, targets: Tensor, weights: Tensor | None = None) -> Tensor:
+        return functional.cross_entropy(
+            logits.flatten(0, 1), targets.flatten(), weights, ignore_index=IGNORED_CLASS
+        )
 
     return (
-        cross_entropy(get_triad_logits(output), triads)
+        cross_entropy(get_triad_logits(output), triads, TRIAD_WEIGHTS)
         + 0.5 * cross_entropy(seventh_logits, sevenths)
         + 0.35 * cross_entropy(output[..., BASS_CHANNEL], basses)
         + functional.binary_cross_entropy_with_logits(output[..., CHANGE_CHANNEL].mean(-1), changes)
@@ -93,7 +97,7 @@ def main() -> None:
     parser.add_argument("checkpoint", type=Path)
     parser.add_argument("--validation-performer", help="a GuitarSet performer to leave out: guitarset-04")
     parser.add_argument("--steps", type=int, default=30000)
-    parser.add_argument("--guitarset-share", type=float, default=0.3)
+    parser.add_argument("--guitarset-share", type=float, default=0.4)
     parser.add_argument("--shuffled-share", type=float, default=0.5)
     parser.add_argument("--learning-rate", type=float, default=0.025)
     parser.add_argument("--channels", type=int, default=24)

@@ -9,6 +9,8 @@ const CHANGE_WEIGHT = 20
 /** The cost of a beat interval is this times its squared log ratio to the tempo's interval. */
 const TEMPO_TIGHTNESS = 300
 const MAX_INTERVAL_RATIO = 1.3
+/** A recording that opens on a beat shows that onset up to this frame. */
+const LAST_OPENING_FRAME = 2
 const BAR_PHASE_PENALTY = 2.5
 /** Triple meter must fit the chord changes this much better than common time. */
 const TRIPLE_METER_MARGIN = 1.2
@@ -77,7 +79,7 @@ export function trackBeats(
     frame >= 0;
     frame = predecessors[frame]
   ) {
-    timesSec.push(frame / ONSET_FRAME_RATE)
+    timesSec.push(frame <= LAST_OPENING_FRAME ? 0 : frame / ONSET_FRAME_RATE)
   }
   return timesSec.reverse()
 }

@@ -20,8 +20,8 @@ const SLASH_INTERVALS: Record<string, number[]> = {
   m: [3, 7, 10],
 }
 /** A seventh must be this many times as probable as the plain triad. */
-const SEVENTH_MARGIN = 1.3
-const MIN_SLASH_PROBABILITY = 0.5
+const SEVENTH_MARGIN = 1.5
+const MIN_SLASH_PROBABILITY = 0.6
 const ALTERNATIVE_COUNT = 4
 
 interface Candidate {

@@ -10,6 +10,8 @@ import { nameChord } from './chordNaming'
 import { averageEvidence, averageFrames } from './evidence'
 import { CHORD_FRAME_RATE } from './pitchFeatures'
 import { blendRepeats } from './repetition'
+import { listRuns, type Run } from './runs'
+import { favorTypicalSevenths, splitAtSeventhChanges } from './sevenths'
 import { scoreTriads } from './triadScores'
 import type { DetectedChord } from './types'
 import { findBestPath } from './viterbi'
@@ -28,21 +30,6 @@ export interface DecoderInput {
   durationSec: number
 }
 
-interface Run {
-  triadClass: number
-  start: number
-  end: number
-}
-
-function listChordRuns(classes: number[]): Run[] {
-  const runs: Run[] = []
-  classes.forEach((triadClass, index) => {
-    if (triadClass === classes[index - 1]) runs[runs.length - 1].end++
-    else runs.push({ triadClass, start: index, end: index + 1 })
-  })
-  return runs.filter((run) => run.triadClass !== NO_CHORD_CLASS)
-}
-
 function getSwitchPenalty(
   changeProbabilities: number[],
   timeSec: number,
@@ -54,6 +41,29 @@ function getSwitchPenalty(
   return (
     SWITCH_PENALTY - CHANGE_EVIDENCE_WEIGHT * Math.log(Math.min(1, probability))
   )
+}
+
+function inferKeyFromRuns(runs: Run[]): string | null {
+  return inferKey(
+    runs.flatMap(({ value, start, end }) =>
+      new Array<string>(Math.ceil((end - start) / BEATS_PER_KEY_VOTE)).fill(
+        formatChord(getTriadChord(value), null),
+      ),
+    ),
+  )
+}
+
+function getRunEvidence(runs: Run[], beats: ChordEvidence[]): ChordEvidence[] {
+  const means = runs.map(({ start, end }) =>
+    averageEvidence(beats.slice(start, end)),
+  )
+  const typicalByClass: ChordEvidence[] = []
+  return runs.map(({ value }, index) => {
+    typicalByClass[value] ??= averageEvidence(
+      means.filter((_, other) => runs[other].value === value),
+    )
+    return favorTypicalSevenths(means[index], typicalByClass[value])
+  })
 }
 
 /** Decodes one triad per beat, so that every change falls on a beat. */
@@ -84,27 +94,28 @@ export function decodeChords(input: DecoderInput): {
     averageFrames(frames, startSec, endsSec[beat]),
   )
   const beats = blendRepeats(ownBeats, decodeClasses(ownBeats))
-  const runs = listChordRuns(decodeClasses(beats))
-  const key = inferKey(
-    runs.flatMap(({ triadClass, start, end }) =>
-      new Array<string>(Math.ceil((end - start) / BEATS_PER_KEY_VOTE)).fill(
-        formatChord(getTriadChord(triadClass), null),
-      ),
-    ),
+  const triadRuns = listRuns(decodeClasses(beats)).filter(
+    (run) => run.value !== NO_CHORD_CLASS,
   )
-  const chords = runs.map(({ triadClass, start, end }) => {
-    const { chord, alternatives } = nameChord(
-      triadClass,
-      averageEvidence(beats.slice(start, end)),
+  const key = inferKeyFromRuns(triadRuns)
+  const runs = triadRuns.flatMap((run) => splitAtSeventhChanges(run, beats))
+  const chords: DetectedChord[] = []
+  getRunEvidence(runs, beats).forEach((evidence, index) => {
+    const { value, start, end } = runs[index]
+    const named = nameChord(value, evidence)
+    const [chord, ...alternatives] = [named.chord, ...named.alternatives].map(
+      (candidate) => formatChord(candidate, key),
     )
-    return {
-      startSec: startsSec[start],
-      endSec: endsSec[end - 1],
-      chord: formatChord(chord, key),
-      alternatives: alternatives.map((alternative) =>
-        formatChord(alternative, key),
-      ),
-    }
+    const previous = chords[chords.length - 1]
+    if (previous?.chord === chord && previous.endSec === startsSec[start])
+      previous.endSec = endsSec[end - 1]
+    else
+      chords.push({
+        startSec: startsSec[start],
+        endSec: endsSec[end - 1],
+        chord,
+        alternatives,
+      })
   })
   return { chords, key }
 }

@@ -8,7 +8,7 @@ import { scoreTriads } from './triadScores'
 import type { DetectedChord } from './types'
 import { advanceViterbi, findMaximumIndex } from './viterbi'
 
-const LIVE_SWITCH_PENALTY = 5
+const LIVE_SWITCH_PENALTY = 7
 /** A new leader is shown once it has led for this many frames. */
 const CONFIRMATION_FRAME_COUNT = 2
 const MIN_KEY_CHORD_COUNT = 3
