@@ -11,7 +11,7 @@ import { generateId } from '@/services/generateId'
  * back to pending after that: it then has no job, and only its status changes.
  */
 export function applyLyrics(
-  { database, editorLock }: Runtime,
+  { database, editorLock }: Pick<Runtime, 'database' | 'editorLock'>,
   recording: Recording,
 ): Promise<void> {
   return database.write(async (transaction) => {
