@@ -77,19 +77,24 @@ async function openFile(
   ).setFiles({ name, mimeType: 'audio/wav', buffer: Buffer.from(bytes) })
 }
 
-/** A phone takes seconds over what a desktop browser does at once. */
-async function slowDownDecodedAudio(page: Page): Promise<void> {
+/** Stops the analysis at 40%, by dropping the timer on which it next yields. */
+async function pauseAnalysis(page: Page): Promise<void> {
   await page.evaluate(() => {
     const { audioDecoder } = window.preview.services
     const { decodeFile } = audioDecoder
+    const { setTimeout } = window
     audioDecoder.decodeFile = async (path, sampleRate) => {
       const audio = await decodeFile(path, sampleRate)
       return {
         ...audio,
         readSamples(startIndex, endIndex) {
-          const endMs =
-            Date.now() + (startIndex > 0.4 * audio.sampleCount ? 40 : 0)
-          while (Date.now() < endMs);
+          if (startIndex > 0.4 * audio.sampleCount) {
+            Object.assign(window, {
+              setTimeout() {
+                Object.assign(window, { setTimeout })
+              },
+            })
+          }
           return audio.readSamples(startIndex, endIndex)
         },
       }
@@ -188,9 +193,9 @@ export const scenes: Scene[] = [
       await page.getByText('This file can’t be read').waitFor()
       await capture('listen-file-unreadable')
       await clickButton(page, 'OK')
-      await slowDownDecodedAudio(page)
+      await pauseAnalysis(page)
       await openFile(page, 'Rehearsal, Tuesday.wav', encodeSampleWav(300, 8000))
-      await page.getByText(/^4\d%$/).waitFor()
+      await page.getByText(/^[4-9]\d%$/).waitFor()
       await capture('listen-file-progress')
     },
   },

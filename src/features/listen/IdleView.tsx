@@ -102,5 +102,5 @@ const useStyles = createUseStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.accentTint,
   },
-  text: { gap: spacing.xs },
+  text: { gap: spacing.xs, marginBottom: spacing.sm },
 }))
