@@ -82,7 +82,7 @@ async function pauseAnalysis(page: Page): Promise<void> {
   await page.evaluate(() => {
     const { audioDecoder } = window.preview.services
     const { decodeFile } = audioDecoder
-    const { setTimeout } = window
+    const setTimeout = window.setTimeout.bind(window)
     audioDecoder.decodeFile = async (path, sampleRate) => {
       const audio = await decodeFile(path, sampleRate)
       return {
