@@ -7,7 +7,6 @@ import type { Transcript } from '@/domain/lyrics/recognizer'
 import type { Recording } from '@/domain/sheet/model'
 import { createTranscription } from '@/domain/transcription/createTranscription'
 import { applyLyrics } from '@/features/lyrics/applyLyrics'
-import type { Runtime } from '@/runtime/runtime'
 import type { Chance } from './chance'
 
 const CHORDS = ['G', 'C', 'D', 'G', 'Em', 'C']
@@ -79,8 +78,8 @@ export function applyLateLyrics(
   database: Database,
   recording: Recording,
 ): Promise<void> {
-  const editorLock: Runtime['editorLock'] = createStore<{
+  const editorLock = createStore<{
     songId: string | null
   }>(() => ({ songId: null }))
-  return applyLyrics({ database, editorLock } as Runtime, recording)
+  return applyLyrics({ database, editorLock }, recording)
 }

@@ -33,7 +33,7 @@ export async function loadLines(
 ): Promise<Line[]> {
   const lineRows = await selectRows<LineRow>(
     connection,
-    'SELECT id, "index", kind, text, startSec, endSec, deleted FROM lines WHERE songId = ?',
+    'SELECT id, "index", kind, text, startSec, endSec, barCount, deleted FROM lines WHERE songId = ?',
     [songId],
   )
   const wordRows = await selectRows<WordRow>(
@@ -49,19 +49,22 @@ export async function loadLines(
     [songId],
   )
   return assembleLines(
-    lineRows.map(({ id, index, kind, text, startSec, endSec, deleted }) => ({
-      line: {
-        id,
-        index,
-        kind: LINE_KINDS.includes(kind) ? kind : 'comment',
-        text,
-        startSec,
-        endSec,
-        words: [],
-        placements: [],
-      },
-      isDeleted: deleted === 1,
-    })),
+    lineRows.map(
+      ({ id, index, kind, text, startSec, endSec, barCount, deleted }) => ({
+        line: {
+          id,
+          index,
+          kind: LINE_KINDS.includes(kind) ? kind : 'comment',
+          text,
+          startSec,
+          endSec,
+          barCount,
+          words: [],
+          placements: [],
+        },
+        isDeleted: deleted === 1,
+      }),
+    ),
     wordRows.map(({ id, lineId, index, text, startSec, endSec, deleted }) => ({
       word: { id, index, text, startSec, endSec },
       lineId,
