@@ -137,6 +137,16 @@ describe('chords', () => {
     expect(readLines()).toEqual(['C major, D major, one'])
   })
 
+  test('a second chord shows on its line while it is being picked', async () => {
+    await openSongText('[C]one')
+    await pressControl('C major')
+    await pressControl('Add another chord on this word')
+    await turnWheel('Root', 'D')
+    expect(
+      screen.getByRole('button', { name: 'Add a chord over “one”' }),
+    ).toHaveTextContent('D')
+  })
+
   test('a deleted chord returns with Undo, outside edit mode too', async () => {
     await openSongText('[C]one')
     await pressControl('C major')

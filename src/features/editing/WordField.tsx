@@ -2,7 +2,7 @@ import type { ReactElement, RefCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type HostInstance, Text, TextInput, View } from 'react-native'
 import { layout, radii, spacing, typography } from '@/theme/tokens'
-import { createUseStyles, useColors } from '@/theme/useTheme'
+import { createUseStyles } from '@/theme/useTheme'
 import type { WordDraft } from './activity'
 import type { EditorController } from './editorController'
 
@@ -34,7 +34,6 @@ export function WordField({
         autoCapitalize="none"
         returnKeyType="done"
         disableFullscreenUI
-        selectionColor={useColors().accent}
         onChangeText={(text) => editor.updateDraft({ text })}
         onSubmitEditing={() => editor.startActivity(null)}
         style={[styles.text, styles.input]}

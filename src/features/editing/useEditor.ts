@@ -43,7 +43,7 @@ export function useEditor(
 
   useBackButton(
     () => (activity ? editor.startActivity(null) : editor.setEditMode(false)),
-    isEditMode || activity?.kind === 'move',
+    isEditMode || activity?.kind === 'move' || activity?.kind === 'word',
   )
   return editor
 }

@@ -116,7 +116,9 @@ export function SheetList({
     index,
   }: ListRenderItemInfo<Line>): ReactElement {
     const lineActivity = activity?.lineId === line.id ? activity : null
-    if (isEditMode || isMoving) {
+    // Only tiles can show a chord that is not on the sheet yet, or a word's field.
+    const needsTiles = lineActivity && !getSelectedPlacementId(lineActivity)
+    if (isEditMode || isMoving || needsTiles) {
       return (
         <EditableLine
           line={line}

@@ -43,6 +43,11 @@ test.each([
   ['over the next word', '[Dmaj7]I know you well', ['I know you', 'well']],
   ['up to the next chord', '[Dmaj7]I [G]know', ['I', 'know']],
   ['no further than a long word', '[D]house in', ['house', 'in']],
+  [
+    'over no other word when it shares its own',
+    '[Am][Dmaj7]I know',
+    ['I', 'know'],
+  ],
   ['over Japanese characters', '[Am]やよいの', ['や よ い', 'の']],
 ])('a chord reaches %s', (_name, text, expected) => {
   const units = splitIntoUnits(buildSong(text).lines[0])

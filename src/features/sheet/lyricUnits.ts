@@ -84,13 +84,12 @@ export function groupUnderChords(
       groups[groups.length - 1].coveredUnits.push(unit)
     } else {
       groups.push({ unit, coveredUnits: [] })
-      overhangWidth = placements.reduce(
-        (width, placement) =>
-          width +
-          getLabel(placement).length * CHORD_LETTER_WIDTH +
-          CHORD_GAP_WIDTH,
-        0,
-      )
+      // A second chord would seem to begin on the covered word.
+      overhangWidth =
+        placements.length === 1
+          ? getLabel(placements[0]).length * CHORD_LETTER_WIDTH +
+            CHORD_GAP_WIDTH
+          : 0
     }
     overhangWidth -= estimateTextWidth(text, unit.isWordEnd)
   }
