@@ -43,7 +43,8 @@ function resolveWrittenKey(
     : statedKey
 }
 
-function buildSheet(source: SheetSource): ImportedSheet {
+/** The one path from any reader's rows to a sheet. */
+export function buildSheet(source: SheetSource): ImportedSheet {
   assertWithinLimit(source.rows.length, 'songLineCount')
   assertWithinLimit(
     source.rows.reduce((length, { text }) => length + text.length, 0),
@@ -74,11 +75,16 @@ function buildSheet(source: SheetSource): ImportedSheet {
   }
 }
 
-/** The one path from any reader's rows to sheets. Sources with no content are left out. */
+/** Throws when no sheet has any content. */
+export function removeEmptySheets(sheets: ImportedSheet[]): ImportedSheet[] {
+  const filledSheets = sheets.filter(
+    ({ draft }) => draft.lines.length > 0 || draft.title !== '',
+  )
+  if (filledSheets.length === 0)
+    throw new ImportError('empty', 'Input has no text')
+  return filledSheets
+}
+
 export function buildSheets(sources: SheetSource[]): ImportedSheet[] {
-  const sheets = sources
-    .map(buildSheet)
-    .filter(({ draft }) => draft.lines.length > 0 || draft.title !== '')
-  if (sheets.length === 0) throw new ImportError('empty', 'Input has no text')
-  return sheets
+  return removeEmptySheets(sources.map(buildSheet))
 }

@@ -8,7 +8,9 @@ import {
 import { summarizeSheet } from '../../../dev/import/summarizeSheet'
 import { writePdf } from '../../../dev/import/writePdf'
 import { createRandom } from '../../../test/audio/random'
+import { encodeSongLink } from '../sharing/songLink'
 import { importBytes } from './importBytes'
+import { importText } from './importText'
 import { getBoxCorners } from './ocr/recognizedWord'
 
 // The first PDF waits for Babel to transform pdf.js.
@@ -60,6 +62,37 @@ test('starts a new song at each titled page of a PDF', async () => {
     ['First', 4],
     ['Second', 2],
   ])
+})
+
+test('keeps the other songs of a PDF into which a printout was merged', async () => {
+  const verse = 'G       C\nSing it one more time'
+  const link = encodeSongLink(
+    importText('{title: Printed}\n[D]Exact')[0].draft,
+    'https://share.test',
+  )
+  const linkRows = `<${link}>`.match(/.{1,60}/g).join('\n')
+  const { sheets } = await importBytes(
+    writePdf([
+      `# Before\n\n${verse}`,
+      `# Printed\n\n${verse}`,
+      linkRows,
+      `# After\n\n${verse}`,
+    ]),
+  )
+  expect(sheets.map(({ draft }) => draft.title)).toEqual([
+    'Printed',
+    'Before',
+    'After',
+  ])
+})
+
+test('reports progress between the songs of a songbook', async () => {
+  const onProgress = jest.fn()
+  await importBytes(
+    Buffer.from(Array(20).fill('[G]Sing').join('\n{new_song}\n')),
+    { onProgress },
+  )
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]])
 })
 
 test('runs OCR only on the PDF page that has no text layer', async () => {

@@ -4,7 +4,7 @@ import { ImportError } from './importError'
 import { importHtml } from './importHtml'
 import { importRecognizedWords } from './importPages'
 import { importPdf, type PdfOptions } from './importPdf'
-import { importText } from './importText'
+import { importTextInSteps } from './importText'
 import { assertWithinLimit } from './limits'
 import type { RecognizedWord } from './ocr/recognizedWord'
 import { decodeText } from './text/decodeText'
@@ -44,5 +44,8 @@ export async function importBytes(
 
   return isHtml(text)
     ? { source: 'web', sheets: importHtml(text) }
-    : { source: 'textFile', sheets: importText(text) }
+    : {
+        source: 'textFile',
+        sheets: await importTextInSteps(text, options.onProgress),
+      }
 }

@@ -40,3 +40,6 @@ export interface ImportedSheet {
   /** The key that the source names. With a capo it can differ from `draft.key`. */
   statedKey: string | null
 }
+
+/** Runs between the steps of a long import. It may throw to cancel the import. */
+export type ProgressListener = (fraction: number) => Promise<void> | void

@@ -67,6 +67,9 @@ export interface ImportSession {
   clear: () => void
 }
 
+/** The part of an item's progress that is reading; the rest is the search for duplicates. */
+const READING_SHARE = 0.7
+const DUPLICATE_CHECKS_PER_STEP = 50
 const EMPTY_REVIEW = { progress: null, candidates: [], failures: [] }
 
 function waitForRedraw(): Promise<void> {
@@ -108,7 +111,11 @@ export function createImportSession(
   ): Promise<Candidate[]> {
     await context.reportProgress(0)
     const knownFingerprints = fingerprints
-    const { source, sheets, original } = await readInput(item, context)
+    const { source, sheets, original } = await readInput(item, {
+      ...context,
+      reportProgress: (fraction) =>
+        context.reportProgress(fraction * READING_SHARE),
+    })
     const candidates: Candidate[] = []
     for (const sheet of sheets) {
       const draft = {
@@ -131,8 +138,11 @@ export function createImportSession(
         isSelected: hasChords(draft) && !identicalSongId && !isRepeated,
         isCorrected: false,
       })
-      if (candidates.length % 50 === 0)
-        await context.reportProgress(candidates.length / sheets.length)
+      if (candidates.length % DUPLICATE_CHECKS_PER_STEP === 0)
+        await context.reportProgress(
+          READING_SHARE +
+            ((1 - READING_SHARE) * candidates.length) / sheets.length,
+        )
     }
     return candidates
   }

@@ -6,7 +6,7 @@ import {
 import { importBytes, type ImportResult } from '@/domain/import/importBytes'
 import { ImportError } from '@/domain/import/importError'
 import { importHtml } from '@/domain/import/importHtml'
-import { importText, toImportedSheet } from '@/domain/import/importText'
+import { importTextInSteps, toImportedSheet } from '@/domain/import/importText'
 import { assertWithinLimit } from '@/domain/import/limits'
 import type { RecognizedWord } from '@/domain/import/ocr/recognizedWord'
 import { decodeSongLink, findSongLink } from '@/domain/sharing/songLink'
@@ -149,5 +149,9 @@ export async function readInput(
   const text = item.kind === 'html' ? item.html : item.text
   return item.kind === 'html' || isHtml(text)
     ? { source: 'web', sheets: importHtml(text), original: null }
-    : { source: 'paste', sheets: importText(text), original: null }
+    : {
+        source: 'paste',
+        sheets: await importTextInSteps(text, context.reportProgress),
+        original: null,
+      }
 }

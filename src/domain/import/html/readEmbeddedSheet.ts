@@ -3,11 +3,12 @@ import { readText } from '../text/readText'
 import type { SheetSource } from '../types'
 import { getTextContent, type HtmlDocument } from './parseHtml'
 
-const MARKUP_TAG = '[ch]'
-
+/** Reads the object in an attribute, or in a script's first statement. */
 function parseJson(text: string): unknown {
+  const statementEnd = text.search(/["\d\]}]\};/)
+  const end = statementEnd < 0 ? text.lastIndexOf('}') : statementEnd + 1
   try {
-    return JSON.parse(text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1))
+    return JSON.parse(text.slice(text.indexOf('{'), end + 1))
   } catch {
     // An attribute or a script need not hold JSON.
     return null
@@ -30,21 +31,22 @@ function listProperties(json: unknown): [string, string][] {
   return properties
 }
 
-/** Reads the sheet of a page that draws itself from JSON with `[ch]` markup. */
-export function readEmbeddedSheet({
-  elements,
-}: HtmlDocument): SheetSource | null {
+/** Reads the sheet of a page that draws itself from JSON: the text that matches `chordPattern`. */
+export function readEmbeddedSheet(
+  { elements }: HtmlDocument,
+  chordPattern: RegExp,
+): SheetSource | null {
   const candidates = elements.flatMap((element) =>
     element.tag === 'script'
       ? getTextContent(element)
       : Object.values(element.attributes),
   )
   for (const candidate of candidates.filter((text) =>
-    text.includes(MARKUP_TAG),
+    chordPattern.test(text),
   )) {
     const properties = listProperties(parseJson(candidate))
     const content = properties.find(([, value]) =>
-      value.includes(MARKUP_TAG),
+      chordPattern.test(value),
     )?.[1]
     if (!content) continue
     const findValue = (...names: string[]): string | undefined =>

@@ -22,6 +22,13 @@ const PART_OF_SHEET_TAG_PATTERN = /^(?:p|span|table|tbody|tr|td|li)$/
 const PART_OF_SHEET_NAME_PATTERN =
   /line|row|verse|chorus|bridge|paragraph|stanza|section/
 const LABEL_NAME_PATTERN = /label|comment|section-?(?:name|title)|heading/
+/** An index of artists by initial, or a choice of keys: "A B C D E", "A Bb B C Db D Eb E". */
+const ALPHABET_PATTERN =
+  /\bA\b[^a-z]{1,3}(?:\S{2,5} )?B[ |·]{1,3}C[ |·]{1,3}(?:\S{2,5} )?D[ |·]{1,3}(?:\S{2,5} )?E\b/
+const TAGGED_CHORD_PATTERN = /\[ch\]/
+/** "[Am]Hello", or chords spaced out above a lyric. */
+const UNTAGGED_CHORD_PATTERN =
+  /\[[A-G][#b]?m?7?\][A-Za-z]|[A-G][#b]?m?7? {3,80}[A-G]/
 const MAX_SHEET_LINE_LENGTH = 2000
 const MAX_HEADER_LINE_COUNT = 40
 
@@ -41,13 +48,23 @@ function toRow({ text, block }: HtmlLine): Row {
   }
 }
 
+function renderContentLines(
+  document: HtmlDocument,
+  keepsLineBreaks: boolean,
+): HtmlLine[] {
+  return renderLines(document, keepsLineBreaks).filter(
+    (line) => !ALPHABET_PATTERN.test(line.text) || isInPre(line),
+  )
+}
+
 /** The lines that hold chords together with lyrics, or failing that, several chords. */
 function findSheetLines(lines: HtmlLine[]): HtmlLine[] {
   const filledLines = lines.filter(
     ({ text, block }) =>
       text.trim() !== '' &&
       text.length <= MAX_SHEET_LINE_LENGTH &&
-      block.tag !== 'li',
+      // A list of single words is a menu.
+      (block.tag !== 'li' || /\S\s+\S/.test(text)),
   )
   assertWithinLimit(filledLines.length, 'htmlLineCount')
   const { rows, sourceIndexes } = classifyRows(filledLines.map(toRow))
@@ -172,8 +189,9 @@ function readPageHeader(headerLines: HtmlLine[]): SheetMetadata {
   headerLines.forEach((line, index) => {
     const text = collapseSpaces(readTaggedRow(line.text).text)
     const nextText = collapseSpaces(headerLines[index + 1]?.text ?? '')
+    const isFieldName = text.endsWith(':') || line.block.tag === 'dt'
     const fields = readFieldRow(
-      text.endsWith(':') ? `${text} ${nextText}` : text,
+      isFieldName ? `${text} ${nextText}` : text,
       ENGLISH_NOTATION,
     )
     if (isTitleLine(line)) {
@@ -202,7 +220,7 @@ function readLayout(
   document: HtmlDocument,
   keepsLineBreaks: boolean,
 ): SheetSource | null {
-  const lines = renderLines(document, keepsLineBreaks)
+  const lines = renderContentLines(document, keepsLineBreaks)
   const sheetLines = findSheetLines(lines)
   if (sheetLines.length === 0) return null
   const [start, end] = findSheetRange(lines, sheetLines)
@@ -231,11 +249,13 @@ function readLayout(
 export function readHtml(html: string): SheetSource {
   const document = parseHtml(html)
   return (
-    readEmbeddedSheet(document) ??
+    readEmbeddedSheet(document, TAGGED_CHORD_PATTERN) ??
     readLayout(document, false) ??
+    // Less certain than the page's own text, since it may be an excerpt.
+    readEmbeddedSheet(document, UNTAGGED_CHORD_PATTERN) ??
     readLayout(document, true) ?? {
       // Letters without lyrics are the page's index or its choice of keys.
-      rows: renderLines(document, false)
+      rows: renderContentLines(document, false)
         .filter(({ text }) => !text.trim().split(/\s+/).every(readSpellings))
         .map(toRow),
       metadata: readDocumentTitle(document),

@@ -1,4 +1,9 @@
-import { readSpellings } from '../chords/spelling'
+import {
+  LINE_NAME_PATTERN,
+  readChordCells,
+  readChordElement,
+  readSegment,
+} from './chordElements'
 import {
   getChildElements,
   getTextContent,
@@ -26,10 +31,6 @@ const BLOCK_TAGS = new Set(
 )
 const SKIPPED_NAME_PATTERN =
   /(?:^|\s)(?:comments|comment-list|sidebar|breadcrumbs?|ads?|advert\w*|tooltip|cookie\S*|consent|nav|navbar|menu)(?:\s|$)/
-const CHORD_NAME_PATTERN =
-  /chord|acorde|akkord|accord|(?:^|\s)(?:ch|crd|c)(?:\s|$)/
-const LYRIC_NAME_PATTERN = /lyric|text|word|syllable/
-const LINE_NAME_PATTERN = /(?:^|[\s_-])(?:line|row|songline)(?:\s|$)/
 const FIELD_NAME_PATTERN = /_(?:tom|capo)\b|\b(?:artist|song-?title)\b/
 const PARAGRAPH_NAME_PATTERN = /paragraph|verse|chorus|stanza/
 const PREFORMATTED_STYLE_PATTERN = /white-space: ?(?:pre|break-spaces)/
@@ -43,65 +44,6 @@ function isSkipped({ tag, names, attributes }: HtmlElement): boolean {
     'hidden' in attributes ||
     HIDDEN_STYLE_PATTERN.test(attributes.style ?? '')
   )
-}
-
-function isChordText(text: string): boolean {
-  return readSpellings(text.replace(/^[([]|[)\]]$/g, '')) !== null
-}
-
-/** The symbol of an element that is one chord; '' for an empty slot; otherwise null. */
-function readChordElement(element: HtmlElement): string | null {
-  const { tag, names, attributes, children } = element
-  const isMarked =
-    tag === 'rt' || 'data-chord' in attributes || CHORD_NAME_PATTERN.test(names)
-  if (!isMarked || children.length > 5) return null
-  if (
-    getChildElements(element).some(
-      (child) =>
-        CHORD_NAME_PATTERN.test(child.names) ||
-        LYRIC_NAME_PATTERN.test(child.names),
-    )
-  ) {
-    return null
-  }
-  const content = getTextContent(element)
-  const symbol = content.trim()
-  if (symbol === '') return attributes['data-chord'] ? null : ''
-  return isChordText(symbol) && !/^[\u00a0 ]{2}\s*\S/.test(content)
-    ? symbol
-    : null
-}
-
-/** A box that stacks one chord on its syllables, and flows like a word. */
-function isSegment(element: HtmlElement): boolean {
-  const children = getChildElements(element)
-  if (children.length > 2 || LINE_NAME_PATTERN.test(element.names)) return false
-  const lyric = children.find(
-    ({ names }) =>
-      LYRIC_NAME_PATTERN.test(names) && !CHORD_NAME_PATTERN.test(names),
-  )
-  if (!lyric) return false
-  return children.length === 2
-    ? children[0] !== lyric && readChordElement(children[0]) !== null
-    : /column|segment|chunk/.test(element.names)
-}
-
-/** The cells' chords when a table row holds only chords, each above a lyric cell. */
-function readChordCells(
-  row: HtmlElement,
-  nextRow: HtmlElement | undefined,
-): string[] | null {
-  if (row.tag !== 'tr' || nextRow?.tag !== 'tr') return null
-  const readCells = (tableRow: HtmlElement): string[] =>
-    getChildElements(tableRow).map((cell) => getTextContent(cell).trim())
-  const isChordRow = (cells: string[]): boolean =>
-    cells.some(Boolean) &&
-    cells.every((cell) => cell === '' || cell.split(/\s+/).every(isChordText))
-  const cells = readCells(row)
-  const hasLyricsBelow =
-    /lyric/.test(nextRow.names + getChildElements(nextRow)[0]?.names) ||
-    !isChordRow(readCells(nextRow))
-  return isChordRow(cells) && hasLyricsBelow ? cells : null
 }
 
 function findPreformattedNames({ elements }: HtmlDocument): Set<string> {
@@ -173,16 +115,11 @@ export function renderLines(
     text = ''
   }
 
-  function renderSegment(element: HtmlElement): void {
-    const children = getChildElements(element)
-    const symbol = children.length === 2 ? readChordElement(children[0]) : ''
-    if (symbol) text += `[${symbol}]`
-    text += getTextContent(children[children.length - 1]).replace(/\s+/g, ' ')
-  }
-
   function renderChildren(children: HtmlNode[], isPreformatted: boolean): void {
     const elements = children.filter((child) => typeof child !== 'string')
-    const hasSegments = elements.some(isSegment)
+    const hasSegments = elements.some(
+      (element) => readSegment(element) !== null,
+    )
     let position = 0
     let renderedRow: HtmlElement | undefined
     for (const child of children) {
@@ -212,7 +149,11 @@ export function renderLines(
     const { tag, names, attributes, children } = element
     if (isSkipped(element)) return
     if (tag === 'br') return endLine(true)
-    if (isSegment(element)) return renderSegment(element)
+    const segment = readSegment(element)
+    if (segment !== null) {
+      text += segment
+      return
+    }
     const isBlock =
       BLOCK_TAGS.has(tag) ||
       (tag === 'span' &&

@@ -1,11 +1,15 @@
-import type { Fragment, Page } from './fragment'
+import { type Fragment, getMedian, type Page } from './fragment'
 import { groupRows, isChordNameRow, type PageRow } from './groupRows'
 
 /** Fractions of the page height. */
 const MARGIN_HEIGHT = 0.1
 const OUTER_MARGIN_HEIGHT = 0.04
+/** Type this much smaller than the page's usual size is small print. */
+const SMALL_PRINT_RATIO = 0.85
+/** In font sizes. */
+const MIN_FOOTNOTE_DISTANCE = 3
 const PAGE_FURNITURE_PATTERN =
-  /(?:^|\s)(?:page|seite|p[aá]gina|p\.) ?\d+|(?:^|\s\s)\d+ ?(?:\/|of) ?\d+$|^[-– ]{0,3}\d{1,3}[-– ]{0,3}$|https?:\/\/|file:\/\/|www\.|\d\/\d\d?\/\d\d/i
+  /(?:^|\s)(?:page|seite|p[aá]gina|p\.) ?\d+|(?:^|\s\s)\d+ ?(?:\/|of) ?\d+$|^[-– ]{0,3}\d{1,3}[-– ]{0,3}$| [-–|·] \d{1,3}$|https?:\/\/|file:\/\/|www\.|\d\/\d\d?\/\d\d/i
 
 function getSignature({ text, baseline }: PageRow): string {
   return `${Math.round(baseline / 3)} ${text.replace(/\d+/g, '0')}`
@@ -36,6 +40,17 @@ function findMarginRows(rows: PageRow[], height: number | null): PageRow[] {
   return [...topRows, ...bottomRows].filter((row) => !isChordNameRow(row))
 }
 
+/** Small print on its own below everything else. */
+function isFootnote(row: PageRow, rows: PageRow[]): boolean {
+  if (rows.length < 2 || row !== rows[rows.length - 1]) return false
+  const usualFontSize = getMedian(rows.map(({ geometry }) => geometry.fontSize))
+  return (
+    row.geometry.fontSize < SMALL_PRINT_RATIO * usualFontSize &&
+    row.baseline - rows[rows.length - 2].baseline >
+      MIN_FOOTNOTE_DISTANCE * usualFontSize
+  )
+}
+
 /** Returns each page's fragments without running headers, footers and page numbers. */
 export function removeMargins(pages: Page[]): Fragment[][] {
   const rowsByPage = pages.map(({ fragments }) => groupRows(fragments))
@@ -64,6 +79,7 @@ export function removeMargins(pages: Page[]): Fragment[][] {
         Math.abs(row.baseline / height - 0.5) > 0.5 - OUTER_MARGIN_HEIGHT
       return (
         PAGE_FURNITURE_PATTERN.test(row.text) ||
+        (height !== null && isFootnote(row, rows)) ||
         isAtEdge ||
         (isRepeated && !isTitle)
       )

@@ -21,6 +21,24 @@ function isColumn(rows: PageRow[]): boolean {
   return lyricIndexes.length > 1 || lyricIndexes.some(hasChordsAbove)
 }
 
+function startsInLowerCase({ text }: PageRow): boolean {
+  return text[0] !== text[0].toUpperCase()
+}
+
+function areColumns(leftRows: PageRow[], rightRows: PageRow[]): boolean {
+  if (!isColumn(leftRows)) return false
+  // A centred title and artist stand to the right of short lines, but above them.
+  const top = leftRows[0].baseline - leftRows[0].geometry.fontSize
+  // Tab stops line up the parts of each lyric line as a gutter would.
+  const continuesLeftRows =
+    rightRows.filter(isLyricRow).every(startsInLowerCase) &&
+    !leftRows.filter(isLyricRow).some(startsInLowerCase)
+  return (
+    !continuesLeftRows &&
+    isColumn(rightRows.filter(({ baseline }) => baseline > top))
+  )
+}
+
 /** Where a column could begin: each x at which several rows resume after a gap. */
 function findCandidateEdges(rows: PageRow[], fontSize: number): number[] {
   const starts = rows
@@ -102,7 +120,7 @@ export function splitColumns(fragments: Fragment[]): PageRow[][] {
           edges: fragment.edges.map((x) => x - edge + leftEdge),
         })),
     ]
-    if (sides.every((side) => isColumn(groupRows(side)))) {
+    if (areColumns(groupRows(sides[0]), groupRows(sides[1]))) {
       return [
         rows.slice(0, start),
         ...sides.flatMap(splitColumns),

@@ -27,9 +27,20 @@ interface GraphicsState {
 
 /** A glyph that the font maps to no character arrives as a control character. */
 const UNPRINTED_PATTERN = /[\s\p{Cc}]/gu
+/** Kangxi radicals, ligatures and Arabic letter shapes, which share a glyph with ordinary letters. */
+const PRESENTATION_FORM_PATTERN = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/g
+const MODIFIER_APOSTROPHE = '\u02bc'
 const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0]
 /** In font sizes: glyphs further apart than this are not one fragment. */
 const MAX_GLYPH_DISTANCE = 0.13
+
+/** The characters as they were typed, so that a search finds them. */
+function readGlyphText({ unicode }: Glyph): string {
+  return unicode
+    .replace(PRESENTATION_FORM_PATTERN, (form) => form.normalize('NFKC'))
+    .replace(MODIFIER_APOSTROPHE, '’')
+    .replace(UNPRINTED_PATTERN, '')
+}
 
 function multiply(outer: Matrix, inner: ArrayLike<number>): Matrix {
   const [a, b, c, d, e, f] = outer
@@ -109,9 +120,7 @@ export function extractFragments(
         continue
       }
       const width = glyph.width * state.glyphScale * fontSize * horizontalScale
-      const text = glyph.unicode
-        .replace(UNPRINTED_PATTERN, '')
-        .replace(/[\ufb00-\ufb06]/, (ligature) => ligature.normalize('NFKC'))
+      const text = readGlyphText(glyph)
       if (isUpright && text !== '') {
         addGlyph(
           text,

@@ -123,6 +123,20 @@ function isSungRatherThanPlayed(
   )
 }
 
+/** "Bridge" with a chord over it is sung; "Bridge:" and "BRIDGE" are labels. */
+function isSungSectionName(
+  { text }: Row,
+  previous: ClassifiedRow | undefined,
+): boolean {
+  return (
+    previous?.kind === 'chords' &&
+    previous.canPair &&
+    previous.chords.length === 1 &&
+    previous.chords[0].index < text.trimEnd().length &&
+    /^[A-Za-z][a-z]+\.?$/.test(text.trim())
+  )
+}
+
 function classifyRow(
   { row, tokens, label }: ScannedRow,
   previous: ClassifiedRow | undefined,
@@ -151,7 +165,8 @@ function classifyRow(
   ) {
     return [{ kind: 'fields', text, fields }]
   }
-  const sectionName = inline ? null : readSectionName(text)
+  const sectionName =
+    inline || isSungSectionName(row, previous) ? null : readSectionName(text)
   if (
     sectionName &&
     (/^(?:verse|chorus) [A-C]$/i.test(text) ||

@@ -47,12 +47,12 @@ const CAPO_INSTRUCTION_PATTERN =
 const TEMPO_PATTERN =
   /^(?:(?:tempo|bpm)[ :：=-]*(?:[♩q] ?= ?|~|ca?\. ?)?|♩ ?= ?)(\d{2,3})(?:\.\d+)?(?: ?bpm)?$|^(\d{2,3}) ?bpm$/i
 const NOTE_PATTERN =
-  /^(?:(?:tuning|afina[cç](?:ão|ión)|stimmung|time|time signature|tempo|key|original key|capo|flow|album|year|author|composer|writer|words|music|lyrics|copyright|ccli|difficulty|strum(?:ming)?(?: pattern)?|pattern|rhythm|chords(?: used)?|acordes|notes?|source|genre|keywords|topic|duration|book|number) ?#?[:：]|chord (?:shapes|fingerings|diagrams):?$|chords used$|(?:standard|drop d|open [a-g]) tuning|tuning [a-g]|(?:tabbed|transcribed|written|arranged|chords|words and music|words & music|music|lyrics) by\b|©|\(c\) \d|copyright \d|ccli\b|https?:\/\/\S+$|www\.\S+$)/i
+  /^(?:(?:tuning|afina[cç](?:ão|ión)|stimmung|time|time signature|tempo|key|original key|capo|flow|album|year|author|composer|writer|words|music|lyrics|copyright|ccli|difficulty|strum(?:ming)?(?: pattern)?|pattern|rhythm|chords(?: used)?|acordes|notes?|source|genre|keywords|topic|duration|book|number|scripture|midi|publisher|e-?mail) ?#?[:：]|chord (?:shapes|fingerings|diagrams):?$|chords used$|(?:standard|drop d|open [a-g]) tuning|tuning [a-g]|(?:tabbed|transcribed|written|arranged|chords|words and music|words & music|music|lyrics) by\b|©|\(c\) \d|copyright \d|ccli\b|https?:\/\/\S+$|www\.\S+$)/i
 const IGNORED_PATTERN = /^sounds in \S+$/i
 const FIELD_HINT_PATTERN =
   /[:：©♩]|^(?:title|artist|chord)|key|[ck]apo|cejilla|капо|tempo|bpm|tuning| by|ccli|copyright|www\.|\(c\)|^to[mn]/i
 const SEPARATOR_PATTERN =
-  / [·•|] |(?:[,;]| [-–/]| ) ?(?=(?:key|capo|tempo|time|bpm|tuning)(?::| - | \d))|[,;] (?=\d+ ?bpm)|(?<=key.{1,20}) \((?=capo)| (?=capotraste)|(?<=[^:\s])(?<!key|capo|tempo) {3,}/i
+  / [·•|] |(?:[,;]| [-–/]|(?<!\d(?:st|nd|rd|th)|last) ) ?(?=(?:key|capo|tempo|time|bpm|tuning)(?::| - | \d))|[,;] (?=\d+ ?bpm)|(?<=key.{1,20}) \((?=capo)| (?=capotraste)|(?<=[^:\s])(?<!key|capo|tempo) {3,}/i
 
 /** Reads "2", "2nd fret", "II", "on the third fret" or "none". */
 export function readCapo(text: string): number | undefined {

@@ -42,9 +42,11 @@ export function cleanArtist(text: string): string {
 /** Splits "Title by Artist" or "Title - Artist", but not "Stand by Me". */
 export function splitTitle(text: string): SheetMetadata {
   const match =
+    /^(["“].+["”]) by (.+)$/.exec(text) ??
     /^(.+) by (?!(?:Me|You|My|Your|One|Day|Side|Night|Step)\b)([^a-z].*)$/.exec(
       text,
-    ) ?? /^(.+?) [-–—] (.+)$/.exec(text)
+    ) ??
+    /^(.+?) [-–—] (.+)$/.exec(text)
   return match
     ? { title: cleanTitle(match[1]), artist: cleanTitle(match[2]) }
     : { title: cleanTitle(text) }

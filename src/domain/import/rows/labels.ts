@@ -15,11 +15,11 @@ const SECTION_NAMES = [
   '前奏|間奏|间奏|主歌|副歌|尾奏|サビ|[ab]メロ|イントロ|후렴|간주|điệp khúc',
 ].join('|')
 const QUALIFIER =
-  '(?:(?:\\d(?:st|nd|rd|th|\\.|º|ª|°)?|first|second|third|last|final|guitar|piano|bass|sax) )?'
+  '(?:(?:\\d(?:st|nd|rd|th|\\.|º|ª|°)?|first|second|third|last|final|guitar|piano|bass|sax|violin|fiddle|harmonica|banjo|drum|organ|flute|trumpet) )?'
 const NUMBER =
-  '(?: ?(?:\\d{1,2}[a-c]?|[ivx]{1,4}|one|two|three|four|five|(?<=verse |chorus )[a-c]))?'
+  '(?: ?(?:\\d{1,2}[a-c]?(?: ?[&+,] ?\\d){0,4}|[ivx]{1,4}|one|two|three|four|five|(?<=verse |chorus )[a-c]))?'
 const REPEAT_COUNT = '(?:[x×] ?\\d{1,2}|\\d{1,2} ?[x×])'
-const NOTE = `(?:(?: -)? ?(?:${REPEAT_COUNT}|\\([^()]{1,30}\\)))?`
+const NOTE = `(?:(?: -)? ?(?:${REPEAT_COUNT}|\\([^()]{1,30}\\))|(?<=\\d) - .{1,30})?`
 const SECTION = `${QUALIFIER}(?:${SECTION_NAMES})${NUMBER}${NOTE}`
 
 const SECTION_PATTERN = new RegExp(
@@ -46,7 +46,7 @@ const INSTRUCTION_PATTERN = new RegExp(
   'i',
 )
 const REPEAT_INSTRUCTION_PATTERN = new RegExp(
-  `^(?:(?:repeat|rpt|back to|to|repetir|repete) (?:the )?${SECTION}(?: .{1,24})?|repeat(?: (?:and|to|&) fade| twice| ${REPEAT_COUNT})?|${REPEAT_COUNT}|fade out)$`,
+  `^(?:(?:repeat|rpt|repetir|repete) (?:the )?${SECTION}(?: .{1,24})?|(?:back to|to|${SECTION} (?:over|as|same as)) (?:the )?${SECTION}(?: chords)?|repeat(?: (?:and|to|&) fade| twice| ${REPEAT_COUNT})?|${REPEAT_COUNT}|fade out)$`,
   'i',
 )
 
@@ -83,6 +83,7 @@ export function isInstructionRow(text: string): boolean {
   return (
     REPEAT_INSTRUCTION_PATTERN.test(removeDecoration(text)) ||
     TECHNIQUE_LEGEND_PATTERN.test(text) ||
+    text === 'END' ||
     (isEnclosed &&
       isInstruction(text) &&
       !/\b(?:hold|stop|ring|times) (?:me|on|it|the)\b/i.test(text))

@@ -4,8 +4,12 @@ import { MAX_LABEL_LENGTH } from '../limits'
 const RULE_PATTERN = /^(?:[-=_*~#─━–—] ?){3,}$/
 const MIN_DASH_COUNT = 4
 const STRING_NAME_PATTERN = /^[A-H][#b]?/
+/** A string's name, a bar line, dashes and the first fret: "D|--5". */
+const STRING_START_PATTERN = /^(?:[A-Ha-h][#b]? {0,2})?[|:]{1,2}-+[(<]?\d/
 /** Beat marks and string ends above or below a staff. */
 const STAFF_MARKS_PATTERN = /^[|v^][\s|v^'.]*$/
+/** The count below a staff: "1 & 2 &". */
+const COUNT_PATTERN = /^1(?: +[ea])? *[&+][\s\d&+ea|]*$/
 const FRETS_PATTERN =
   /^[([]?(?:[\dxXo]{4,6}|(?:(?:\d{1,2}|[xX])[-.,]){3,5}(?:\d{1,2}|[xX]))[)\]]?[,;]?$/
 const SPACED_FRETS_PATTERN =
@@ -24,7 +28,7 @@ function countMatches(text: string, pattern: RegExp): number {
 
 /** Mostly dashes and frets, unlike "G---- C----", where dashes hold a chord. */
 function isStringRow(text: string): boolean {
-  if (/^[A-Ha-h]?\|-\d/.test(text)) return true
+  if (STRING_START_PATTERN.test(text)) return true
   if (!/[-–—]{2}|—|\d-\d{1,2}-\d/.test(text)) return false
   const staff = text.replace(STRING_NAME_PATTERN, '')
   const hasFrets = /[-–—|(/\\][\dx]/.test(staff)
@@ -32,7 +36,7 @@ function isStringRow(text: string): boolean {
   const visibleCount = countMatches(staff, /\S/g)
   return (
     countMatches(staff, /[-–—]/g) >= MIN_DASH_COUNT &&
-    countMatches(staff, /[-–—\d|~x]/g) > visibleCount / 2
+    countMatches(staff, /[-–—\d|~xhp/\\]/g) > visibleCount / 2
   )
 }
 
@@ -49,7 +53,7 @@ function isFingeringRow(text: string): boolean {
   if (!/[\dxX][-., ]{0,2}[\dxX]/.test(text)) return false
   const [name, ...rest] = text
     .split(/[\s:=]+/)
-    .filter((word) => !/^-+$/.test(word))
+    .filter((word) => !/^[-.…]+$/.test(word))
   if (!readSpellings(name.replace(/^\[|[\]*]$/g, ''))) return isFretsRow(text)
   const isFollowedByLyric =
     /^[a-z]{2}/.test(rest[1] ?? '') && /^\d{4}$/.test(rest[0])
@@ -66,6 +70,7 @@ export function isTablature(text: string): boolean {
   return (
     isFingeringRow(text.replace(/\|/g, ' ').trim()) ||
     STAFF_MARKS_PATTERN.test(text) ||
+    COUNT_PATTERN.test(text) ||
     STRING_NAMES_PATTERN.test(text) ||
     (text.length > 4 && STRUMMING_PATTERN.test(text) && !/Du|du/.test(text))
   )

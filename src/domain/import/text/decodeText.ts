@@ -32,6 +32,14 @@ export function installTextDecoder(): void {
   globals.TextDecoder ??= TextDecoder
 }
 
+/**
+ * jschardet unpacks its model in its first call, whatever the input, which blocks
+ * Hermes for about 2 s. Call this while the user is busy with something else.
+ */
+export async function preloadEncodingModel(): Promise<void> {
+  await decodeText(Uint8Array.of(0x41))
+}
+
 /** Throws `ImportError` when the bytes are not text. */
 export async function decodeText(bytes: Uint8Array): Promise<string> {
   installTextDecoder()

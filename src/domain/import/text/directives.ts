@@ -31,7 +31,7 @@ const LONG_NAMES = new Map(
   }),
 )
 
-const DIRECTIVE_PATTERN = /^([a-z][a-z_0-9]*)(?:-!?\w+)?(?:$|\s*:|\s)/i
+const DIRECTIVE_PATTERN = /^([a-z][a-z_0-9]*)(?:-!?\w+)?(?:$|\s*[:=]|\s)/i
 const CONTENT_NAME_PATTERN =
   /^(?:title|subtitle|artist|key|capo|tempo|time|meta|album|year|composer|lyricist|arranger|copyright|duration|transpose|chorus|new_song|highlight|comment(?:_italic|_box)?|(?:start|end)_of_\w+)$/
 const LAYOUT_NAME_PATTERN =

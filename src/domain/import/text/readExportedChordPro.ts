@@ -84,7 +84,8 @@ export function readExportedLine(text: string): DraftLine {
   }
 }
 
-function readSong(rows: string[]): SheetDraft {
+/** The exact inverse of `writeChordProSong`. */
+export function readExportedSong(rows: string[]): SheetDraft {
   let metadata: SheetMetadata = {}
   const lines: DraftLine[] = []
   let isInHeader = true
@@ -129,8 +130,8 @@ function readSong(rows: string[]): SheetDraft {
   }
 }
 
-/** The exact inverse of `writeChordPro`. */
-export function readExportedChordPro(text: string): SheetDraft[] {
+/** Returns each song's rows. */
+export function splitExportedSongs(text: string): string[][] {
   const songs: string[][] = [[]]
   const rows = splitLines(text.replace(/^\ufeff/, ''))
   if (rows[rows.length - 1] === '') rows.pop()
@@ -139,5 +140,5 @@ export function readExportedChordPro(text: string): SheetDraft[] {
     else songs[songs.length - 1].push(row)
   }
   assertWithinLimit(songs.length, 'songCount')
-  return songs.map(readSong)
+  return songs
 }
