@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Dialog } from '@/components/Dialog'
+import { ConfirmationDialog } from '@/components/ConfirmationDialog'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { useBackButton } from '@/components/useBackButton'
@@ -79,23 +79,14 @@ export function ImportReviewScreen({
     <>
       {renderContent()}
       {isConfirming && (
-        <Dialog
+        <ConfirmationDialog
           title={t('discard.title')}
           message={t(
             batchSave.isHeld ? 'discard.heldMessage' : 'discard.message',
           )}
-          actions={[
-            {
-              label: t('discard.keep'),
-              variant: 'neutral',
-              onPress: () => setIsConfirming(false),
-            },
-            {
-              label: t('discard.confirm'),
-              variant: 'danger',
-              onPress: () => navigation.goBack(),
-            },
-          ]}
+          cancelLabel={t('discard.keep')}
+          confirmLabel={t('discard.confirm')}
+          onConfirm={() => navigation.goBack()}
           onClose={() => setIsConfirming(false)}
         />
       )}

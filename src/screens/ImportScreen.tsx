@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { ScrollContent } from '@/components/ScrollContent'
 import { showError, showToast } from '@/components/toast'
+import { preloadEncodingModel } from '@/domain/import/text/decodeText'
 import {
   AccessDeniedDialog,
   type DeniedSource,
@@ -24,6 +25,7 @@ import { useSongAllowance } from '@/features/unlock/useSongAllowance'
 import type { ScreenProps } from '@/navigation/routes'
 import { TabBar } from '@/navigation/TabBar'
 import { useServices } from '@/runtime/hooks'
+import type { PickResult } from '@/services/import/sheetPicker'
 import { spacing } from '@/theme/tokens'
 
 const MAX_IMAGE_COUNT = 30
@@ -47,13 +49,20 @@ export function ImportScreen({
   const [deniedSource, setDeniedSource] = useState<DeniedSource | null>(null)
   const isOpening = useRef(false)
 
+  function pickFiles(): Promise<PickResult> {
+    const result = sheetPicker.pickFiles()
+    // The system's picker runs without JavaScript, so nobody waits for this. A failure recurs, and is shown, when a file is read.
+    preloadEncodingModel().catch(console.warn)
+    return result
+  }
+
   async function openSource(name: SourceName): Promise<void> {
     if ((await requestAllowance()) === 0) return
     if (name === 'paste') return navigation.navigate('ImportPaste')
     const result = await {
       camera: sheetPicker.takePhoto,
       photos: () => sheetPicker.pickImages(MAX_IMAGE_COUNT),
-      files: sheetPicker.pickFiles,
+      files: pickFiles,
     }[name]()
     if (result.status === 'picked') openItems(result.items)
     if (result.status === 'denied')

@@ -9,7 +9,12 @@ import { loadSongDocument } from '@/database/songs'
 import { writePdf } from '../../dev/import/writePdf'
 import { buildSong } from '../../dev/samples/buildSong'
 import { createFakeServices } from '../fakes/createFakeServices'
-import { enterText, pressControl, renderApp } from '../support/renderApp'
+import {
+  enterText,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp'
 
 // The first PDF waits for Babel to transform pdf.js.
 jest.setTimeout(180_000)
@@ -236,6 +241,34 @@ describe('several sheets', () => {
     await openFiles({ 'book.cho': SONGBOOK }, { seed })
     await screen.findByText('Already in your library')
     expect(screen.getByRole('checkbox', { name: 'One' })).not.toBeChecked()
+  })
+
+  test('a batch that fails for lack of storage can be saved again', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined)
+    const services = await openFiles({ 'book.cho': SONGBOOK })
+    await screen.findByText('3 songs found')
+    services.device.isStorageFull = true
+    await pressControl('Save 3 songs')
+    await screen.findByText(/storage is full/)
+    services.device.isStorageFull = false
+    await pressControl('Save 3 songs')
+    await screen.findByText('3 songs added to your library')
+    expect(await loadLibrary(services)).toHaveLength(3)
+  })
+
+  test('a file imported again after a restart offers only the unsaved songs', async () => {
+    const services = await openFiles({ 'book.cho': SONGBOOK })
+    await pressControl('Two', 'checkbox')
+    await pressControl('Three', 'checkbox')
+    await pressControl('Save 1 song')
+    await screen.findByText('1 song added to your library')
+    await restartApp(services)
+    await pressControl('Import', 'tab')
+    await services.sheetPicker.chooseFiles({ 'book.cho': SONGBOOK })
+    await pressControl('Open file')
+    expect(
+      await screen.findByRole('button', { name: 'Save 2 songs' }),
+    ).toBeOnTheScreen()
   })
 
   test('a song that two files hold is flagged the second time', async () => {

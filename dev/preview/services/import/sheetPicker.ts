@@ -1,44 +1,17 @@
 import type { FileSystem } from '@/services/fileSystem'
-import { generateId } from '@/services/generateId'
-import type {
-  PickedItem,
-  PickResult,
-  SheetPicker,
-} from '@/services/import/sheetPicker'
+import type { PickResult, SheetPicker } from '@/services/import/sheetPicker'
 import { switches } from '../../switches'
-
-type InputOptions = Partial<
-  Pick<HTMLInputElement, 'accept' | 'multiple' | 'capture'>
->
-
-function chooseFiles(options: InputOptions): Promise<File[]> {
-  return new Promise((resolve) => {
-    const input = Object.assign(
-      document.createElement('input'),
-      { type: 'file' },
-      options,
-    )
-    input.onchange = input.oncancel = () =>
-      resolve(Array.from(input.files ?? []))
-    input.click()
-  })
-}
+import { chooseFiles, type InputOptions } from '../chooseFiles'
 
 export function createSheetPicker(fileSystem: FileSystem): SheetPicker {
-  async function copyFile(file: File): Promise<PickedItem> {
-    const path = `${fileSystem.cacheDirectory}/picked/${generateId()}`
-    await fileSystem.writeBytes(path, new Uint8Array(await file.arrayBuffer()))
-    return {
-      kind: 'file',
-      file: { path, name: file.name, mimeType: file.type || null },
-    }
-  }
-
   async function pickFiles(options: InputOptions): Promise<PickResult> {
-    const files = await chooseFiles(options)
+    const files = await chooseFiles(fileSystem, options)
     return files.length === 0
       ? { status: 'cancelled' }
-      : { status: 'picked', items: await Promise.all(files.map(copyFile)) }
+      : {
+          status: 'picked',
+          items: files.map((file) => ({ kind: 'file', file })),
+        }
   }
 
   async function pickImages(options: InputOptions): Promise<PickResult> {

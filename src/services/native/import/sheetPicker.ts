@@ -18,6 +18,7 @@ import type {
   PickResult,
   SheetPicker,
 } from '@/services/import/sheetPicker'
+import { isStorageFullError } from '@/services/storageFull'
 import { convertFileUriToPath } from '../fileUri'
 import { codeScanner } from '../sharing/codeScanner'
 
@@ -82,6 +83,9 @@ async function copyDocument({
     files: [{ uri, fileName: 'sheet' }],
     destination: 'cachesDirectory',
   })
+  const error = copy.status === 'error' && new Error(copy.copyError)
+  // The next files would fail too, and the cause is not theirs.
+  if (error && isStorageFullError(error)) throw error
   return copy.status === 'success'
     ? {
         kind: 'file',
