@@ -58,6 +58,15 @@ test('joins a phrase without spaces that the cut divides', () => {
   ).toBe('兎追いしかの山')
 })
 
+test('doubles no character of a phrase that the chunks hear at different speeds', () => {
+  expect(
+    mergeChunks(
+      singPhrase('忘れがたき', 28, 2),
+      singPhrase('忘れがたきふるさと', 28.1, 9),
+    ),
+  ).toBe('忘れがたきふるさと')
+})
+
 test('makes one word of each clause of text without spaces', () => {
   expect(mergeChunks(singPhrase('春眠不觉晓，处处闻啼鸟。', 0, 10))).toBe(
     '春眠不觉晓， 处处闻啼鸟。',

@@ -29,8 +29,13 @@ function findDuplicate(
   word: SungPart,
   candidates: SungPart[],
 ): SungPart | undefined {
-  const getDistanceSec = ({ startSec }: SungPart): number =>
-    Math.abs(startSec - word.startSec)
+  // The times of characters are estimates, so one phrase's are paired by offset.
+  const getDistanceSec = (candidate: SungPart): number =>
+    Math.abs(
+      candidate.characterOffset === word.characterOffset
+        ? candidate.wordStartSec - word.wordStartSec
+        : candidate.startSec - word.startSec,
+    )
   return candidates
     .filter(
       (candidate) =>
@@ -73,12 +78,12 @@ function joinAtCut(
 /** Unspaced text becomes one word a clause, so that a line can break after each. */
 function joinParts(parts: SungPart[]): SungWord[] {
   const words: SungWord[] = []
-  for (const { characterOffset, ...part } of parts) {
+  for (const { characterOffset, wordStartSec, ...part } of parts) {
     const previous = words[words.length - 1]
     const continuesWord =
       characterOffset > 0 &&
       previous !== undefined &&
-      part.startSec - previous.endSec <= DUPLICATE_TOLERANCE_SEC &&
+      wordStartSec <= previous.endSec &&
       !CLAUSE_END_PATTERN.test(previous.text)
     if (continuesWord) {
       previous.text += part.text

@@ -7,6 +7,7 @@ import type { TimedWord } from './recognizer'
 export type WordPart<Word extends TimedWord = TimedWord> = Word & {
   /** UTF-16 offset of the part in its word. */
   characterOffset: number
+  wordStartSec: number
 }
 
 /** Kana and Han characters. */
@@ -31,6 +32,7 @@ export function splitWord<Word extends TimedWord>(
   return offsets.map((characterOffset, index) => ({
     ...word,
     characterOffset,
+    wordStartSec: word.startSec,
     text: word.text.slice(characterOffset, offsets[index + 1]),
     startSec: word.startSec + index * partSec,
     endSec: word.endSec - (offsets.length - 1 - index) * partSec,
