@@ -53,7 +53,7 @@ export function toSongRow(song: Song): RecordRow {
 }
 
 export function toLineRow(line: Line, songId: string): RecordRow {
-  const { id, index, kind, text, startSec, endSec, barCount = null } = line
+  const { id, index, kind, text, startSec, endSec, barCount } = line
   return { songId, id, index, kind, text, startSec, endSec, barCount }
 }
 

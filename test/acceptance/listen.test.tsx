@@ -4,6 +4,7 @@ import { createFakeServices } from '../fakes/createFakeServices'
 import { installLyricsModel, offerLyricsModel } from '../fakes/speech'
 import {
   loadDeviceState,
+  playChords,
   playMusic,
   playSilence,
   recordMusic,
@@ -46,6 +47,17 @@ describe('listening', () => {
     ).toBeOnTheScreen()
     expect(services.microphone.listener).toBeNull()
     expect((await loadDeviceState(services)).songs[0].durationSec).toBe(300)
+  })
+
+  test('a sheet shows the bars through which its last chord is held', async () => {
+    const services = await renderApp({ seed: WITHOUT_CONSENT })
+    await startListening()
+    await playChords(services, ['G', 'D', 'Em', 'C', 'G', 'G', 'G', 'G'])
+    await pressControl('Stop listening')
+
+    await saveWithTitle('Hymn')
+
+    expect(await screen.findAllByText('%')).toHaveLength(3)
   })
 
   test('shows the chord that is sounding', async () => {

@@ -3,6 +3,7 @@ import { listRecordings } from '@/database/recordings'
 import { loadSongDocument } from '@/database/songs'
 import { createRuntime } from '@/runtime/runtime'
 import { synthesizeSampleAudio } from '../../dev/samples/sampleAudio'
+import { synthesizeProgression } from '../audio/synthesizeProgression'
 import { enterText, pressControl } from './renderApp'
 
 const SAMPLE_RATE = 32_000
@@ -30,6 +31,18 @@ async function playLoop({ microphone }, audio, durationSec) {
 /** G, D, Em and C, two seconds each. */
 export const playMusic = (services, durationSec) =>
   playLoop(services, LOOP, durationSec)
+
+/** Two seconds each. */
+export const playChords = (services, chords) =>
+  playLoop(
+    services,
+    synthesizeProgression({
+      chords,
+      secondsPerChord: 2,
+      sampleRate: SAMPLE_RATE,
+    }),
+    2 * chords.length,
+  )
 
 export const playSilence = (services, durationSec) =>
   playLoop(services, new Float32Array(SAMPLE_RATE), durationSec)

@@ -12,7 +12,7 @@ interface BarMember {
  */
 export function groupByBar<Chord extends BarMember>(
   chords: Chord[],
-  barCount?: number | null,
+  barCount: number | null | undefined,
 ): Chord[][] | null {
   if (chords.every((chord) => typeof chord.barIndex !== 'number')) return null
   const bars: Chord[][] = [[]]

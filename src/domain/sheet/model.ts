@@ -99,7 +99,7 @@ export interface Line extends Ordered {
   startSec: number | null
   endSec: number | null
   /** The bars of a chord-only line, with those in which its last chord is held. Null when unknown. */
-  barCount?: number | null
+  barCount: number | null
   words: Word[]
   /** In reading order: by word, then character offset, then index. */
   placements: ChordPlacement[]

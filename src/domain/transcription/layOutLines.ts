@@ -12,10 +12,12 @@ export interface TimedPlacement {
 }
 
 /** A line that has no place in a sheet yet. */
-export type TimedLine = Pick<Line, 'kind' | 'words' | 'placements'> & {
+export type TimedLine = Pick<
+  Line,
+  'kind' | 'words' | 'placements' | 'barCount'
+> & {
   startSec: number
   endSec: number
-  barCount: number | null
 }
 
 interface LayoutInput {
