@@ -77,3 +77,16 @@ test('a query in flight reports nothing after unsubscribing', async () => {
   await query
   expect(listener).not.toHaveBeenCalled()
 })
+
+test('an answer from before a purchase does not lock the app again', async () => {
+  let resolveQuery
+  const { billing, foreground, listener } = setUp({
+    isOwned: () => new Promise((resolve) => (resolveQuery = resolve)),
+    purchase: async () => 'purchased',
+  })
+  const query = foreground.emit()
+  await billing.purchase()
+  resolveQuery(false)
+  await query
+  expect(listener).not.toHaveBeenCalled()
+})

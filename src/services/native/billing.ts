@@ -15,14 +15,17 @@ export function createBilling(
   module.startObserving()
 
   const isUnlocked = () => module.isOwned(UNLOCK_PRODUCT_ID)
+  let purchaseCount = 0
 
   return {
     isUnlocked,
     getPrice: () => module.getPrice(UNLOCK_PRODUCT_ID),
     async purchase() {
-      return purchaseResultSchema.parse(
+      const result = purchaseResultSchema.parse(
         await module.purchase(UNLOCK_PRODUCT_ID),
       )
+      if (result === 'purchased') purchaseCount++
+      return result
     },
     async restore() {
       await module.syncPurchases()
@@ -33,10 +36,14 @@ export function createBilling(
 
       async function reportOwnership() {
         const queryId = ++latestQueryId
+        const purchaseCountAtStart = purchaseCount
         // A failed query says nothing about ownership, so it must not lock the
         // app. The next foreground queries again.
         const isOwned = await isUnlocked().catch(() => null)
-        if (isOwned !== null && queryId === latestQueryId) listener(isOwned)
+        // Closing the store's payment sheet is a foreground, whose query can predate the purchase.
+        const isStale =
+          queryId !== latestQueryId || purchaseCount !== purchaseCountAtStart
+        if (isOwned !== null && !isStale) listener(isOwned)
       }
 
       const startQuery = () => void reportOwnership()
