@@ -1,19 +1,8 @@
 import { Buffer } from 'buffer'
 import type * as ReactNativeFs from 'react-native-fs'
 import type { FileSystem } from '@/services/fileSystem'
+import { decodeBase64, encodeBase64 } from './base64'
 import { convertPathToFileUri } from './fileUri'
-
-function encodeBase64(bytes: Uint8Array): string {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString(
-    'base64',
-  )
-}
-
-function decodeBase64(text: string): Uint8Array {
-  // A plain view, because Buffer overrides `slice` and `toString`.
-  const { buffer, byteOffset, length } = Buffer.from(text, 'base64')
-  return new Uint8Array(buffer, byteOffset, length)
-}
 
 export function createFileSystem(fs: typeof ReactNativeFs): FileSystem {
   const getSize = async (path: string) => (await fs.stat(path)).size
