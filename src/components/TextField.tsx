@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native'
 import { fonts, layout, radii, spacing } from '@/theme/tokens'
 import { createUseStyles, useColors } from '@/theme/useTheme'
 import { AppText } from './AppText'
+import { useAnnouncement } from './useAnnouncement'
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string
@@ -10,15 +11,36 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   ref?: Ref<TextInput>
 }
 
+/**
+ * The typed text, until `value` changes. Within an overlay `value` arrives one
+ * render late, and React Native would meanwhile write the old text back to the
+ * native field, which moves the caret and ends an IME composition.
+ */
+function useTypedText(
+  value: string | undefined,
+): [string | undefined, (text: string) => void] {
+  const [text, setText] = useState(value)
+  const [previousValue, setPreviousValue] = useState(value)
+  if (value !== previousValue) {
+    setPreviousValue(value)
+    setText(value)
+  }
+  return [text, setText]
+}
+
 export function TextField({
   label,
   error,
+  value,
+  onChangeText,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles()
   const colors = useColors()
   const [isFocused, setIsFocused] = useState(false)
+  const [text, setText] = useTypedText(value)
+  useAnnouncement(error)
   return (
     <View style={styles.field}>
       <AppText variant="label" color="textMuted" aria-hidden>
@@ -27,8 +49,13 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        disableFullscreenUI
         {...inputProps}
+        value={text}
+        onChangeText={(typedText) => {
+          setText(typedText)
+          onChangeText?.(typedText)
+        }}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[

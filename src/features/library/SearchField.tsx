@@ -30,7 +30,7 @@ export function SearchField({
         aria-label={t('search.label')}
         placeholder={t('search.placeholder')}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        disableFullscreenUI
         value={query}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={layout.maxBarFontScale}

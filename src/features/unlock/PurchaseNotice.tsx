@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '@/components/Notice'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import type { PurchaseOutcome } from './usePurchase'
 
 const NOTICE_LOOKS = {
@@ -19,7 +20,7 @@ export function PurchaseNotice({
   outcome: PurchaseOutcome
 }): ReactElement {
   const { t } = useTranslation('unlock')
-  return (
-    <Notice {...NOTICE_LOOKS[outcome]} message={t(`outcomes.${outcome}`)} />
-  )
+  const message = t(`outcomes.${outcome}`)
+  useAnnouncement(message)
+  return <Notice {...NOTICE_LOOKS[outcome]} message={message} />
 }
