@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react'
+import { type ReactElement, useCallback, useEffect } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { StatusBar } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -13,17 +13,37 @@ import { i18n } from './i18n'
 import { useStartup } from './runtime/useStartup'
 import { StartupFailureScreen } from './screens/StartupFailureScreen'
 import type { Services } from './services/types'
+import { ThemeProvider } from './theme/ThemeProvider'
 import { createUseStyles, useIsDarkTheme } from './theme/useTheme'
 
+/** After this, a library that is slow to load shows its skeleton. */
+const SPLASH_TIMEOUT_MS = 1000
+
 export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <ThemeProvider>
+      <ThemedApp services={services} />
+    </ThemeProvider>
+  )
+}
+
+function ThemedApp({ services }: { services: Services }): ReactElement {
   const styles = useStyles()
   const isDarkTheme = useIsDarkTheme()
   const { runtime, hasFailed, retryStartup } = useStartup(services)
-  const isSettled = runtime !== null || hasFailed
+  const hideSplashScreen = useCallback(
+    () => void services.appLifecycle.hideSplashScreen(),
+    [services],
+  )
 
   useEffect(() => {
-    if (isSettled) void services.appLifecycle.hideSplashScreen()
-  }, [isSettled, services])
+    if (hasFailed) hideSplashScreen()
+  }, [hasFailed, hideSplashScreen])
+  useEffect(() => {
+    if (!runtime) return
+    const timer = setTimeout(hideSplashScreen, SPLASH_TIMEOUT_MS)
+    return () => clearTimeout(timer)
+  }, [runtime, hideSplashScreen])
 
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -33,7 +53,9 @@ export function App({ services }: { services: Services }): ReactElement {
             barStyle={isDarkTheme ? 'light-content' : 'dark-content'}
           />
           <ErrorBoundary>
-            {runtime && <AppContent runtime={runtime} />}
+            {runtime && (
+              <AppContent runtime={runtime} onLoaded={hideSplashScreen} />
+            )}
             {hasFailed && <StartupFailureScreen onRetry={retryStartup} />}
           </ErrorBoundary>
           <ToastHost />

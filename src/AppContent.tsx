@@ -1,10 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
-import { QueryClientProvider } from '@tanstack/react-query'
+import { QueryClientProvider, useQueryClient } from '@tanstack/react-query'
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react'
 import { ErrorBoundary } from './components/ErrorBoundary'
 import { OverlayHost, OverlayProvider } from './components/overlay/OverlayHost'
 import { ImportProvider } from './features/import/ImportProvider'
 import { InboxHandler } from './features/import/InboxHandler'
+import { waitForLibraryQueries } from './features/library/queries'
 import { useRecordingCleanup } from './features/library/useRecordingCleanup'
 import { ListenProvider } from './features/listen/ListenProvider'
 import { LyricsProvider } from './features/lyrics/LyricsProvider'
@@ -16,8 +17,17 @@ import type { Runtime } from './runtime/runtime'
 import { RootStack } from './screens/RootStack'
 import { useColors, useIsDarkTheme } from './theme/useTheme'
 
+interface AppContentProps {
+  runtime: Runtime
+  /** Called when the first screen has its data. */
+  onLoaded: () => void
+}
+
 /** The running app. Long-lived work stands above the boundary, so a failed screen stops no recording. */
-export function AppContent({ runtime }: { runtime: Runtime }): ReactElement {
+export function AppContent({
+  runtime,
+  onLoaded,
+}: AppContentProps): ReactElement {
   useRecordingCleanup(runtime)
   return (
     <RuntimeContext value={runtime}>
@@ -25,7 +35,7 @@ export function AppContent({ runtime }: { runtime: Runtime }): ReactElement {
         <OverlayProvider>
           <FeatureProviders>
             <ErrorBoundary>
-              <Navigation />
+              <Navigation onLoaded={onLoaded} />
             </ErrorBoundary>
           </FeatureProviders>
         </OverlayProvider>
@@ -51,7 +61,8 @@ function FeatureProviders({ children }: { children: ReactNode }): ReactElement {
   )
 }
 
-function Navigation(): ReactElement {
+function Navigation({ onLoaded }: { onLoaded: () => void }): ReactElement {
+  const queryClient = useQueryClient()
   const [isReady, setIsReady] = useState(false)
   const isDarkTheme = useIsDarkTheme()
   const { background } = useColors()
@@ -63,8 +74,14 @@ function Navigation(): ReactElement {
     }),
     [isDarkTheme, background],
   )
+
+  function handleReady(): void {
+    setIsReady(true)
+    void waitForLibraryQueries(queryClient).then(onLoaded)
+  }
+
   return (
-    <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
+    <NavigationContainer theme={theme} onReady={handleReady}>
       <OverlayHost>
         <RootStack />
       </OverlayHost>

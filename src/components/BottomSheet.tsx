@@ -1,10 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import Animated, {
   useAnimatedStyle,
@@ -19,6 +14,7 @@ import { AppText } from './AppText'
 import { Overlay } from './overlay/Overlay'
 import { Scrim } from './overlay/Scrim'
 import { useOverlayTransition } from './overlay/useOverlayTransition'
+import { useAnnouncement } from './useAnnouncement'
 
 interface BottomSheetProps {
   /** The sheet's name for screen readers, and its heading unless `isTitleHidden`. */
@@ -65,6 +61,7 @@ function BottomSheetLayer({
   const insets = useSafeAreaInsets()
   const windowHeight = useWindowDimensions().height
   const progress = useOverlayTransition(onClose)
+  useAnnouncement(title)
   const isInColumn = columnWidth !== undefined
   const dragDistance = useSharedValue(0)
 
@@ -88,8 +85,7 @@ function BottomSheetLayer({
   return (
     <>
       {isModal && <Scrim progress={progress} onPress={onClose} />}
-      <KeyboardAvoidingView
-        behavior="padding"
+      <View
         style={[
           styles.container,
           { paddingTop: insets.top + spacing.sm },
@@ -133,7 +129,7 @@ function BottomSheetLayer({
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </>
   )
 }

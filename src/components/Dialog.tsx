@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement, ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { layout, radii, spacing } from '@/theme/tokens'
@@ -14,6 +14,7 @@ import { Overlay } from './overlay/Overlay'
 import { Scrim } from './overlay/Scrim'
 import { useOverlayTransition } from './overlay/useOverlayTransition'
 import type { Tone } from './tones'
+import { useAnnouncement } from './useAnnouncement'
 
 export interface DialogAction {
   label: string
@@ -55,6 +56,7 @@ function DialogLayer({
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const progress = useOverlayTransition(onClose)
+  useAnnouncement(title)
   const appearance = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: 0.96 + 0.04 * progress.get() }],
@@ -63,7 +65,7 @@ function DialogLayer({
   return (
     <>
       <Scrim progress={progress} onPress={onClose} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <View style={styles.container}>
         <Animated.View
           role="alertdialog"
           aria-label={title}
@@ -90,7 +92,7 @@ function DialogLayer({
             ))}
           </ButtonRow>
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </>
   )
 }

@@ -1,4 +1,4 @@
-import { darkColors, lightColors } from './tokens'
+import { darkColors, elevatedDarkColors, lightColors } from './tokens'
 
 function getLuminance(hexColor) {
   const [red, green, blue] = hexColor.match(/\w\w/g).map((hex) => {
@@ -36,6 +36,7 @@ const TEXT_ON_BACKGROUND = [
 describe.each([
   ['light', lightColors],
   ['dark', darkColors],
+  ['elevated dark', elevatedDarkColors],
 ])('the %s theme', (_, colors) => {
   test.each(TEXT_ON_BACKGROUND)(
     '%s on %s meets WCAG AA',
@@ -44,5 +45,12 @@ describe.each([
         getContrastRatio(colors[text], colors[background]),
       ).toBeGreaterThanOrEqual(4.5)
     },
+  )
+})
+
+test('a control stands out from a dark sheet at least as from a dark screen', () => {
+  const { surface, surfaceElevated } = elevatedDarkColors
+  expect(getContrastRatio(surface, surfaceElevated)).toBeGreaterThanOrEqual(
+    getContrastRatio(darkColors.surface, darkColors.background),
   )
 })

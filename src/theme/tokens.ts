@@ -49,6 +49,16 @@ export const darkColors: Colors = {
   shadow: 'rgba(0, 0, 0, 0.5)',
 }
 
+/** Within a sheet or dialog, whose `surfaceElevated` is lighter than the screens' `surface`. */
+export const elevatedDarkColors: Colors = {
+  ...darkColors,
+  surface: '#2B314E',
+  border: '#3A4162',
+  accentTint: '#2D3568',
+  controlThumb: '#474F7A',
+  controlTrack: '#565E86',
+}
+
 /** Each weight is its own family. Setting `fontWeight` makes Android drop the font. */
 export const fonts = {
   regular: 'Inter-Regular',

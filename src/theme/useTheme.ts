@@ -1,27 +1,36 @@
+import { createContext, useContext } from 'react'
 import {
   type ImageStyle,
   StyleSheet,
   type TextStyle,
-  useColorScheme,
   type ViewStyle,
 } from 'react-native'
-import { type Colors, darkColors, lightColors } from './tokens'
+import { type Colors, lightColors } from './tokens'
 
-export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark'
-}
+export const ColorsContext = createContext(lightColors)
 
 export function useColors(): Colors {
-  return useIsDarkTheme() ? darkColors : lightColors
+  return useContext(ColorsContext)
 }
 
-/** Builds a style sheet once per theme, and returns the hook that selects the current one. */
+export function useIsDarkTheme(): boolean {
+  return useColors() !== lightColors
+}
+
+/** Returns the hook for a style sheet that is built once per palette, on first use. */
 export function createUseStyles<
   Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(buildStyles: (colors: Colors) => Styles): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(lightColors))
-  const darkStyles = StyleSheet.create(buildStyles(darkColors))
+  const stylesByPalette = new Map<Colors, Styles>()
+
+  function getStyles(colors: Colors): Styles {
+    const styles =
+      stylesByPalette.get(colors) ?? StyleSheet.create(buildStyles(colors))
+    stylesByPalette.set(colors, styles)
+    return styles
+  }
+
   return function useStyles() {
-    return useIsDarkTheme() ? darkStyles : lightStyles
+    return getStyles(useColors())
   }
 }

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native'
+import { render, screen, waitFor } from '@testing-library/react-native'
 import { App } from '@/App'
 import { createFakeServices } from '../fakes/createFakeServices'
 import { pressControl, renderApp } from '../support/renderApp'
@@ -25,4 +25,39 @@ test('a database that cannot open offers a retry', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Library' }),
   ).toBeOnTheScreen()
+})
+
+describe('the splash screen', () => {
+  test('goes once the app has started', async () => {
+    const { appLifecycle } = await renderApp()
+    await waitFor(() =>
+      expect(appLifecycle.hideSplashScreen).toHaveBeenCalled(),
+    )
+  })
+
+  test('goes when the database cannot open', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined)
+    const services = createFakeServices()
+    services.openSqlConnection = () =>
+      Promise.reject(new Error('not a database'))
+    await render(<App services={services} />)
+    await screen.findByText('Your library won’t open')
+    expect(services.appLifecycle.hideSplashScreen).toHaveBeenCalled()
+  })
+})
+
+test('a screen that fails to render offers a way back to the library', async () => {
+  const logError = jest.spyOn(console, 'error').mockImplementation()
+  const { deviceInfo } = await renderApp()
+  Object.defineProperty(deviceInfo, 'appVersion', {
+    get() {
+      throw new Error('Settings cannot render')
+    },
+  })
+
+  await pressControl('Settings', 'tab')
+  await pressControl('Back to Library')
+
+  expect(await screen.findByText('No songs yet')).toBeOnTheScreen()
+  logError.mockRestore()
 })

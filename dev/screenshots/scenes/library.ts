@@ -21,7 +21,7 @@ export const scenes: Scene[] = [
       await capture('library-empty')
       await setSwitches(page, { database: 'slow' })
       await page.reload()
-      await page.getByRole('heading', { name: 'Library' }).waitFor()
+      await page.locator('#splash').waitFor({ state: 'detached' })
       await capture('library-loading')
     },
   },
@@ -53,6 +53,10 @@ export const scenes: Scene[] = [
       await page.keyboard.press('Escape')
       await page.getByRole('button', { name: 'Sort and export' }).click()
       await capture('library-options')
+      await page.keyboard.press('Escape')
+      await page.setViewportSize({ width: 1180, height: 820 })
+      await page.getByRole('button', { name: /^Amazing Grace/ }).click()
+      await capture('library-selected')
     },
   },
   {

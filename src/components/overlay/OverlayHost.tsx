@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useRequiredContext } from '@/runtime/useRequiredContext'
+import { ThemeProvider } from '@/theme/ThemeProvider'
 import { TRANSITION_MS } from '@/theme/tokens'
 import {
   createOverlayStore,
@@ -40,14 +41,21 @@ export function OverlayHost({
       >
         {children}
       </View>
-      {layers.map((layer, index) => (
-        <Layer
-          key={layer.id}
-          layer={layer}
-          isCovered={index < topModalIndex}
-          onClosed={removeLayer}
-        />
-      ))}
+      {/* Always mounted: one that mounts while the keyboard is open never learns its height. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View collapsable={false} style={styles.layers}>
+          <ThemeProvider isElevated>
+            {layers.map((layer, index) => (
+              <Layer
+                key={layer.id}
+                layer={layer}
+                isCovered={index < topModalIndex}
+                onClosed={removeLayer}
+              />
+            ))}
+          </ThemeProvider>
+        </View>
+      </KeyboardAvoidingView>
     </>
   )
 }
@@ -69,10 +77,7 @@ function Layer({ layer, isCovered, onClosed }: LayerProps): ReactElement {
     <View
       aria-hidden={isCovered || isClosing}
       collapsable={false}
-      style={[
-        StyleSheet.absoluteFill,
-        isClosing ? styles.closingLayer : styles.openLayer,
-      ]}
+      style={[styles.fill, isClosing && styles.closingLayer]}
     >
       <IsClosingContext value={isClosing}>{content}</IsClosingContext>
     </View>
@@ -81,6 +86,7 @@ function Layer({ layer, isCovered, onClosed }: LayerProps): ReactElement {
 
 const styles = StyleSheet.create({
   screens: { flex: 1 },
-  openLayer: { pointerEvents: 'box-none' },
+  fill: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  layers: { flex: 1, pointerEvents: 'box-none' },
   closingLayer: { pointerEvents: 'none' },
 })

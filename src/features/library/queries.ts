@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -18,6 +19,16 @@ import { queryKeys } from '@/runtime/queryClient'
 export const LIBRARY_PAGE_SIZE = 50
 
 const NO_FOLDERS: Folder[] = []
+
+/** Resolves when the library's queries in flight have settled. */
+export async function waitForLibraryQueries(
+  queryClient: QueryClient,
+): Promise<void> {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: queryKeys.library })
+  await Promise.allSettled(queries.flatMap(({ promise }) => promise ?? []))
+}
 
 export function useFolders(): Folder[] {
   const { database } = useRuntime()
