@@ -2,6 +2,10 @@ import ListMusic from 'lucide-react-native/icons/list-music'
 import { type ReactElement, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context'
 import { EmptyState } from '@/components/EmptyState'
 import { Screen } from '@/components/Screen'
 import { LibraryPane } from '@/features/library/LibraryPane'
@@ -22,6 +26,9 @@ export function LibraryScreen({
   const [selectedSongId, setSelectedSongId] = useState<string | null>(null)
   const [isFullScreen, setIsFullScreen] = useState(false)
   const isListHidden = isSplit && isFullScreen
+  const insets = useSafeAreaInsets()
+  // The tab bar, where it shows, pads the bottom inset.
+  const sheetInsets = isListHidden ? insets : { ...insets, bottom: 0 }
   const pushSheet = useCallback(
     (songId: string) => navigation.navigate('Sheet', { songId }),
     [navigation],
@@ -34,40 +41,43 @@ export function LibraryScreen({
 
   // One tree for both layouts, so that resizing the window keeps the search and any open dialog.
   return (
-    <View style={styles.split}>
-      <View
-        style={[
-          isSplit ? styles.listColumn : styles.wideColumn,
-          isListHidden && styles.hidden,
-        ]}
-      >
-        <Screen bottomBar={<TabBar activeTab="Library" />}>
+    <Screen
+      isFullSize={isSplit}
+      bottomBar={!isListHidden && <TabBar activeTab="Library" />}
+    >
+      <View style={styles.split}>
+        <View
+          style={[
+            isSplit ? styles.listColumn : styles.wideColumn,
+            isListHidden && styles.hidden,
+          ]}
+        >
           <LibraryPane
             selectedSongId={isSplit ? selectedSongId : null}
             onOpenSong={isSplit ? setSelectedSongId : pushSheet}
           />
-        </Screen>
-      </View>
-      {isSplit && (
-        <View style={styles.wideColumn}>
-          <Screen isFullSize>
-            {selectedSongId ? (
-              <SongSheet
-                key={selectedSongId}
-                songId={selectedSongId}
-                fullScreen={{
-                  isOn: isFullScreen,
-                  onToggle: () => setIsFullScreen(!isFullScreen),
-                }}
-                onClose={closeSheet}
-              />
-            ) : (
-              <NoSelection />
-            )}
-          </Screen>
         </View>
-      )}
-    </View>
+        {isSplit && (
+          <View style={styles.wideColumn}>
+            <SafeAreaInsetsContext value={sheetInsets}>
+              {selectedSongId ? (
+                <SongSheet
+                  key={selectedSongId}
+                  songId={selectedSongId}
+                  fullScreen={{
+                    isOn: isFullScreen,
+                    onToggle: () => setIsFullScreen(!isFullScreen),
+                  }}
+                  onClose={closeSheet}
+                />
+              ) : (
+                <NoSelection />
+              )}
+            </SafeAreaInsetsContext>
+          </View>
+        )}
+      </View>
+    </Screen>
   )
 }
 
@@ -83,7 +93,7 @@ function NoSelection(): ReactElement {
 }
 
 const useStyles = createUseStyles((colors) => ({
-  split: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  split: { flex: 1, flexDirection: 'row' },
   listColumn: {
     width: '32%',
     minWidth: 320,

@@ -1,12 +1,12 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open'
 import SearchX from 'lucide-react-native/icons/search-x'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
-import type { LibraryFilter } from '@/database/library'
+import type { LibraryEntry, LibraryFilter } from '@/database/library'
 import type { Song } from '@/domain/sheet/model'
 import { useLyricsStatusText } from '@/features/lyrics/useLyricsStatusText'
 import { layout } from '@/theme/tokens'
@@ -42,6 +42,12 @@ export function SongList({
   } = useLibraryEntries(filter)
   const getLyricsStatusText = useLyricsStatusText()
   const [menuSong, setMenuSong] = useState<Song | null>(null)
+  const list = useRef<FlatList<LibraryEntry>>(null)
+
+  // The best matches come first, and a list keeps its offset when its rows change.
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [filter.folderId, filter.query, filter.sortOrder])
 
   function renderContent(): ReactElement {
     if (isError) {
@@ -85,6 +91,7 @@ export function SongList({
     if (entries.length === 0) return <EmptyLibrary />
     return (
       <FlatList
+        ref={list}
         data={entries}
         keyExtractor={({ song }) => song.id}
         renderItem={({ item }) => (
