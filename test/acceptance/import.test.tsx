@@ -300,6 +300,18 @@ describe('the free limit', () => {
     expect(await loadLibrary(services)).toMatchObject([{ title: 'One' }])
   })
 
+  test('a batch of several transactions stops exactly at the limit', async () => {
+    const songbook = Array.from(
+      { length: 30 },
+      (_, index) => `{t: Song ${index}}\n[G]Sing`,
+    ).join('\n')
+    const services = await openFiles({ 'book.cho': songbook })
+    await pressControl('Save 30 songs')
+    await pressControl('Not now')
+    await screen.findByRole('button', { name: 'Save 5 songs' })
+    expect(await loadLibrary(services)).toHaveLength(25)
+  })
+
   test('a batch finishes after the purchase', async () => {
     const services = await openFiles(
       { 'book.cho': SONGBOOK },

@@ -61,7 +61,7 @@ export interface ImportSession {
   addItems: (items: ImportItem[]) => Promise<void>
   retryFailure: (failure: Failure) => Promise<void>
   updateCandidate: (id: string, changes: Partial<Candidate>) => void
-  removeCandidate: (id: string) => void
+  removeCandidates: (ids: string[]) => void
   joinCandidates: () => void
   /** Stops reading, and forgets everything under review. */
   clear: () => void
@@ -214,8 +214,8 @@ export function createImportSession(
           candidate.id === id ? { ...candidate, ...changes } : candidate,
         ),
       ),
-    removeCandidate: (id) =>
-      updateCandidates((all) => all.filter((candidate) => candidate.id !== id)),
+    removeCandidates: (ids) =>
+      updateCandidates((all) => all.filter(({ id }) => !ids.includes(id))),
     joinCandidates: () =>
       updateCandidates((all) => [
         {

@@ -1,29 +1,43 @@
+import { insertSongDocument } from '@/database/songs'
 import { createSongDocument } from '@/domain/sheet/draft'
+import type { SongDocument } from '@/domain/sheet/model'
 import type { SongNaming } from '@/features/library/TitlePrompt'
 import { saveNewSong } from '@/features/unlock/saveNewSong'
+import { countKeptSongs } from '@/features/unlock/useSongAllowance'
 import type { Runtime } from '@/runtime/runtime'
 import { generateId } from '@/services/generateId'
 import type { Candidate } from './importSession'
 
-/** Adds the candidate to the library, and returns the song's ID. */
-export async function saveCandidate(
-  runtime: Runtime,
+/** Each commit waits for the disk and redraws the lists, which costs more than a song's rows. */
+const SONGS_PER_TRANSACTION = 20
+
+function createNamedDocument(
   { draft, source }: Candidate,
   naming: SongNaming,
-): Promise<string> {
+): SongDocument {
   const { song, lines } = createSongDocument(draft, {
     source,
     createdAt: new Date().toISOString(),
     generateId,
   })
-  await saveNewSong(runtime, { song: { ...song, ...naming }, lines })
-  return song.id
+  return { song: { ...song, ...naming }, lines }
+}
+
+/** Adds the candidate to the library, and returns the song's ID. */
+export async function saveCandidate(
+  runtime: Runtime,
+  candidate: Candidate,
+  naming: SongNaming,
+): Promise<string> {
+  const document = createNamedDocument(candidate, naming)
+  await saveNewSong(runtime, document)
+  return document.song.id
 }
 
 interface BatchOptions {
   getNaming: (candidate: Candidate) => SongNaming
   requestAllowance: () => Promise<number>
-  onSaved: (candidate: Candidate) => void
+  onSaved: (candidates: Candidate[]) => void
 }
 
 /**
@@ -35,13 +49,27 @@ export async function saveCandidates(
   candidates: Candidate[],
   { getNaming, requestAllowance, onSaved }: BatchOptions,
 ): Promise<number> {
+  let savedCount = 0
   let allowance = 0
-  for (const [index, candidate] of candidates.entries()) {
+  while (savedCount < candidates.length) {
     if (allowance === 0) allowance = await requestAllowance()
-    if (allowance === 0) return index
-    await saveCandidate(runtime, candidate, getNaming(candidate))
-    allowance -= 1
-    onSaved(candidate)
+    if (allowance === 0) break
+    const group = candidates.slice(
+      savedCount,
+      savedCount + Math.min(allowance, SONGS_PER_TRANSACTION),
+    )
+    await runtime.database.write(async (transaction) => {
+      for (const candidate of group)
+        await insertSongDocument(
+          transaction,
+          createNamedDocument(candidate, getNaming(candidate)),
+        )
+    })
+    // The songs are saved: reporting a failed count would invite second copies.
+    await countKeptSongs(runtime, group.length).catch(console.warn)
+    savedCount += group.length
+    allowance -= group.length
+    onSaved(group)
   }
-  return candidates.length
+  return savedCount
 }

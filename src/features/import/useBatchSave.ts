@@ -41,9 +41,9 @@ export function useBatchSave(): BatchSave {
           artist: draft.artist,
           folderId: batch.folderId,
         }),
-        onSaved({ id }) {
-          session.removeCandidate(id)
-          setSavedCount((previousCount) => previousCount + 1)
+        onSaved(saved) {
+          session.removeCandidates(saved.map(({ id }) => id))
+          setSavedCount((previousCount) => previousCount + saved.length)
         },
       })
       const isComplete = count === batch.candidates.length
