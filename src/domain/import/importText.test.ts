@@ -175,3 +175,10 @@ test.each([
     { seed: 1, numRuns: 400 },
   )
 })
+
+test.each([
+  ['a written sheet', '| G | % | D | % |'],
+  ['an export', '{x_earsheet: 1}\n\n| [G] | | [D] | |'],
+])('keeps the held bars at the end of a line in %s', (_, text) => {
+  expect(importText(text)[0].draft.lines[0].barCount).toBe(4)
+})

@@ -12,6 +12,8 @@ export interface RowChord {
 export interface ChordRow {
   chords: RowChord[]
   chordTokens: Token[]
+  /** The bars that a bar line closes. */
+  barCount: number
   /** Text beside the chords, such as "x2" or "(let ring)". */
   remark: string
   /** False when the row could equally be sung, like "A" or "La La La". */
@@ -148,6 +150,7 @@ export function readChordRow(
   return {
     chords,
     chordTokens,
+    barCount: barIndex,
     remark: joinTokens(remarkTokens),
     isCertain:
       hasBars || isSpacedOut || distinctiveCount > 0 || hasMinorAmongLetters,

@@ -18,8 +18,10 @@ export function createTextLine(
   return { kind, text, words: [], chords: [] }
 }
 
-function createChordLine(chords: RowChord[]): DraftLine {
+function createChordLine(chords: RowChord[], barCount: number): DraftLine {
+  const hasHeldEnding = barCount > (chords[chords.length - 1].barIndex ?? 0) + 1
   return {
+    ...(hasHeldEnding && { barCount }),
     kind: 'chords',
     words: [],
     chords: chords.map(({ symbol, barIndex }) =>
@@ -112,7 +114,7 @@ export function buildLines(classifiedRows: ClassifiedRow[]): DraftLine[] {
         lines.push(placeChords(next.row.text, chords))
         index += 1
       } else {
-        lines.push(createChordLine(row.chords))
+        lines.push(createChordLine(row.chords, row.barCount))
       }
       if (row.remark) lines.push(createTextLine('comment', row.remark))
     } else if (row.kind === 'inline') {

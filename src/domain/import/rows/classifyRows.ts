@@ -28,6 +28,7 @@ export type ClassifiedRow =
       kind: 'chords'
       row: Row
       chords: RowChord[]
+      barCount: number
       remark: string
       canPair: boolean
     }
@@ -38,10 +39,10 @@ function createComments(texts: string[]): ClassifiedRow[] {
 
 function createChords(
   row: Row,
-  { chords, remark }: ChordRow,
+  { chords, barCount, remark }: ChordRow,
   canPair: boolean,
 ): ClassifiedRow {
-  return { kind: 'chords', row, chords, remark, canPair }
+  return { kind: 'chords', row, chords, barCount, remark, canPair }
 }
 
 function readChords(
@@ -199,7 +200,7 @@ function classifyRow(
   }
   const isHashComment = text[0] === '#' && !isBelowChords
   const isBracketedNote =
-    !isBelowChords && /^(?:\[[^[\]]*\]|<[^<>]* [^<>]*>)$/.test(text)
+    !isBelowChords && /^(?:\[[^[\]]*\]|<[^<> ]* [^<>]*>)$/.test(text)
   if (isHashComment || isBracketedNote || isInstructionRow(text))
     return [{ kind: 'comment', text }]
   return [{ kind: 'text', row }]

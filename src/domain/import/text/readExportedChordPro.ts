@@ -36,7 +36,9 @@ function readBars(text: string): DraftLine | null {
       chords.push({ symbol, wordIndex: null, barIndex })
     else return null
   }
-  return chords.length > 0 ? { kind: 'chords', words: [], chords } : null
+  return chords.length > 0
+    ? { kind: 'chords', words: [], chords, barCount: barIndex }
+    : null
 }
 
 /** Reads one line of bracketed chords and words, taking each literally. */
