@@ -13,6 +13,7 @@ import { createUseStyles } from '@/theme/useTheme'
 import { AppText } from './AppText'
 import { Overlay } from './overlay/Overlay'
 import { Scrim } from './overlay/Scrim'
+import { useCompactLayout } from './overlay/useCompactLayout'
 import { useOverlayTransition } from './overlay/useOverlayTransition'
 import { useAnnouncement } from './useAnnouncement'
 
@@ -61,6 +62,7 @@ function BottomSheetLayer({
   const insets = useSafeAreaInsets()
   const windowHeight = useWindowDimensions().height
   const progress = useOverlayTransition(onClose)
+  const { isCompact, onContainerLayout } = useCompactLayout()
   useAnnouncement(title)
   const isInColumn = columnWidth !== undefined
   const dragDistance = useSharedValue(0)
@@ -86,6 +88,7 @@ function BottomSheetLayer({
     <>
       {isModal && <Scrim progress={progress} onPress={onClose} />}
       <View
+        onLayout={onContainerLayout}
         style={[
           styles.container,
           { paddingTop: insets.top + spacing.sm },
@@ -113,7 +116,7 @@ function BottomSheetLayer({
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header}>
               <View style={styles.handle} />
-              {!isTitleHidden && (
+              {!isTitleHidden && !isCompact && (
                 <AppText role="heading" variant="title" numberOfLines={2}>
                   {title}
                 </AppText>
@@ -126,8 +129,11 @@ function BottomSheetLayer({
             contentContainerStyle={styles.content}
           >
             {children}
+            {isCompact && footer}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer && !isCompact ? (
+            <View style={styles.footer}>{footer}</View>
+          ) : null}
         </Animated.View>
       </View>
     </>

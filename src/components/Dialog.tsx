@@ -12,6 +12,7 @@ import type { ButtonVariant } from './buttonVariants'
 import { IconBadge } from './IconBadge'
 import { Overlay } from './overlay/Overlay'
 import { Scrim } from './overlay/Scrim'
+import { useCompactLayout } from './overlay/useCompactLayout'
 import { useOverlayTransition } from './overlay/useOverlayTransition'
 import type { Tone } from './tones'
 import { useAnnouncement } from './useAnnouncement'
@@ -56,16 +57,26 @@ function DialogLayer({
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const progress = useOverlayTransition(onClose)
+  const { isCompact, onContainerLayout } = useCompactLayout()
   useAnnouncement(title)
   const appearance = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: 0.96 + 0.04 * progress.get() }],
   }))
-  const marginVertical = Math.max(insets.top, insets.bottom, spacing.lg)
+  const marginVertical = isCompact
+    ? spacing.xs
+    : Math.max(insets.top, insets.bottom, spacing.lg)
+  const buttons = (
+    <ButtonRow>
+      {actions.map((action) => (
+        <Button key={action.label} {...action} />
+      ))}
+    </ButtonRow>
+  )
   return (
     <>
       <Scrim progress={progress} onPress={onClose} />
-      <View style={styles.container}>
+      <View onLayout={onContainerLayout} style={styles.container}>
         <Animated.View
           role="alertdialog"
           aria-label={title}
@@ -85,12 +96,9 @@ function DialogLayer({
               {message ? <AppText color="textMuted">{message}</AppText> : null}
             </View>
             {children}
+            {isCompact && buttons}
           </ScrollView>
-          <ButtonRow>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-          </ButtonRow>
+          {!isCompact && buttons}
         </Animated.View>
       </View>
     </>
