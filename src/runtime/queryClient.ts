@@ -6,7 +6,7 @@ export const queryKeys = {
   /** Anything that reads across songs or folders. */
   library: ['library'],
   /** Anything that reads one song. */
-  getSongKey: (songId: string) => ['song', songId],
+  getSongKey: (songId: string): string[] => ['song', songId],
   entitlements: ['entitlements'],
 }
 
