@@ -28,11 +28,24 @@ test('a database that cannot open offers a retry', async () => {
 })
 
 describe('the splash screen', () => {
-  test('goes once the app has started', async () => {
-    const { appLifecycle } = await renderApp()
-    await waitFor(() =>
-      expect(appLifecycle.hideSplashScreen).toHaveBeenCalled(),
-    )
+  test('stays until the library has loaded its songs', async () => {
+    const services = createFakeServices()
+    const connection = await services.openSqlConnection()
+    const events = []
+    services.openSqlConnection = async () => ({
+      async execute(sql, parameters) {
+        const rows = await connection.execute(sql, parameters)
+        if (sql.startsWith('SELECT songs.*')) events.push('songsLoaded')
+        return rows
+      },
+    })
+    services.appLifecycle.hideSplashScreen = async () =>
+      events.push('splashHidden')
+
+    await renderApp({ services })
+
+    await waitFor(() => expect(events).toContain('splashHidden'))
+    expect(events[0]).toBe('songsLoaded')
   })
 
   test('goes when the database cannot open', async () => {
