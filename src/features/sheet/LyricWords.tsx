@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react'
 import { Text, View, type ViewStyle } from 'react-native'
 import type { ChordPlacement, Line } from '@/domain/sheet/model'
-import {
-  groupUnderChords,
-  type LyricGroup,
-  type LyricUnit,
-  splitIntoUnits,
-} from './lyricUnits'
+import { type LyricUnit, splitIntoUnits } from './lyricUnits'
 import type { SheetAppearance } from './useSheetAppearance'
 
 interface LyricWordsProps {
@@ -23,17 +18,13 @@ const WORD_SPACE = '\u00A0'
 /** The words of a line under their chords, for a row that wraps. */
 export function LyricWords({
   line,
-  appearance: { styles, formatChord },
+  appearance: { styles },
   isReversed,
   renderChord,
   onPressWord,
 }: LyricWordsProps): ReactElement {
   const rowStyle = [styles.row, isReversed && styles.reversedRow]
   const units = splitIntoUnits(line)
-  const groups = groupUnderChords(
-    units,
-    (placement) => formatChord(placement).label,
-  )
 
   function renderText(unit: LyricUnit, position: number): ReactElement {
     const { text } = unit.segments[position]
@@ -67,24 +58,17 @@ export function LyricWords({
     )
   }
 
-  function renderSegment(
-    { unit, coveredUnits }: LyricGroup,
-    position: number,
-  ): ReactElement {
+  function renderSegment(unit: LyricUnit, position: number): ReactElement {
     const { placements } = unit.segments[position]
     const text = renderText(unit, position)
     if (placements.length === 0) return text
-    const coveredTexts =
-      position === unit.segments.length - 1
-        ? coveredUnits.map((coveredUnit) => renderText(coveredUnit, 0))
-        : []
     return (
       <View
         key={text.key}
         style={[styles.segment, isReversed && styles.reversedSegment]}
       >
         {renderRow(placements.map(renderChord), styles.chordStack)}
-        {renderRow([text, ...coveredTexts])}
+        {text}
       </View>
     )
   }
@@ -92,10 +76,10 @@ export function LyricWords({
   return (
     <>
       <View style={styles.outdent} />
-      {groups.map((group) =>
+      {units.map((unit) =>
         renderRow(
-          group.unit.segments.map((_segment, position) =>
-            renderSegment(group, position),
+          unit.segments.map((_segment, position) =>
+            renderSegment(unit, position),
           ),
         ),
       )}

@@ -1,5 +1,5 @@
 import { buildSong } from '../../../dev/samples/buildSong'
-import { groupUnderChords, splitIntoUnits } from './lyricUnits'
+import { splitIntoUnits } from './lyricUnits'
 
 function buildLine(text, characterOffset) {
   const [line] = buildSong(`[C]${text}`).lines
@@ -37,24 +37,4 @@ test.each([
   expect(formatUnits(splitIntoUnits(buildLine(text, characterOffset)))).toEqual(
     expected,
   )
-})
-
-test.each([
-  ['over the next word', '[Dmaj7]I know you well', ['I know you', 'well']],
-  ['up to the next chord', '[Dmaj7]I [G]know', ['I', 'know']],
-  ['no further than a long word', '[D]house in', ['house', 'in']],
-  [
-    'over no other word when it shares its own',
-    '[Am][Dmaj7]I know',
-    ['I', 'know'],
-  ],
-  ['over Japanese characters', '[Am]やよいの', ['や よ い', 'の']],
-])('a chord reaches %s', (_name, text, expected) => {
-  const units = splitIntoUnits(buildSong(text).lines[0])
-  expect(
-    groupUnderChords(units, ({ chord }) => chord).map(
-      ({ unit, coveredUnits }) =>
-        [unit, ...coveredUnits].map((member) => member.text).join(' '),
-    ),
-  ).toEqual(expected)
 })

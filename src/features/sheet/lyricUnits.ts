@@ -53,49 +53,6 @@ export function splitIntoUnits({ words, placements }: Line): LyricUnit[] {
   )
 }
 
-/** A unit, and the chordless units after it that its last chord reaches over. */
-export interface LyricGroup {
-  unit: LyricUnit
-  coveredUnits: LyricUnit[]
-}
-
-// Widths are estimated in lyric letters, since measuring would take a second layout pass.
-const CHORD_LETTER_WIDTH = 1.5
-const CHORD_GAP_WIDTH = 1.5
-
-/** From here up, most characters are as wide as two letters. */
-const FULL_WIDTH_CHARACTER = /[\u3000-\uFFFF]/g
-
-function estimateTextWidth(text: string, hasSpace: boolean): number {
-  const fullWidthCount = text.match(FULL_WIDTH_CHARACTER)?.length ?? 0
-  return text.length + fullWidthCount + (hasSpace ? 1 : 0)
-}
-
-/** Lets a wide chord reach over the text after its own, where it would otherwise open a gap. */
-export function groupUnderChords(
-  units: LyricUnit[],
-  getLabel: (placement: ChordPlacement) => string,
-): LyricGroup[] {
-  const groups: LyricGroup[] = []
-  let overhangWidth = 0
-  for (const unit of units) {
-    const { text, placements } = unit.segments[unit.segments.length - 1]
-    if (placements.length === 0 && overhangWidth > 0) {
-      groups[groups.length - 1].coveredUnits.push(unit)
-    } else {
-      groups.push({ unit, coveredUnits: [] })
-      // A second chord would seem to begin on the covered word.
-      overhangWidth =
-        placements.length === 1
-          ? getLabel(placements[0]).length * CHORD_LETTER_WIDTH +
-            CHORD_GAP_WIDTH
-          : 0
-    }
-    overhangWidth -= estimateTextWidth(text, unit.isWordEnd)
-  }
-  return groups
-}
-
 export function getLyricText({ words }: Line): string {
   return words.map((word) => word.text).join(' ')
 }
