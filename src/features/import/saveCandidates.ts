@@ -1,9 +1,7 @@
-import { insertSongDocument } from '@/database/songs'
 import { createSongDocument } from '@/domain/sheet/draft'
 import type { SongDocument } from '@/domain/sheet/model'
 import type { SongNaming } from '@/features/library/TitlePrompt'
-import { saveNewSong } from '@/features/unlock/saveNewSong'
-import { countKeptSongs } from '@/features/unlock/useSongAllowance'
+import { saveNewSongs } from '@/features/unlock/saveNewSongs'
 import type { Runtime } from '@/runtime/runtime'
 import { generateId } from '@/services/generateId'
 import type { Candidate } from './importSession'
@@ -30,7 +28,7 @@ export async function saveCandidate(
   naming: SongNaming,
 ): Promise<string> {
   const document = createNamedDocument(candidate, naming)
-  await saveNewSong(runtime, document)
+  await saveNewSongs(runtime, [document])
   return document.song.id
 }
 
@@ -58,15 +56,12 @@ export async function saveCandidates(
       savedCount,
       savedCount + Math.min(allowance, SONGS_PER_TRANSACTION),
     )
-    await runtime.database.write(async (transaction) => {
-      for (const candidate of group)
-        await insertSongDocument(
-          transaction,
-          createNamedDocument(candidate, getNaming(candidate)),
-        )
-    })
-    // The songs are saved: reporting a failed count would invite second copies.
-    await countKeptSongs(runtime, group.length).catch(console.warn)
+    await saveNewSongs(
+      runtime,
+      group.map((candidate) =>
+        createNamedDocument(candidate, getNaming(candidate)),
+      ),
+    )
     savedCount += group.length
     allowance -= group.length
     onSaved(group)

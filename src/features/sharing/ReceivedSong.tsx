@@ -14,7 +14,7 @@ import { mergeTablature } from '@/features/sheet/mergeTablature'
 import { SheetHeader } from '@/features/sheet/SheetHeader'
 import { SheetLine } from '@/features/sheet/SheetLine'
 import { useSheetAppearance } from '@/features/sheet/useSheetAppearance'
-import { saveNewSong } from '@/features/unlock/saveNewSong'
+import { saveNewSongs } from '@/features/unlock/saveNewSongs'
 import { useSongAllowance } from '@/features/unlock/useSongAllowance'
 import { useRuntime } from '@/runtime/hooks'
 import { queryKeys } from '@/runtime/queryClient'
@@ -60,7 +60,7 @@ export function ReceivedSong({
   const saving = useMutation({
     async mutationFn() {
       if ((await requestAllowance()) === 0) return
-      await saveNewSong(runtime, document)
+      await saveNewSongs(runtime, [document])
       onOpenSong(document.song.id)
     },
     onError: (error) => showError(error, t('received.saveFailed')),
