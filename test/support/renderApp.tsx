@@ -4,10 +4,14 @@ import {
   render,
   screen,
 } from '@testing-library/react-native'
+import { Dimensions } from 'react-native'
 import { App } from '@/App'
+import { DEVICE_SIZES } from '../../dev/preview/deviceSizes'
 import { applySeed } from '../../dev/samples/seed'
 import { createFakeServices } from '../fakes/createFakeServices'
 
+// The preset's window is as large as a tablet's.
+Dimensions.set({ window: { ...DEVICE_SIZES.phone, scale: 3, fontScale: 1 } })
 configure({ asyncUtilTimeout: 15_000 })
 
 // The whole app also updates from timers and the database, outside any `act`.

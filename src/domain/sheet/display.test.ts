@@ -1,4 +1,4 @@
-import { buildSong } from '../../../test/support/buildSong'
+import { buildSong } from '../../../dev/samples/buildSong'
 import {
   createChordFormatter,
   getDisplayedKey,

@@ -1,1 +1,0 @@
-export { buildSong } from '../../dev/samples/buildSong'
