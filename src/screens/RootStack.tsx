@@ -18,7 +18,9 @@ const Stack = createNativeStackNavigator<RouteParams>()
 
 export function RootStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+    >
       {/* Each tab draws the same bar, so that switching looks like no navigation. */}
       <Stack.Group screenOptions={{ animation: 'none', gestureEnabled: false }}>
         <Stack.Screen name="Library" component={LibraryScreen} />
