@@ -19,6 +19,8 @@ LIVE_LOSS_WEIGHT = 0.4
 # By TRIADS, then no chord. Without this the network ignores the rare triads.
 TRIAD_WEIGHTS = torch.tensor([1, 1, 1, 2, 3, 1.5] * 12 + [1])
 ENVELOPE_SPREAD = 0.12
+# A blend of the initial and fine-tuned weights validates better than the fine-tuned ones.
+FINE_TUNED_WEIGHT = 0.7
 REPORT_INTERVAL = 500
 
 Example = tuple[Tensor, Tensor]
@@ -96,12 +98,10 @@ def main() -> None:
     parser.add_argument("work_directory", type=Path)
     parser.add_argument("checkpoint", type=Path)
     parser.add_argument("--validation-performer", help="a GuitarSet performer to leave out: guitarset-04")
-    parser.add_argument("--steps", type=int, default=30000)
+    parser.add_argument("--steps", type=int, default=10000)
     parser.add_argument("--guitarset-share", type=float, default=0.4)
     parser.add_argument("--shuffled-share", type=float, default=0.5)
     parser.add_argument("--learning-rate", type=float, default=0.025)
-    parser.add_argument("--channels", type=int, default=24)
-    parser.add_argument("--context-decay", type=float, default=0.97)
     parser.add_argument("--initial-checkpoint", type=Path)
     arguments = parser.parse_args()
 
@@ -122,7 +122,7 @@ def main() -> None:
         example = choose(random, recorded)
         return shuffle_chords(example, random) if random.random() < arguments.shuffled_share else example
 
-    network = ChordNetwork(arguments.channels, arguments.context_decay)
+    network = ChordNetwork()
     if arguments.initial_checkpoint:
         network.load_state_dict(torch.load(arguments.initial_checkpoint))
     optimizers = create_optimizers(network, arguments.learning_rate)
@@ -150,6 +150,13 @@ def main() -> None:
             print(f"step {step} {report} cpu {time.process_time():.0f} s", flush=True)
             loss_sum = 0
             torch.save(network.state_dict(), arguments.checkpoint)
+
+    if arguments.initial_checkpoint:
+        initial = torch.load(arguments.initial_checkpoint)
+        blended = {
+            name: initial[name].lerp(value, FINE_TUNED_WEIGHT) for name, value in network.state_dict().items()
+        }
+        torch.save(blended, arguments.checkpoint)
 
 
 if __name__ == "__main__":

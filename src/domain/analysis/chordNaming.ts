@@ -21,7 +21,7 @@ const SLASH_INTERVALS: Record<string, number[]> = {
 }
 /** A seventh must be this many times as probable as the plain triad. */
 const SEVENTH_MARGIN = 1.5
-const MIN_SLASH_PROBABILITY = 0.6
+const MIN_SLASH_PROBABILITY = 0.5
 const ALTERNATIVE_COUNT = 4
 
 interface Candidate {

@@ -11,6 +11,8 @@ import { advanceViterbi, findMaximumIndex } from './viterbi'
 const LIVE_SWITCH_PENALTY = 7
 /** A new leader is shown once it has led for this many frames. */
 const CONFIRMATION_FRAME_COUNT = 2
+/** The first chord after silence waits longer, because a vowel can resemble a chord for a moment. */
+const FIRST_CONFIRMATION_FRAME_COUNT = 5
 const MIN_KEY_CHORD_COUNT = 3
 /** Bounds the work per change, and lets the live key follow a modulation. */
 const MAX_KEY_CHORD_COUNT = 32
@@ -75,10 +77,11 @@ export function createLiveChordTracker(): LiveChordTracker {
       const bestClass = findMaximumIndex(totals)
       leadingFrameCount = bestClass === leadingClass ? leadingFrameCount + 1 : 1
       leadingClass = bestClass
-      if (
-        bestClass !== shownClass &&
-        leadingFrameCount >= CONFIRMATION_FRAME_COUNT
-      )
+      const requiredFrameCount =
+        shownClass === NO_CHORD_CLASS
+          ? FIRST_CONFIRMATION_FRAME_COUNT
+          : CONFIRMATION_FRAME_COUNT
+      if (bestClass !== shownClass && leadingFrameCount >= requiredFrameCount)
         showClass(bestClass)
       if (shownClass !== NO_CHORD_CLASS)
         spans[spans.length - 1].endFrame = frameCount

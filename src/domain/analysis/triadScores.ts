@@ -1,14 +1,13 @@
 import { CLASS_COUNT, NO_CHORD_CLASS, TRIAD_QUALITIES } from './chordClasses'
 
 /** Log-probability offsets by TRIAD_QUALITIES, which favor plain chords on weak evidence. */
-const QUALITY_BIASES = [0, 0, -1, -1.5, -1.5, -1.5]
-const NO_CHORD_BIAS = 0
+const QUALITY_BIASES = [0, 0, -1, -1.5, 0, -1.5]
 /** Limits how much one overconfident frame can count against a chord. */
 const PROBABILITY_FLOOR = 0.002
 
 const CLASS_BIASES = Array.from({ length: CLASS_COUNT }, (_, triadClass) =>
   triadClass === NO_CHORD_CLASS
-    ? NO_CHORD_BIAS
+    ? 0
     : QUALITY_BIASES[triadClass % TRIAD_QUALITIES.length],
 )
 

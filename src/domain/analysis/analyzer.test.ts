@@ -1,0 +1,240 @@
+import {
+  synthesizeNoise,
+  synthesizeSpeech,
+} from '../../../test/audio/synthesizeNonMusic'
+import { synthesizeProgression } from '../../../test/audio/synthesizeProgression'
+import { createAnalyzer } from './analyzer'
+
+const SAMPLE_RATE = 16000
+const CHORDS = ['G', 'D', 'Em', 'C']
+
+function play(options = {}) {
+  return synthesizeProgression({
+    chords: CHORDS,
+    secondsPerChord: 2,
+    sampleRate: SAMPLE_RATE,
+    ...options,
+  })
+}
+
+function listen(
+  samples: Float32Array,
+  sampleRate = SAMPLE_RATE,
+  blockSize = 4096,
+) {
+  const analyzer = createAnalyzer()
+  for (let start = 0; start < samples.length; start += blockSize) {
+    analyzer.pushSamples(samples.subarray(start, start + blockSize), sampleRate)
+  }
+  return analyzer
+}
+
+function getSymbols(chords: { chord: string }[]) {
+  return chords.map(({ chord }) => chord)
+}
+
+function detectSymbols(samples: Float32Array, sampleRate = SAMPLE_RATE) {
+  return getSymbols(listen(samples, sampleRate).finish().chords)
+}
+
+function mix(first: Float32Array, second: Float32Array) {
+  return first.map((sample, index) => sample + second[index])
+}
+
+describe('final chords', () => {
+  it.each([8000, 11025, 16000, 22050, 44100, 48000])(
+    'are right at %i Hz',
+    (sampleRate) => {
+      expect(detectSymbols(play({ sampleRate }), sampleRate)).toEqual(CHORDS)
+    },
+  )
+
+  it.each([
+    ['sevenths', ['Dm7', 'G7', 'Cmaj7', 'A7']],
+    ['suspensions', ['Dsus4', 'D', 'Asus2', 'E']],
+    ['diminished chords', ['Bm7b5', 'E7', 'Am', 'Bdim', 'C']],
+    ['an augmented chord', ['C', 'Caug', 'F', 'G']],
+    ['a slash bass', ['C', 'G/B', 'Am', 'F', 'C/E', 'G']],
+    ['flats in a flat key', ['Eb', 'Bb', 'Cm', 'Ab']],
+    ['sharps in a sharp key', ['E', 'G#m', 'C#m', 'B']],
+  ])('include %s', (_, chords) => {
+    expect(detectSymbols(play({ chords }))).toEqual(chords)
+  })
+
+  it.each([-45, -20, 30, 45])(
+    'are right %i cents off concert pitch',
+    (tuningCents) => {
+      expect(detectSymbols(play({ tuningCents }))).toEqual(CHORDS)
+    },
+  )
+
+  it('keep one reference pitch when the tuning crosses a quarter-tone', () => {
+    const analyzer = listen(play({ tuningCents: -60 }))
+    analyzer.pushSamples(
+      play({ tuningCents: -35, durationSec: 24 }),
+      SAMPLE_RATE,
+    )
+    expect(getSymbols(analyzer.finish().chords).slice(0, 4)).toEqual(CHORDS)
+  })
+
+  it.each([
+    ['60 dB quieter', () => play().map((sample) => sample / 1000)],
+    [
+      'clipped',
+      () => play().map((sample) => Math.max(-1, Math.min(1, 12 * sample))),
+    ],
+    ['under noise', () => mix(play(), synthesizeNoise(8, SAMPLE_RATE))],
+    ['under speech', () => mix(play(), synthesizeSpeech(8, SAMPLE_RATE))],
+    [
+      'corrupted by a sample that is not a number',
+      () => play().fill(NaN, 9000, 9001),
+    ],
+    [
+      'corrupted by an infinite sample',
+      () => play().fill(Infinity, 9000, 9001),
+    ],
+  ])('are right when the audio is %s', (_, createSamples) => {
+    expect(detectSymbols(createSamples())).toEqual(CHORDS)
+  })
+
+  it('begin within 60 ms of each change', () => {
+    const { chords } = listen(play()).finish()
+    const errorsSec = chords.map((chord, index) =>
+      Math.abs(chord.startSec - 2 * index),
+    )
+    expect(Math.max(...errorsSec)).toBeLessThan(0.06)
+  })
+
+  it('begin on beats', () => {
+    const { chords, beatTimesSec } = listen(play()).finish()
+    expect(beatTimesSec).toEqual(
+      expect.arrayContaining(chords.map((chord) => chord.startSec)),
+    )
+  })
+
+  it('omit a pause', () => {
+    const samples = play({ durationSec: 16 }).fill(
+      0,
+      4 * SAMPLE_RATE,
+      12 * SAMPLE_RATE,
+    )
+    const { chords } = listen(samples).finish()
+    expect(
+      chords.filter((chord) => chord.endSec > 5 && chord.startSec < 11),
+    ).toEqual([])
+  })
+
+  it('offer other chords as alternatives', () => {
+    const [{ alternatives }] = listen(play()).finish().chords
+    expect(alternatives).toHaveLength(4)
+    expect(new Set([...alternatives, 'G']).size).toBe(5)
+  })
+})
+
+describe('audio with no music', () => {
+  it.each([
+    ['no samples', () => new Float32Array(0)],
+    ['one sample', () => new Float32Array(1)],
+    ['silence', () => new Float32Array(10 * SAMPLE_RATE)],
+    ['a constant offset', () => new Float32Array(10 * SAMPLE_RATE).fill(0.2)],
+    ['white noise', () => synthesizeNoise(10, SAMPLE_RATE)],
+    ['rumble', () => synthesizeNoise(10, SAMPLE_RATE, 0.98)],
+    ['speech', () => synthesizeSpeech(15, SAMPLE_RATE)],
+  ])('gives nothing for %s', (_, createSamples) => {
+    const analyzer = listen(createSamples())
+    expect(analyzer.getLiveChords()).toEqual([])
+    expect(analyzer.finish()).toMatchObject({
+      chords: [],
+      key: null,
+      tempo: null,
+      beatTimesSec: [],
+      barTimesSec: [],
+    })
+  })
+})
+
+describe('key, tempo and bars', () => {
+  it.each([
+    ['G', CHORDS],
+    ['F#m', ['F#m', 'Bm', 'C#7', 'F#m']],
+  ])('finds the key of %s', (key, chords) => {
+    expect(listen(play({ chords })).finish().key).toBe(key)
+  })
+
+  it.each([84, 100, 120, 144])('finds %i beats a minute', (tempo) => {
+    const samples = play({
+      secondsPerChord: 240 / tempo,
+      strumsPerChord: 4,
+      durationSec: 20,
+    })
+    expect(listen(samples).finish().tempo).toBe(tempo)
+  })
+
+  it.each([3, 4])('finds bars of %i beats', (beatsPerBar) => {
+    const barSec = beatsPerBar / 2
+    const { barTimesSec } = listen(
+      play({ secondsPerChord: barSec, durationSec: 8 * barSec }),
+    ).finish()
+    expect(barTimesSec).toEqual(
+      [0, 1, 2, 3, 4, 5, 6, 7].map((bar) => expect.closeTo(bar * barSec, 1)),
+    )
+  })
+})
+
+describe('live state', () => {
+  it('is empty before any audio', () => {
+    expect(createAnalyzer().getLiveState()).toEqual({
+      chord: null,
+      key: null,
+      tempo: null,
+    })
+  })
+
+  it('shows a change within 0.6 s', () => {
+    expect(listen(play({ durationSec: 2.6 })).getLiveState().chord).toBe('D')
+  })
+
+  it('lists each change once', () => {
+    expect(
+      getSymbols(listen(play({ durationSec: 16 })).getLiveChords()),
+    ).toEqual([...CHORDS, ...CHORDS])
+  })
+
+  it('has the key and tempo after a few bars', () => {
+    const { key, tempo } = listen(play({ durationSec: 16 })).getLiveState()
+    expect(key).toBe('G')
+    expect(Math.abs((tempo ?? 0) - 120)).toBeLessThanOrEqual(2)
+  })
+
+  it('clears the chord when the music stops', () => {
+    const samples = play().fill(0, 4 * SAMPLE_RATE)
+    expect(listen(samples).getLiveState().chord).toBeNull()
+  })
+})
+
+describe('the stream', () => {
+  it('gives the same result for any block size', () => {
+    const samples = play({ sampleRate: 44100 })
+    expect(listen(samples, 44100, 127).finish()).toEqual(
+      listen(samples, 44100, samples.length).finish(),
+    )
+  })
+
+  it('may change its sample rate', () => {
+    const analyzer = listen(play({ chords: ['G', 'D'] }))
+    analyzer.pushSamples(
+      play({ chords: ['Em', 'C'], sampleRate: 48000 }),
+      48000,
+    )
+    const { chords, durationSec } = analyzer.finish()
+    expect([getSymbols(chords), durationSec]).toEqual([CHORDS, 8])
+  })
+
+  it('refuses samples after finish', () => {
+    const analyzer = createAnalyzer()
+    analyzer.finish()
+    expect(() =>
+      analyzer.pushSamples(new Float32Array(1), SAMPLE_RATE),
+    ).toThrow('after finish')
+  })
+})
