@@ -37,7 +37,7 @@ func resolveConflicts(pushed []Record, stored map[Key]Record, now time.Time) res
 		}
 		if song, _ := findCurrent(Key{Song, record.SongID}); song.Deleted {
 			record, result.storedAsSent = song, false
-		} else if isStale || (exists && !replaces(record, current)) {
+		} else if isStale || (exists && !shouldReplace(record, current)) {
 			record, result.storedAsSent = current, false
 		}
 		if _, seen := winners[record.Key]; !seen {
@@ -56,7 +56,7 @@ func resolveConflicts(pushed []Record, stored map[Key]Record, now time.Time) res
 	return result
 }
 
-func replaces(pushed, current Record) bool {
+func shouldReplace(pushed, current Record) bool {
 	if pushed.isSongTombstone() != current.isSongTombstone() {
 		return pushed.isSongTombstone()
 	}

@@ -73,7 +73,7 @@ func (s *Service) Push(ctx context.Context, owner identity.Identity, since Curso
 	var result PushResult
 	var pending batch
 	for index, record := range records {
-		if err := pending.add(index, record); err != nil {
+		if err := pending.addRecord(index, record); err != nil {
 			result.Rejected = append(result.Rejected, Rejection{Index: index, Err: err})
 		}
 	}
@@ -118,7 +118,7 @@ type batch struct {
 	indexes []int
 }
 
-func (b *batch) add(index int, record Record) error {
+func (b *batch) addRecord(index int, record Record) error {
 	if err := record.validate(); err != nil {
 		return err
 	}

@@ -70,7 +70,7 @@ func LoadServer(getenv func(string) string) (Server, error) {
 // LoadServices returns an error that names every missing or invalid variable.
 func LoadServices(getenv func(string) string) (Services, error) {
 	env := reader{getenv: getenv}
-	env.require("DATABASE_URL", "WHISPER_URL")
+	env.requireVariables("DATABASE_URL", "WHISPER_URL")
 	services := Services{
 		DatabaseURL:    getenv("DATABASE_URL"),
 		WhisperURL:     env.readURL("WHISPER_URL", ""),
@@ -84,9 +84,9 @@ func LoadServices(getenv func(string) string) (Services, error) {
 		},
 	}
 	if services.CloudKit.Container != "" || services.CloudKit.APIToken != "" {
-		env.require("CLOUDKIT_CONTAINER", "CLOUDKIT_API_TOKEN")
+		env.requireVariables("CLOUDKIT_CONTAINER", "CLOUDKIT_API_TOKEN")
 	} else if services.GoogleClientID == "" {
-		env.report("GOOGLE_CLIENT_ID or CLOUDKIT_CONTAINER", "is required")
+		env.reportProblem("GOOGLE_CLIENT_ID or CLOUDKIT_CONTAINER", "is required")
 	}
 	return services, errors.Join(env.problems...)
 }

@@ -11,7 +11,7 @@ import (
 	"earsheet.app/server/internal/config"
 )
 
-func loadWith(overrides map[string]string) error {
+func loadConfig(overrides map[string]string) error {
 	variables := map[string]string{
 		"DATABASE_URL":     "postgres://database.example/earsheet",
 		"WHISPER_URL":      "http://whisper.example:8080",
@@ -25,7 +25,7 @@ func loadWith(overrides map[string]string) error {
 }
 
 func TestRequiredVariablesAreEnough(t *testing.T) {
-	assert.NoError(t, loadWith(nil))
+	assert.NoError(t, loadConfig(nil))
 }
 
 func TestInvalidVariableIsNamed(t *testing.T) {
@@ -43,17 +43,17 @@ func TestInvalidVariableIsNamed(t *testing.T) {
 		"APP_STORE_URL":                    "itms://store",
 	} {
 		t.Run(name, func(t *testing.T) {
-			assert.ErrorContains(t, loadWith(map[string]string{name: value}), name)
+			assert.ErrorContains(t, loadConfig(map[string]string{name: value}), name)
 		})
 	}
 }
 
 func TestCloudKitContainerNeedsItsToken(t *testing.T) {
-	assert.ErrorContains(t, loadWith(map[string]string{"CLOUDKIT_CONTAINER": "iCloud.app.earsheet"}), "CLOUDKIT_API_TOKEN")
+	assert.ErrorContains(t, loadConfig(map[string]string{"CLOUDKIT_CONTAINER": "iCloud.app.earsheet"}), "CLOUDKIT_API_TOKEN")
 }
 
 func TestEveryProblemIsReportedAtOnce(t *testing.T) {
-	err := loadWith(map[string]string{"DATABASE_URL": "", "WHISPER_URL": ""})
+	err := loadConfig(map[string]string{"DATABASE_URL": "", "WHISPER_URL": ""})
 
 	require.EqualError(t, err, "DATABASE_URL is required\nWHISPER_URL is required")
 }

@@ -18,14 +18,14 @@ type reader struct {
 	problems []error
 }
 
-func (r *reader) report(name, problem string) {
+func (r *reader) reportProblem(name, problem string) {
 	r.problems = append(r.problems, fmt.Errorf("%s %s", name, problem))
 }
 
-func (r *reader) require(names ...string) {
+func (r *reader) requireVariables(names ...string) {
 	for _, name := range names {
 		if r.getenv(name) == "" {
-			r.report(name, "is required")
+			r.reportProblem(name, "is required")
 		}
 	}
 }
@@ -38,7 +38,7 @@ func (r *reader) readString(name, defaultValue string) string {
 func (r *reader) readChoice(name string, choices ...string) string {
 	value := r.readString(name, choices[0])
 	if !slices.Contains(choices, value) {
-		r.report(name, "must be "+strings.Join(choices, " or "))
+		r.reportProblem(name, "must be "+strings.Join(choices, " or "))
 	}
 	return value
 }
@@ -46,7 +46,7 @@ func (r *reader) readChoice(name string, choices ...string) string {
 func (r *reader) readCount(name string, defaultValue int) int {
 	count, err := strconv.ParseInt(r.readString(name, strconv.Itoa(defaultValue)), 10, 32)
 	if err != nil || count < 1 {
-		r.report(name, "must be a positive integer")
+		r.reportProblem(name, "must be a positive integer")
 	}
 	return int(count)
 }
@@ -54,7 +54,7 @@ func (r *reader) readCount(name string, defaultValue int) int {
 func (r *reader) readAddress(name, defaultValue string) string {
 	value := r.readString(name, defaultValue)
 	if _, _, err := net.SplitHostPort(value); value != "" && err != nil {
-		r.report(name, "must have the form host:port")
+		r.reportProblem(name, "must have the form host:port")
 	}
 	return value
 }
@@ -63,7 +63,7 @@ func (r *reader) readURL(name, defaultValue string) string {
 	value := r.readString(name, defaultValue)
 	parsed, err := url.Parse(value)
 	if value != "" && (err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https")) {
-		r.report(name, "must be an http or https URL")
+		r.reportProblem(name, "must be an http or https URL")
 	}
 	return strings.TrimSuffix(value, "/")
 }
@@ -71,7 +71,7 @@ func (r *reader) readURL(name, defaultValue string) string {
 func (r *reader) readList(name, description string, isValid func(string) bool) []string {
 	items := strings.Fields(strings.ReplaceAll(r.getenv(name), ",", " "))
 	if slices.ContainsFunc(items, func(item string) bool { return !isValid(item) }) {
-		r.report(name, "must be a comma-separated list of "+description)
+		r.reportProblem(name, "must be a comma-separated list of "+description)
 	}
 	return items
 }

@@ -23,14 +23,14 @@ const (
 func (h *handlers) PullChanges(c *gin.Context, params api.PullChangesParams) {
 	owner, since, err := h.identifyCaller(c, params.XAccountProvider, params.Since)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	ctx, cancel := context.WithTimeout(c.Request.Context(), storeTimeout)
 	defer cancel()
 	page, err := h.changes.Pull(ctx, owner, since)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	c.PureJSON(http.StatusOK, encodePage(page))
@@ -39,19 +39,19 @@ func (h *handlers) PullChanges(c *gin.Context, params api.PullChangesParams) {
 func (h *handlers) PushChanges(c *gin.Context, params api.PushChangesParams) {
 	owner, since, err := h.identifyCaller(c, params.XAccountProvider, params.Since)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	records, err := readBatch(c)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	ctx, cancel := context.WithTimeout(c.Request.Context(), storeTimeout)
 	defer cancel()
 	result, err := h.changes.Push(ctx, owner, since, records)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	c.JSON(http.StatusOK, encodePushResult(result))
@@ -60,13 +60,13 @@ func (h *handlers) PushChanges(c *gin.Context, params api.PushChangesParams) {
 func (h *handlers) DeleteAccount(c *gin.Context, params api.DeleteAccountParams) {
 	owner, err := h.authenticate(c, params.XAccountProvider)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	ctx, cancel := context.WithTimeout(c.Request.Context(), storeTimeout)
 	defer cancel()
 	if err := h.changes.DeleteAccount(ctx, owner); err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	c.Status(http.StatusNoContent)

@@ -20,9 +20,9 @@ func TestSyncRoutesNeedAValidToken(t *testing.T) {
 		"unconfigured provider": {"X-Account-Provider": "icloud", "Authorization": "Bearer test:owner"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			assertFailure(t, server.send(http.MethodGet, "/changes", nil, headers), http.StatusUnauthorized, api.ErrorCodeUnauthorized)
-			assertFailure(t, server.send(http.MethodPost, "/changes", nil, headers), http.StatusUnauthorized, api.ErrorCodeUnauthorized)
-			assertFailure(t, server.send(http.MethodDelete, "/account", nil, headers), http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+			assertFailure(t, server.sendRequest(http.MethodGet, "/changes", nil, headers), http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+			assertFailure(t, server.sendRequest(http.MethodPost, "/changes", nil, headers), http.StatusUnauthorized, api.ErrorCodeUnauthorized)
+			assertFailure(t, server.sendRequest(http.MethodDelete, "/account", nil, headers), http.StatusUnauthorized, api.ErrorCodeUnauthorized)
 		})
 	}
 }
@@ -37,14 +37,14 @@ func TestMalformedCursorIsRefused(t *testing.T) {
 func TestMalformedBatchIsRefused(t *testing.T) {
 	phone := newServer(t, serverOptions{}).signUp()
 	for _, body := range []string{``, `{}`, `[]`, `{"records":[`} {
-		assertFailure(t, phone.call(http.MethodPost, "/changes", []byte(body)), http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+		assertFailure(t, phone.sendAuthenticated(http.MethodPost, "/changes", []byte(body)), http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}
 }
 
 func TestOversizedBatchIsRefused(t *testing.T) {
 	phone := newServer(t, serverOptions{}).signUp()
 
-	assertFailure(t, phone.call(http.MethodPost, "/changes", make([]byte, 4<<20+1)), http.StatusRequestEntityTooLarge, api.ErrorCodeTooLarge)
+	assertFailure(t, phone.sendAuthenticated(http.MethodPost, "/changes", make([]byte, 4<<20+1)), http.StatusRequestEntityTooLarge, api.ErrorCodeTooLarge)
 }
 
 func TestBatchWithTooManyRecordsIsRefused(t *testing.T) {

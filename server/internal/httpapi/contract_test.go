@@ -33,10 +33,10 @@ func TestContractInMemory(t *testing.T) {
 }
 
 func (s *contractSuite) SetupTest() {
-	s.signUpWith(nil)
+	s.signUpDevices(nil)
 }
 
-func (s *contractSuite) signUpWith(variables map[string]string) {
+func (s *contractSuite) signUpDevices(variables map[string]string) {
 	s.phone = newServer(s.T(), serverOptions{store: s.store, variables: variables}).signUp()
 	s.tablet = s.phone.addDevice()
 }
@@ -274,20 +274,20 @@ func (s *contractSuite) TestAccountCannotReadAnothersRecords() {
 
 func (s *contractSuite) TestAccountCannotUseAnothersCursor() {
 	s.phone.push(buildWord("first", "private"))
-	stranger := s.phone.signUp()
-	stranger.cursor = s.phone.cursor
+	otherUser := s.phone.signUp()
+	otherUser.cursor = s.phone.cursor
 	s.phone.push(buildWord("second", "private"))
 
-	s.Equal(http.StatusGone, stranger.tryPull().Code)
+	s.Equal(http.StatusGone, otherUser.tryPull().Code)
 }
 
 func (s *contractSuite) TestAccountCannotChangeAnothersRecordsWithTheSameIDs() {
 	s.phone.push(buildSong("song", "Mine"), buildWord("word", "mine"))
-	stranger := s.phone.signUp()
+	otherUser := s.phone.signUp()
 
-	stranger.push(buildWord("word", "theirs").atSecond(9))
-	stranger.push(buildSong("song", "Theirs").atSecond(9).asDeleted())
-	stranger.call(http.MethodDelete, "/account", nil)
+	otherUser.push(buildWord("word", "theirs").atSecond(9))
+	otherUser.push(buildSong("song", "Theirs").atSecond(9).asDeleted())
+	otherUser.sendAuthenticated(http.MethodDelete, "/account", nil)
 
 	s.Equal([]string{`song {"title":"Mine"}`, `word {"text":"mine"}`}, s.tablet.pull())
 }
@@ -295,13 +295,13 @@ func (s *contractSuite) TestAccountCannotChangeAnothersRecordsWithTheSameIDs() {
 func (s *contractSuite) TestDeletingTheAccountRemovesItsRecords() {
 	s.phone.push(buildSong("song", "Title"))
 
-	s.Equal(http.StatusNoContent, s.phone.call(http.MethodDelete, "/account", nil).Code)
+	s.Equal(http.StatusNoContent, s.phone.sendAuthenticated(http.MethodDelete, "/account", nil).Code)
 	s.Empty(s.tablet.pull())
 }
 
-func (s *contractSuite) TestOtherDevicesCannotRefillADeletedAccount() {
+func (s *contractSuite) TestOtherDevicesCannotPushToADeletedAccount() {
 	s.phone.push(buildSong("song", "Title"))
-	s.tablet.call(http.MethodDelete, "/account", nil)
+	s.tablet.sendAuthenticated(http.MethodDelete, "/account", nil)
 
 	assertFailure(s.T(), s.phone.tryPush(buildWord("word", "x")), http.StatusGone, api.ErrorCodeAccountDeleted)
 	s.Empty(s.tablet.pull())
@@ -309,7 +309,7 @@ func (s *contractSuite) TestOtherDevicesCannotRefillADeletedAccount() {
 
 // fillAccount leaves less than 10,000 bytes free.
 func (s *contractSuite) fillAccount() {
-	s.signUpWith(map[string]string{"ACCOUNT_QUOTA_MIB": "1"})
+	s.signUpDevices(map[string]string{"ACCOUNT_QUOTA_MIB": "1"})
 	s.Require().Empty(s.phone.push(append(buildWords("a", 100, strings.Repeat("x", 10_000)), buildSong("song", "Title"))...))
 }
 
@@ -326,7 +326,7 @@ func (s *contractSuite) TestFullAccountRejectsTheWholePush() {
 	s.Equal(api.RejectionReasonStorageFull, rejected[0].Reason)
 }
 
-func (s *contractSuite) TestDeletingASongMakesRoom() {
+func (s *contractSuite) TestDeletingASongFreesQuota() {
 	s.fillAccount()
 
 	s.phone.push(buildLargeFolder(), buildSong("song", "Title").asDeleted())

@@ -50,8 +50,8 @@ var errorResponses = []struct {
 	{errIncompleteBody, http.StatusGatewayTimeout, api.ErrorCodeTimeout},
 }
 
-// abort ends the request. respondToErrors writes the response.
-func abort(c *gin.Context, err error) {
+// abortRequest ends the request. respondToErrors writes the response.
+func abortRequest(c *gin.Context, err error) {
 	_ = c.Error(err) // Returns its argument.
 	c.Abort()
 }

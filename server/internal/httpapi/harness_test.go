@@ -82,7 +82,7 @@ func openDatabase(t *testing.T, databaseURL string) *postgres.Database {
 	return database
 }
 
-func (s *testServer) send(method, target string, body []byte, headers map[string]string) *httptest.ResponseRecorder {
+func (s *testServer) sendRequest(method, target string, body []byte, headers map[string]string) *httptest.ResponseRecorder {
 	s.t.Helper()
 	request := httptest.NewRequestWithContext(s.t.Context(), method, target, bytes.NewReader(body))
 	for name, value := range headers {
@@ -134,16 +134,16 @@ func (d *device) addDevice() *device {
 	return &device{testServer: d.testServer, token: d.token}
 }
 
-func (d *device) call(method, target string, body []byte) *httptest.ResponseRecorder {
+func (d *device) sendAuthenticated(method, target string, body []byte) *httptest.ResponseRecorder {
 	d.t.Helper()
-	return d.send(method, target, body, map[string]string{"Authorization": "Bearer " + d.token, "X-Account-Provider": "google"})
+	return d.sendRequest(method, target, body, map[string]string{"Authorization": "Bearer " + d.token, "X-Account-Provider": "google"})
 }
 
 func (d *device) tryPush(records ...record) *httptest.ResponseRecorder {
 	d.t.Helper()
 	body, err := json.Marshal(map[string]any{"records": records})
 	require.NoError(d.t, err)
-	return d.call(http.MethodPost, "/changes?since="+d.cursor, body)
+	return d.sendAuthenticated(http.MethodPost, "/changes?since="+d.cursor, body)
 }
 
 func (d *device) push(records ...record) []api.Rejection {
@@ -155,7 +155,7 @@ func (d *device) push(records ...record) []api.Rejection {
 
 func (d *device) tryPull() *httptest.ResponseRecorder {
 	d.t.Helper()
-	return d.call(http.MethodGet, "/changes?since="+d.cursor, nil)
+	return d.sendAuthenticated(http.MethodGet, "/changes?since="+d.cursor, nil)
 }
 
 func (d *device) pullPage() api.ChangePage {

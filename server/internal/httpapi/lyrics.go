@@ -20,24 +20,24 @@ const (
 
 func (h *handlers) RecognizeChunk(c *gin.Context, params api.RecognizeChunkParams) {
 	if !h.lyricsLimiter.allowRequest(c.ClientIP()) {
-		abort(c, errRateLimited)
+		abortRequest(c, errRateLimited)
 		return
 	}
 	body, err := readBody(c, maxChunkBytes)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	chunk, err := decodeChunk(params, body)
 	if err != nil {
-		abort(c, invalidRequestError{err})
+		abortRequest(c, invalidRequestError{err})
 		return
 	}
 	ctx, cancel := context.WithTimeout(c.Request.Context(), h.lyricsLimits.Timeout)
 	defer cancel()
 	transcript, err := h.recognizer.Recognize(ctx, chunk)
 	if err != nil {
-		abort(c, err)
+		abortRequest(c, err)
 		return
 	}
 	c.JSON(http.StatusOK, encodeTranscript(transcript))

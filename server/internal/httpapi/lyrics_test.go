@@ -23,11 +23,11 @@ var (
 
 func (s *testServer) postChunk(headers map[string]string) *httptest.ResponseRecorder {
 	s.t.Helper()
-	return s.send(http.MethodPost, firstChunk, silenceFile, headers)
+	return s.sendRequest(http.MethodPost, firstChunk, silenceFile, headers)
 }
 
 func TestChunkNeedsNoIdentityAndReturnsSongTimes(t *testing.T) {
-	response := newServer(t, serverOptions{}).send(http.MethodPost, "/lyrics/chunks?index=2&offsetSec=56&language=en", soundFile, nil)
+	response := newServer(t, serverOptions{}).sendRequest(http.MethodPost, "/lyrics/chunks?index=2&offsetSec=56&language=en", soundFile, nil)
 
 	transcript := decodeBody[api.Transcript](t, response, http.StatusOK)
 	assert.Equal(t, api.TranscriptWord{Text: "me", StartSec: 56.13, EndSec: 56.67}, transcript.Segments[0].Words[0])
@@ -43,18 +43,18 @@ func TestChunkWithInvalidParametersIsRefused(t *testing.T) {
 		"offsetSec=0", "index=-1&offsetSec=0", "index=0", "index=0&offsetSec=NaN",
 		"index=0&offsetSec=302", "index=0&offsetSec=0&language=english",
 	} {
-		assertFailure(t, server.send(http.MethodPost, "/lyrics/chunks?"+query, silenceFile, nil), http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+		assertFailure(t, server.sendRequest(http.MethodPost, "/lyrics/chunks?"+query, silenceFile, nil), http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 	}
 }
 
 func TestChunkThatIsNotWAVIsRefused(t *testing.T) {
-	response := newServer(t, serverOptions{}).send(http.MethodPost, firstChunk, []byte("ftypM4A "), nil)
+	response := newServer(t, serverOptions{}).sendRequest(http.MethodPost, firstChunk, []byte("ftypM4A "), nil)
 
 	assertFailure(t, response, http.StatusBadRequest, api.ErrorCodeInvalidRequest)
 }
 
 func TestChunkOverOneMebibyteIsRefused(t *testing.T) {
-	response := newServer(t, serverOptions{}).send(http.MethodPost, firstChunk, make(lyrics.Audio, 1<<20).EncodeWAV(), nil)
+	response := newServer(t, serverOptions{}).sendRequest(http.MethodPost, firstChunk, make(lyrics.Audio, 1<<20).EncodeWAV(), nil)
 
 	assertFailure(t, response, http.StatusRequestEntityTooLarge, api.ErrorCodeTooLarge)
 }

@@ -64,7 +64,7 @@ func recordMetrics(registerer prometheus.Registerer, queue *lyrics.Queue) gin.Ha
 // recoverFromPanics turns off Gin's own report, which dumps the request's headers.
 func recoverFromPanics() gin.HandlerFunc {
 	return gin.CustomRecoveryWithWriter(nil, func(c *gin.Context, recovered any) {
-		abort(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+		abortRequest(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
 	})
 }
 

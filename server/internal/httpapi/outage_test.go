@@ -26,7 +26,7 @@ type outage struct {
 	admin        *pgx.Conn
 }
 
-func connect(t *testing.T, config *pgx.ConnConfig) *pgx.Conn {
+func openConnection(t *testing.T, config *pgx.ConnConfig) *pgx.Conn {
 	t.Helper()
 	connection, err := pgx.ConnectConfig(t.Context(), config)
 	require.NoError(t, err)
@@ -34,20 +34,20 @@ func connect(t *testing.T, config *pgx.ConnConfig) *pgx.Conn {
 	return connection
 }
 
-func (o outage) execute(statement string, arguments ...any) {
+func (o outage) executeSQL(statement string, arguments ...any) {
 	_, err := o.admin.Exec(o.t.Context(), statement, arguments...)
 	require.NoError(o.t, err)
 }
 
 func (o outage) begin() {
-	o.execute("ALTER DATABASE " + o.databaseName + " ALLOW_CONNECTIONS false")
+	o.executeSQL("ALTER DATABASE " + o.databaseName + " ALLOW_CONNECTIONS false")
 	// The blocked connection goes first, or it would proceed once the lock is gone.
-	o.execute("SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'", o.databaseName)
-	o.execute("SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1 AND backend_type = 'client backend'", o.databaseName)
+	o.executeSQL("SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'", o.databaseName)
+	o.executeSQL("SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1 AND backend_type = 'client backend'", o.databaseName)
 }
 
 func (o outage) end() {
-	o.execute("ALTER DATABASE " + o.databaseName + " ALLOW_CONNECTIONS true")
+	o.executeSQL("ALTER DATABASE " + o.databaseName + " ALLOW_CONNECTIONS true")
 }
 
 // interruptPush takes the database away while a push is inside its transaction.
@@ -57,11 +57,11 @@ func interruptPush(t *testing.T) (*device, *httptest.ResponseRecorder, outage) {
 	phone := newServer(t, serverOptions{store: openDatabase(t, databaseURL)}).signUp()
 	config, err := pgx.ParseConfig(databaseURL)
 	require.NoError(t, err)
-	_, err = connect(t, config).Exec(t.Context(), "BEGIN; LOCK TABLE records IN SHARE MODE")
+	_, err = openConnection(t, config).Exec(t.Context(), "BEGIN; LOCK TABLE records IN SHARE MODE")
 	require.NoError(t, err)
 	adminConfig := config.Copy()
 	adminConfig.Database = "postgres"
-	databaseOutage := outage{t: t, databaseName: config.Database, admin: connect(t, adminConfig)}
+	databaseOutage := outage{t: t, databaseName: config.Database, admin: openConnection(t, adminConfig)}
 
 	response := make(chan *httptest.ResponseRecorder)
 	go func() { response <- phone.tryPush(buildWord("word", "secret lyric")) }()
@@ -87,8 +87,8 @@ func TestDatabaseLostMidRequest(t *testing.T) {
 		assert.NotContains(t, phone.log.String(), phone.token)
 	})
 	t.Run("fails readiness but not health", func(t *testing.T) {
-		assert.Equal(t, http.StatusServiceUnavailable, phone.send(http.MethodGet, "/ready", nil, nil).Code)
-		assert.Equal(t, http.StatusOK, phone.send(http.MethodGet, "/health", nil, nil).Code)
+		assert.Equal(t, http.StatusServiceUnavailable, phone.sendRequest(http.MethodGet, "/ready", nil, nil).Code)
+		assert.Equal(t, http.StatusOK, phone.sendRequest(http.MethodGet, "/health", nil, nil).Code)
 	})
 	t.Run("recovers without a restart", func(t *testing.T) {
 		databaseOutage.end()

@@ -63,7 +63,7 @@ func NewRouter(settings config.Server, dependencies Dependencies) (http.Handler,
 		recoverFromPanics(),
 		setCommonHeaders,
 	)
-	router.NoRoute(func(c *gin.Context) { abort(c, errNoRoute) })
+	router.NoRoute(func(c *gin.Context) { abortRequest(c, errNoRoute) })
 	api.RegisterHandlersWithOptions(router, &handlers{
 		store:         dependencies.Store,
 		changes:       changes.NewService(dependencies.Store, settings.AccountQuotaBytes),
@@ -72,7 +72,7 @@ func NewRouter(settings config.Server, dependencies Dependencies) (http.Handler,
 		lyricsLimits:  settings.Lyrics,
 		lyricsLimiter: limiter,
 	}, api.GinServerOptions{
-		ErrorHandler: func(c *gin.Context, err error, _ int) { abort(c, invalidRequestError{err}) },
+		ErrorHandler: func(c *gin.Context, err error, _ int) { abortRequest(c, invalidRequestError{err}) },
 	})
 	return router, sharepage.RegisterRoutes(router, settings.SharePage)
 }
@@ -84,7 +84,7 @@ func (h *handlers) GetHealth(c *gin.Context) {
 // GetReadiness ignores the speech service: sync works without it.
 func (h *handlers) GetReadiness(c *gin.Context) {
 	if err := h.store.Ping(c.Request.Context()); err != nil {
-		abort(c, errors.Join(changes.ErrStoreUnavailable, err))
+		abortRequest(c, errors.Join(changes.ErrStoreUnavailable, err))
 		return
 	}
 	c.JSON(http.StatusOK, api.Health{Status: "ok"})

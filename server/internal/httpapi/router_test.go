@@ -23,7 +23,7 @@ func (panickingRecognizer) Recognize(context.Context, lyrics.Chunk) (lyrics.Tran
 }
 
 func TestUnknownRouteHasTheCommonErrorShape(t *testing.T) {
-	assertFailure(t, newServer(t, serverOptions{}).send(http.MethodGet, "/songs", nil, nil), http.StatusNotFound, api.ErrorCodeNotFound)
+	assertFailure(t, newServer(t, serverOptions{}).sendRequest(http.MethodGet, "/songs", nil, nil), http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
 func TestPanicRevealsNothingToTheClient(t *testing.T) {
@@ -36,7 +36,7 @@ func TestLogHoldsNoTokenOrLyric(t *testing.T) {
 	phone := newServer(t, serverOptions{}).signUp()
 
 	phone.push(buildWord("valid", "Amazing"), buildWord("invalid", "Amazing\x00"))
-	phone.send(http.MethodPost, firstChunk, soundFile, nil)
+	phone.sendRequest(http.MethodPost, firstChunk, soundFile, nil)
 
 	assert.Contains(t, phone.log.String(), `"route":"POST /lyrics/chunks","status":200`)
 	assert.NotContains(t, phone.log.String(), "Amazing")
@@ -46,7 +46,7 @@ func TestLogHoldsNoTokenOrLyric(t *testing.T) {
 func TestUnknownPathsShareOneMetricSeries(t *testing.T) {
 	server := newServer(t, serverOptions{})
 	for _, path := range []string{"/health", "/first", "/second"} {
-		server.send(http.MethodGet, path, nil, nil)
+		server.sendRequest(http.MethodGet, path, nil, nil)
 	}
 
 	seriesCount, err := testutil.GatherAndCount(server.metrics, "earsheet_http_request_duration_seconds")

@@ -18,7 +18,7 @@ func buildSilence(seconds int) lyrics.Audio {
 	return make(lyrics.Audio, 2*lyrics.SampleRate*seconds)
 }
 
-func recognizeWith(t *testing.T, chunk lyrics.Chunk, handler http.HandlerFunc) (lyrics.Transcript, error) {
+func recognizeWithHandler(t *testing.T, chunk lyrics.Chunk, handler http.HandlerFunc) (lyrics.Transcript, error) {
 	t.Helper()
 	server := httptest.NewServer(handler)
 	defer server.Close()
@@ -28,7 +28,7 @@ func recognizeWith(t *testing.T, chunk lyrics.Chunk, handler http.HandlerFunc) (
 func recognizeResponse(t *testing.T, status int, body string) (lyrics.Transcript, error) {
 	t.Helper()
 	chunk := lyrics.Chunk{Audio: buildSilence(11), OffsetSec: 28}
-	return recognizeWith(t, chunk, func(writer http.ResponseWriter, request *http.Request) {
+	return recognizeWithHandler(t, chunk, func(writer http.ResponseWriter, request *http.Request) {
 		_, _ = io.Copy(io.Discard, request.Body)
 		writer.WriteHeader(status)
 		fmt.Fprint(writer, body)
@@ -108,7 +108,7 @@ func TestWhisperFailures(t *testing.T) {
 func TestWhisperSendsEveryField(t *testing.T) {
 	for language, expectedLanguage := range map[string]string{"": "auto", "fr": "fr"} {
 		chunk := lyrics.Chunk{Audio: buildSilence(1), Language: language}
-		_, err := recognizeWith(t, chunk, func(writer http.ResponseWriter, request *http.Request) {
+		_, err := recognizeWithHandler(t, chunk, func(writer http.ResponseWriter, request *http.Request) {
 			assert.Equal(t, "/inference", request.URL.Path)
 			assert.NoError(t, request.ParseMultipartForm(1<<20))
 			assert.Equal(t, map[string][]string{
@@ -124,7 +124,7 @@ func TestWhisperSendsEveryField(t *testing.T) {
 }
 
 func TestWhisperIsNotCalledForAFewSamples(t *testing.T) {
-	transcript, err := recognizeWith(t, lyrics.Chunk{Audio: make(lyrics.Audio, 20)}, http.NotFound)
+	transcript, err := recognizeWithHandler(t, lyrics.Chunk{Audio: make(lyrics.Audio, 20)}, http.NotFound)
 
 	require.NoError(t, err)
 	assert.Zero(t, transcript)
