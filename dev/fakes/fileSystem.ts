@@ -77,8 +77,6 @@ export function createFakeFileSystem({
     writeBytesAt: async (path, bytes, offset) =>
       writeAt(path, await readFile(path), bytes, offset),
     writeText: (path, text) => writeFile(path, new TextEncoder().encode(text)),
-    copyFile: async (sourcePath, destinationPath) =>
-      writeFile(destinationPath, await readFile(sourcePath)),
     async moveFile(sourcePath, destinationPath) {
       await store.set(destinationPath, await readFile(sourcePath))
       await store.delete(sourcePath)

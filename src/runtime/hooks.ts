@@ -32,7 +32,7 @@ export function useConnectionType(): ConnectionType {
   return useSyncExternalStore(network.subscribe, network.getConnectionType)
 }
 
-export function getDocumentQueryKey(songId: string): string[] {
+function getDocumentQueryKey(songId: string): string[] {
   return [...queryKeys.getSongKey(songId), 'document']
 }
 

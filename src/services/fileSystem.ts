@@ -25,8 +25,6 @@ export interface FileSystem {
   /** Writes `text` as UTF-8. */
   writeText: (path: string, text: string) => Promise<void>
   /** Replaces an existing destination. */
-  copyFile: (sourcePath: string, destinationPath: string) => Promise<void>
-  /** Replaces an existing destination. */
   moveFile: (sourcePath: string, destinationPath: string) => Promise<void>
   /** Removes a file or a directory tree; does nothing when it is absent. */
   remove: (path: string) => Promise<void>

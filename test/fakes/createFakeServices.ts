@@ -73,7 +73,6 @@ export function createFakeServices({
   const keyValueStorage = {
     getItem: async (key) => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
   }
 
   const core = {

@@ -33,10 +33,6 @@ export function createFakeReactNativeFs(rootDirectory) {
       await file.write(content, position, encoding)
       await file.close()
     },
-    async copyFile(sourcePath, destinationPath) {
-      await refuseExistingFile(destinationPath)
-      await fs.copyFile(sourcePath, destinationPath)
-    },
     async moveFile(sourcePath, destinationPath) {
       await refuseExistingFile(destinationPath)
       await fs.rename(sourcePath, destinationPath)

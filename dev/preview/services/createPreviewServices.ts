@@ -29,7 +29,6 @@ const STORE_DELAY_MS = 600
 const keyValueStorage: KeyValueStorage = {
   getItem: async (key) => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
-  removeItem: async (key) => localStorage.removeItem(key),
 }
 
 function createAppLifecycle(): AppLifecycle {

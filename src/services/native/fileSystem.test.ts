@@ -47,22 +47,22 @@ test('overwrites part of a file', async () => {
   expect(await readNumbers(filePath)).toEqual([0, 9, 254, 255])
 })
 
-describe.each(['copyFile', 'moveFile'])('%s', (method) => {
+describe('moveFile', () => {
   test('replaces the destination', async () => {
     await fileSystem.writeText(otherPath, 'old')
-    await fileSystem[method](filePath, otherPath)
+    await fileSystem.moveFile(filePath, otherPath)
     expect(await readNumbers(otherPath)).toEqual([0, 1, 254, 255])
   })
 
   test('keeps the destination when the source is absent', async () => {
-    await expect(fileSystem[method](otherPath, filePath)).rejects.toThrow(
+    await expect(fileSystem.moveFile(otherPath, filePath)).rejects.toThrow(
       'ENOENT',
     )
     expect(await fileSystem.getSize(filePath)).toBe(4)
   })
 
   test('keeps a file that is its own destination', async () => {
-    await fileSystem[method](filePath, filePath)
+    await fileSystem.moveFile(filePath, filePath)
     expect(await fileSystem.getSize(filePath)).toBe(4)
   })
 })

@@ -19,24 +19,21 @@ export function createFileSystem(fs: typeof ReactNativeFs): FileSystem {
     await fs.writeFile(path, encodeBase64(bytes), 'base64')
   }
 
-  async function transferFile(
-    method: 'copyFile' | 'moveFile',
-    sourcePath: string,
-    destinationPath: string,
-  ) {
+  async function moveFile(sourcePath: string, destinationPath: string) {
     // Rejects for an absent source, before the destination is removed.
     await fs.stat(sourcePath)
     if (sourcePath === destinationPath) return
     await createParentDirectory(destinationPath)
     // iOS refuses to replace a file.
     await remove(destinationPath)
-    await fs[method](sourcePath, destinationPath)
+    await fs.moveFile(sourcePath, destinationPath)
   }
 
   return {
     documentsDirectory: fs.DocumentDirectoryPath,
     cacheDirectory: fs.CachesDirectoryPath,
     getSize,
+    moveFile,
     remove,
     writeBytes,
     exists: (path) => fs.exists(path),
@@ -60,10 +57,6 @@ export function createFileSystem(fs: typeof ReactNativeFs): FileSystem {
     writeBytesAt: (path, bytes, offset) =>
       fs.write(path, encodeBase64(bytes), offset, 'base64'),
     writeText: (path, text) => writeBytes(path, Buffer.from(text)),
-    copyFile: (sourcePath, destinationPath) =>
-      transferFile('copyFile', sourcePath, destinationPath),
-    moveFile: (sourcePath, destinationPath) =>
-      transferFile('moveFile', sourcePath, destinationPath),
     getFreeByteCount: async () => (await fs.getFSInfo()).freeSpace,
     getUri: async (path) => convertPathToFileUri(path),
   }

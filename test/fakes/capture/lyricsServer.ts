@@ -1,7 +1,7 @@
 import { singPhrase } from '../../support/sungWords'
 
 /** One phrase in each of a song's first three chunks. */
-export const SONG_PHRASES = [
+const SONG_PHRASES = [
   singPhrase('Amazing grace how sweet the sound', 2),
   singPhrase('That saved a wretch like me', 32),
   singPhrase('I once was lost', 58),
