@@ -9,7 +9,7 @@ import {
   replaceLine,
 } from './document'
 
-/** Where a chord can stand: on a word, or in a bar or at the end of a chord-only line. */
+/** The position of a placement: on a word, or in a bar or at the end of a chord-only line. */
 export interface ChordTarget extends Pick<
   ChordPlacement,
   'wordId' | 'characterOffset' | 'barIndex'
@@ -80,7 +80,7 @@ function findTargetLine(
   return holdsTarget ? line : undefined
 }
 
-/** Puts `placement` after the chords that already stand at `target`. */
+/** Puts `placement` after the chords that are already at `target`. */
 function insertPlacement(
   document: SongDocument,
   line: Line,
@@ -126,7 +126,7 @@ function removePlacement(line: Line, placementId: string): Line {
   return { ...line, placements }
 }
 
-/** A chord-only line goes with its last chord. */
+/** Removing the last chord of a chord-only line deletes the line. */
 export function deleteChord(
   document: SongDocument,
   placementId: string,

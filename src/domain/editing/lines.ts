@@ -61,7 +61,7 @@ export function insertLine(
   ])
 }
 
-/** Tablature goes as a whole. */
+/** Deletes a tablature block as a whole. */
 export function deleteLine(
   document: SongDocument,
   lineId: string,
@@ -99,7 +99,7 @@ export function splitLine(
   if (!found || found.line.words[0] === found.word) return document
   const { line, word } = found
   const position = line.words.indexOf(word)
-  const takeWords = (words: Line['words']): Partial<Line> => ({
+  const getLineContent = (words: Line['words']): Partial<Line> => ({
     words,
     placements: line.placements.filter((placement) =>
       words.some(({ id }) => id === placement.wordId),
@@ -111,12 +111,12 @@ export function splitLine(
   return replaceLine(document, line, [
     {
       ...line,
-      ...takeWords(line.words.slice(0, position)),
+      ...getLineContent(line.words.slice(0, position)),
       endSec: startSec ?? line.endSec,
     },
     {
       ...line,
-      ...takeWords(movedWords),
+      ...getLineContent(movedWords),
       id: generateId(),
       index: getIndexBetween(line, findNextLine(document, line.id)),
       startSec,

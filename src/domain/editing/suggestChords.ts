@@ -47,13 +47,13 @@ export function suggestChords(
   placement: ChordPlacement | null,
 ): string[] {
   const { song } = document
-  const display = (chord: string): string =>
+  const toDisplayedSymbol = (chord: string): string =>
     getDisplayedSymbol({ chord, writtenChord: null }, song)
-  const currentSymbol = placement && display(placement.chord)
+  const currentSymbol = placement && toDisplayedSymbol(placement.chord)
   const currentChord = parseChord(currentSymbol ?? '')
-  const songSymbols = listChordsByFrequency(document).map(display)
+  const songSymbols = listChordsByFrequency(document).map(toDisplayedSymbol)
   const symbols = new Set([
-    ...(placement?.alternatives.map(display) ?? []),
+    ...(placement?.alternatives.map(toDisplayedSymbol) ?? []),
     ...(currentChord ? listRelatedChords(currentChord) : []).map((chord) =>
       formatChord(chord, getDisplayedKey(song)),
     ),

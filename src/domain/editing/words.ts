@@ -5,7 +5,7 @@ import type {
   SongDocument,
   Word,
 } from '../sheet/model'
-import { INDEX_STEP } from '../sheet/order'
+import { INDEX_STEP, spreadIndexes } from '../sheet/order'
 import { findLine, findWord, replaceLine } from './document'
 
 /** New words go before `nextWordId`, or at the end of the line when it is null. */
@@ -25,12 +25,10 @@ export function createWords(
   next: Word | undefined,
   generateId: IdGenerator,
 ): Word[] {
-  const span = (texts.length + 1) * INDEX_STEP
-  const start = previous?.index ?? (next?.index ?? 0) - span
-  const step = ((next?.index ?? start + span) - start) / (texts.length + 1)
+  const indexes = spreadIndexes(texts.length, previous, next)
   return texts.map((text, position) => ({
     id: generateId(),
-    index: start + (position + 1) * step,
+    index: indexes[position],
     text,
     startSec: null,
     endSec: null,
@@ -106,7 +104,7 @@ export function removeWord(
 }
 
 /** Keeps a chord on its letter when "housein" becomes "house in", or "house" becomes "a house". */
-function followLetter(
+function reanchorPlacement(
   placement: ChordPlacement,
   previousText: string,
   words: Word[],
@@ -149,7 +147,7 @@ export function changeWord(
       words: [...line.words.filter((other) => other !== word), ...words],
       placements: line.placements.map((placement) =>
         placement.wordId === wordId
-          ? followLetter(placement, word.text, words)
+          ? reanchorPlacement(placement, word.text, words)
           : placement,
       ),
     },

@@ -17,6 +17,22 @@ export function getIndexBetween(
   return next ? next.index - INDEX_STEP : 0
 }
 
+/** Evenly spaced indexes for `count` new siblings between two neighbours, either of which may be absent. */
+export function spreadIndexes(
+  count: number,
+  previous: Ordered | undefined,
+  next: Ordered | undefined,
+): number[] {
+  const stepCount = count + 1
+  const startIndex =
+    previous?.index ?? (next?.index ?? 0) - stepCount * INDEX_STEP
+  const step = next ? (next.index - startIndex) / stepCount : INDEX_STEP
+  return Array.from(
+    { length: count },
+    (_, position) => startIndex + (position + 1) * step,
+  )
+}
+
 /** Sorts the placements of one line into reading order. */
 export function sortPlacements(
   placements: ChordPlacement[],

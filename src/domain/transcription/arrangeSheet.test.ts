@@ -7,7 +7,11 @@ import { createTranscription } from './createTranscription'
 
 const BAR_TIMES_SEC = Array.from({ length: 30 }, (_, index) => 2 * index)
 
-function transcribe(chordsByTime, words = [], barTimesSec = BAR_TIMES_SEC) {
+function transcribeChords(
+  chordsByTime,
+  words = [],
+  barTimesSec = BAR_TIMES_SEC,
+) {
   const chords = Object.entries(chordsByTime)
     .map(([time, chord]) => ({
       startSec: Number(time),
@@ -58,7 +62,7 @@ const formatSheet = ({ lines }) => [...lines].sort(compareOrder).map(formatLine)
 
 describe('a new sheet', () => {
   test('puts each chord above the word where it begins', () => {
-    const document = transcribe(
+    const document = transcribeChords(
       { 0: 'G', 1.9: 'D' },
       singPhrase('amazing grace how sweet the sound', 0),
     )
@@ -70,7 +74,7 @@ describe('a new sheet', () => {
 
   test('puts a chord that changes in a pause after the word', () => {
     expect(
-      formatSheet(transcribe({ 2: 'D' }, singPhrase('the sound', 0))),
+      formatSheet(transcribeChords({ 2: 'D' }, singPhrase('the sound', 0))),
     ).toEqual(['the sound[D]'])
   })
 
@@ -80,7 +84,7 @@ describe('a new sheet', () => {
   ])(
     'puts chords above their characters in a phrase without spaces, %s',
     (_, phraseSec, chords) => {
-      const { lines } = transcribe(
+      const { lines } = transcribeChords(
         chords,
         singPhrase('春眠不觉晓', 0, phraseSec),
       )
@@ -94,13 +98,19 @@ describe('a new sheet', () => {
   )
 
   test('writes an instrumental passage four bars to a line', () => {
-    const document = transcribe({ 0: 'G', 1: 'D', 4: 'Em', 7.9: 'C', 10: 'G' })
+    const document = transcribeChords({
+      0: 'G',
+      1: 'D',
+      4: 'Em',
+      7.9: 'C',
+      10: 'G',
+    })
 
     expect(formatSheet(document)).toEqual(['0:G 0:D 2:Em', '0:C 1:G'])
   })
 
   test('counts the bars through which the last chord of a line is held', () => {
-    const { lines } = transcribe({ 0: 'G', 4: 'D', 8: 'Em', 54: 'C' })
+    const { lines } = transcribeChords({ 0: 'G', 4: 'D', 8: 'Em', 54: 'C' })
 
     expect(lines.map(({ barCount }) => barCount)).toEqual([4, 23, 3])
   })
@@ -109,7 +119,7 @@ describe('a new sheet', () => {
     ['on the bar line', 8.1],
     ['with a pickup', 7.5],
   ])('counts the bars of an intro when the singer enters %s', (_, entrySec) => {
-    const { lines } = transcribe(
+    const { lines } = transcribeChords(
       { 0: 'G', 4: 'D' },
       singPhrase('amazing grace', entrySec),
     )
@@ -118,7 +128,7 @@ describe('a new sheet', () => {
   })
 
   test('writes four chords to a line when the bars are unknown', () => {
-    const document = transcribe(
+    const document = transcribeChords(
       { 0: 'G', 1: 'D', 2: 'Em', 3: 'C', 4: 'G' },
       [],
       [],
@@ -128,7 +138,7 @@ describe('a new sheet', () => {
   })
 
   test('sets the intro and the outro apart from the verse', () => {
-    const document = transcribe(
+    const document = transcribeChords(
       { 0: 'G', 2: 'D', 8: 'Em', 20: 'C' },
       singPhrase('amazing grace', 8),
     )
@@ -143,7 +153,7 @@ describe('a new sheet', () => {
   })
 
   test('keeps a short fill inside its stanza', () => {
-    const document = transcribe({ 4: 'D' }, [
+    const document = transcribeChords({ 4: 'D' }, [
       ...singPhrase('amazing grace', 0),
       ...singPhrase('how sweet', 5),
     ])
@@ -152,7 +162,7 @@ describe('a new sheet', () => {
   })
 
   test('begins a stanza after a long rest', () => {
-    const document = transcribe({}, [
+    const document = transcribeChords({}, [
       ...singPhrase('amazing grace', 0),
       ...singPhrase('how sweet', 6),
     ])
@@ -168,7 +178,7 @@ describe('a new sheet', () => {
       ),
     ).flat()
 
-    expect(formatSheet(transcribe({}, words)).indexOf('')).toBe(5)
+    expect(formatSheet(transcribeChords({}, words)).indexOf('')).toBe(5)
   })
 })
 
@@ -178,7 +188,7 @@ describe('late lyrics', () => {
     ...singPhrase('that saved a wretch', 16),
   ]
   const createChordSheet = () =>
-    transcribe({ 0: 'G', 1: 'D', 8: 'Em', 16: 'C' })
+    transcribeChords({ 0: 'G', 1: 'D', 8: 'Em', 16: 'C' })
 
   test('keep a chord that the user changed', () => {
     const document = createChordSheet()
@@ -244,7 +254,7 @@ describe('late lyrics', () => {
     })
     fc.assert(
       fc.property(times, times, (chordTenths, wordTenths) => {
-        const document = transcribe(
+        const document = transcribeChords(
           Object.fromEntries(chordTenths.map((tenth) => [tenth / 10, 'G'])),
         )
         const words = wordTenths

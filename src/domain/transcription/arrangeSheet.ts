@@ -5,7 +5,7 @@ import type {
   Line,
   SongDocument,
 } from '../sheet/model'
-import { INDEX_STEP } from '../sheet/order'
+import { INDEX_STEP, spreadIndexes } from '../sheet/order'
 import { groupStanzas } from './groupStanzas'
 import { layOutLines, type TimedLine, type TimedPlacement } from './layOutLines'
 
@@ -26,7 +26,7 @@ function isPinned({ wordId, moved, timeSec }: ChordPlacement): boolean {
   return wordId !== null || (moved && timeSec !== null)
 }
 
-function keepUserLines(lines: Line[]): Line[] {
+function selectUserLines(lines: Line[]): Line[] {
   return lines
     .map((line) =>
       line.placements.every(isPinned)
@@ -100,21 +100,17 @@ function getLineTimeSec({ id }: Line, sheetLines: Line[]): number {
   )
 }
 
-/** Spreads indexes evenly between two neighbours, whose own indexes stay. */
-function placeBetween(
+function createLinesBetween(
   newLines: NewLine[],
   previous: Line | undefined,
   next: Line | undefined,
   generateId: IdGenerator,
 ): Line[] {
-  const stepCount = newLines.length + 1
-  const firstIndex =
-    previous?.index ?? (next?.index ?? 0) - stepCount * INDEX_STEP
-  const step = next ? (next.index - firstIndex) / stepCount : INDEX_STEP
+  const indexes = spreadIndexes(newLines.length, previous, next)
   return newLines.map(({ content }, position) => ({
     ...content,
     id: generateId(),
-    index: firstIndex + (position + 1) * step,
+    index: indexes[position],
   }))
 }
 
@@ -136,20 +132,30 @@ export function arrangeSheet(
   let remainingLines = separateStanzas(groupStanzas(timedLines))
   const arrangedLines: Line[] = []
   let previousUserLine: Line | undefined
-  for (const userLine of keepUserLines(lines)) {
+  for (const userLine of selectUserLines(lines)) {
     const userTimeSec = getLineTimeSec(userLine, lines)
     const earlierLines = remainingLines.filter(
       ({ timeSec }) => timeSec < userTimeSec,
     )
     remainingLines = remainingLines.slice(earlierLines.length)
     arrangedLines.push(
-      ...placeBetween(earlierLines, previousUserLine, userLine, generateId),
+      ...createLinesBetween(
+        earlierLines,
+        previousUserLine,
+        userLine,
+        generateId,
+      ),
       userLine,
     )
     previousUserLine = userLine
   }
   arrangedLines.push(
-    ...placeBetween(remainingLines, previousUserLine, undefined, generateId),
+    ...createLinesBetween(
+      remainingLines,
+      previousUserLine,
+      undefined,
+      generateId,
+    ),
   )
   return { song, lines: arrangedLines }
 }

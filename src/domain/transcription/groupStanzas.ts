@@ -10,7 +10,7 @@ const MIN_STANZA_LINE_COUNT = 3
 const REPEAT_BOUNDARY_BONUS = 1
 const FOUR_LINE_BONUS = 0.3
 
-function splitWhere(
+function splitAtBoundaries(
   lines: TimedLine[],
   isBoundary: (previous: TimedLine, line: TimedLine) => boolean,
 ): TimedLine[][] {
@@ -86,7 +86,7 @@ export function groupStanzas(lines: TimedLine[]): TimedLine[][] {
   const repeatedLines = findRepeatedLines(
     lines.filter(({ kind }) => kind === 'lyric'),
   )
-  return splitWhere(
+  return splitAtBoundaries(
     lines,
     (previous, line) =>
       instrumentalLines.has(previous) !== instrumentalLines.has(line) ||
