@@ -29,10 +29,10 @@ import {
 import { changeSongDetails } from '@/domain/editing/songDetails'
 import { changeWord, insertWords, removeWord } from '@/domain/editing/words'
 import type { SongDocument } from '@/domain/sheet/model'
-import type { Chance } from './chance'
+import type { RandomSource } from './randomSource'
 
 export interface EditContext {
-  chance: Chance
+  random: RandomSource
   /** The device's own actions. It outlasts syncs, as an open sheet's does. */
   undoStack: Change[]
   reportViolation: (violation: string) => void
@@ -58,18 +58,21 @@ type SheetEdit = (document: SongDocument, selection: Selection) => SongDocument
 
 const CHORD_SYMBOLS = ['Am', 'D7', 'F#m', 'Bb', 'Esus4', 'Cmaj7', 'G/B']
 
-function pickSelection(document: SongDocument, chance: Chance): Selection {
-  const line = chance.pickItem(document.lines)
+function pickSelection(
+  document: SongDocument,
+  random: RandomSource,
+): Selection {
+  const line = random.pickItem(document.lines)
   const lineId = line?.id ?? ''
-  const wordId = chance.pickItem(line?.words ?? [])?.id ?? null
+  const wordId = random.pickItem(line?.words ?? [])?.id ?? null
   return {
     lineId,
     wordId: wordId ?? '',
-    placementId: chance.pickItem(listPlacements(document))?.id ?? '',
+    placementId: random.pickItem(listPlacements(document))?.id ?? '',
     target: { lineId, wordId, characterOffset: 0, barIndex: null },
-    symbol: chance.pickItem(CHORD_SYMBOLS),
-    text: chance.createLabel(),
-    generateId: chance.createLabel,
+    symbol: random.pickItem(CHORD_SYMBOLS),
+    text: random.createLabel(),
+    generateId: random.createLabel,
   }
 }
 
@@ -87,17 +90,17 @@ function describeSheet({ lines }: SongDocument): string {
 
 async function pickSongId(
   transaction: Transaction,
-  chance: Chance,
+  random: RandomSource,
 ): Promise<string | undefined> {
-  return chance.pickItem(await listSongIds(transaction, null))
+  return random.pickItem(await listSongIds(transaction, null))
 }
 
 function createSheetEdit(edit: SheetEdit): RandomEdit {
   return async (transaction, context) => {
-    const songId = await pickSongId(transaction, context.chance)
+    const songId = await pickSongId(transaction, context.random)
     const before = songId && (await loadSongDocument(transaction, songId))
     if (!before) return
-    const after = edit(before, pickSelection(before, context.chance))
+    const after = edit(before, pickSelection(before, context.random))
     await saveDocumentChanges(transaction, before, after)
     context.undoStack.push({ before, after })
 
@@ -119,24 +122,24 @@ const undoLastEdit: RandomEdit = async (transaction, context) => {
   await saveDocumentChanges(transaction, before, after)
 }
 
-const moveSong: RandomEdit = async (transaction, { chance }) => {
-  const songId = await pickSongId(transaction, chance)
-  const folder = chance.pickItem([null, ...(await listFolders(transaction))])
+const moveSong: RandomEdit = async (transaction, { random }) => {
+  const songId = await pickSongId(transaction, random)
+  const folder = random.pickItem([null, ...(await listFolders(transaction))])
   if (songId)
     await updateSong(transaction, songId, { folderId: folder?.id ?? null })
 }
 
-const removeSong: RandomEdit = async (transaction, { chance }) => {
-  const songId = await pickSongId(transaction, chance)
+const removeSong: RandomEdit = async (transaction, { random }) => {
+  const songId = await pickSongId(transaction, random)
   if (songId) await deleteSong(transaction, songId)
 }
 
-const changeFolder: RandomEdit = async (transaction, { chance }) => {
-  const folder = chance.pickItem([null, ...(await listFolders(transaction))])
-  if (folder && chance.isTrue(0.3)) return deleteFolder(transaction, folder.id)
+const changeFolder: RandomEdit = async (transaction, { random }) => {
+  const folder = random.pickItem([null, ...(await listFolders(transaction))])
+  if (folder && random.isTrue(0.3)) return deleteFolder(transaction, folder.id)
   await saveFolder(transaction, {
-    id: folder?.id ?? chance.createLabel(),
-    name: chance.createLabel(),
+    id: folder?.id ?? random.createLabel(),
+    name: random.createLabel(),
     createdAt: new Date(0).toISOString(),
   })
 }

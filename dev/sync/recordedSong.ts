@@ -7,7 +7,7 @@ import type { Transcript } from '@/domain/lyrics/recognizer'
 import type { Recording } from '@/domain/sheet/model'
 import { createTranscription } from '@/domain/transcription/createTranscription'
 import { applyLyrics } from '@/features/lyrics/applyLyrics'
-import type { Chance } from './chance'
+import type { RandomSource } from './randomSource'
 
 const CHORDS = ['G', 'C', 'D', 'G', 'Em', 'C']
 const BAR_SEC = 2
@@ -31,7 +31,7 @@ const TRANSCRIPT: Transcript = {
 /** Saves a short song with chords only, and lyrics that are recognized but not applied. */
 export async function saveRecordedSong(
   database: Database,
-  chance: Chance,
+  random: RandomSource,
 ): Promise<Recording> {
   const chords = CHORDS.map((chord, index) => ({
     chord,
@@ -48,15 +48,15 @@ export async function saveRecordedSong(
       durationSec: DURATION_SEC,
     },
     {
-      title: chance.createLabel(),
+      title: random.createLabel(),
       words: [],
       source: 'listen',
       createdAt: new Date(0).toISOString(),
-      generateId: chance.createLabel,
+      generateId: random.createLabel,
     },
   )
   const recording = {
-    id: chance.createLabel(),
+    id: random.createLabel(),
     songId: song.id,
     relativePath: 'unused.wav',
     durationSec: DURATION_SEC,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { Change } from '@/domain/editing/replayChange'
 import type { Recording } from '@/domain/sheet/model'
-import { type Chance, createChance } from './chance'
+import { type RandomSource, createRandomSource } from './randomSource'
 import { History, type Snapshot, takeSnapshot } from './history'
 import { RANDOM_EDITS } from './randomEdits'
 import { applyLateLyrics, saveRecordedSong } from './recordedSong'
@@ -26,7 +26,7 @@ function describeSnapshot(snapshot: Snapshot): string {
 
 class Simulation {
   private readonly login = randomUUID()
-  private readonly chance: Chance
+  private readonly random: RandomSource
   private readonly devices: SimulatedDevice[] = []
   private readonly syncingDevices = new Set<SimulatedDevice>()
   private readonly pendingLyrics: {
@@ -46,7 +46,7 @@ class Simulation {
     private readonly serverUrl: string,
     seed: number,
   ) {
-    this.chance = createChance(seed)
+    this.random = createRandomSource(seed)
   }
 
   async run(): Promise<SimulationResult> {
@@ -55,13 +55,13 @@ class Simulation {
     await this.recordSong(this.devices[0])
     await this.deliverLyrics()
     await this.recordSong(this.devices[0])
-    await this.settle()
+    await this.syncUntilConverged()
 
     this.hasFaults = true
     for (let step = 0; step < STEP_COUNT; step += 1)
-      await this.runStep(this.chance.pickItem(this.devices))
+      await this.runStep(this.random.pickItem(this.devices))
     this.hasFaults = false
-    await this.settle()
+    await this.syncUntilConverged()
 
     const newDevice = await this.addDevice('d')
     const expected = await newDevice.inspect(takeSnapshot)
@@ -84,7 +84,7 @@ class Simulation {
 
   private async addDevice(id: string): Promise<SimulatedDevice> {
     const device = await SimulatedDevice.install(id, this.serverUrl, this.login)
-    const skewMs = this.chance.pickItem(CLOCK_SKEWS_MS)
+    const skewMs = this.random.pickItem(CLOCK_SKEWS_MS)
     device.getNowMs = () => this.nowMs + skewMs
     device.onRequest = device.onResponse = () => this.disturbTransfer(device)
     await device.engine.turnOn()
@@ -92,12 +92,12 @@ class Simulation {
   }
 
   private async runStep(device: SimulatedDevice): Promise<void> {
-    const { chance } = this
-    if (chance.isTrue(0.1))
-      device.isOnline = !device.isOnline || chance.isTrue(0.3)
-    if (chance.isTrue(0.06)) await this.recordSong(device)
-    if (chance.isTrue(0.06)) await this.deliverLyrics()
-    await (chance.isTrue(0.6)
+    const { random } = this
+    if (random.isTrue(0.1))
+      device.isOnline = !device.isOnline || random.isTrue(0.3)
+    if (random.isTrue(0.06)) await this.recordSong(device)
+    if (random.isTrue(0.06)) await this.deliverLyrics()
+    await (random.isTrue(0.6)
       ? this.editLibrary(device)
       : this.syncDevice(device))
   }
@@ -105,11 +105,11 @@ class Simulation {
   /** While a message travels, its device edits, another device syncs, or the message is lost. */
   private async disturbTransfer(device: SimulatedDevice): Promise<void> {
     if (!this.hasFaults) return
-    if (device.statementsUntilKill === Infinity && this.chance.isTrue(0.15))
+    if (device.statementsUntilKill === Infinity && this.random.isTrue(0.15))
       await this.editLibrary(device)
-    if (this.chance.isTrue(0.1))
-      await this.syncDevice(this.chance.pickItem(this.devices))
-    if (this.chance.isTrue(0.1)) {
+    if (this.random.isTrue(0.1))
+      await this.syncDevice(this.random.pickItem(this.devices))
+    if (this.random.isTrue(0.1)) {
       this.counts.lostMessages += 1
       throw new Error('The message was lost')
     }
@@ -134,9 +134,9 @@ class Simulation {
   }
 
   private editLibrary(device: SimulatedDevice): Promise<void> {
-    const edit = this.chance.pickItem(RANDOM_EDITS)
+    const edit = this.random.pickItem(RANDOM_EDITS)
     const context = {
-      chance: this.chance,
+      random: this.random,
       undoStack: (this.undoStacks[device.id] ??= []),
       reportViolation: (violation: string) => this.violations.push(violation),
     }
@@ -147,7 +147,7 @@ class Simulation {
 
   private async recordSong(device: SimulatedDevice): Promise<void> {
     const recording = await this.trackWrite(device, 'user', () =>
-      saveRecordedSong(device.database, this.chance),
+      saveRecordedSong(device.database, this.random),
     )
     this.pendingLyrics.push({ device, recording })
   }
@@ -166,8 +166,8 @@ class Simulation {
     this.syncingDevices.add(device)
     this.counts.syncs += 1
     await this.checkDeletions(device)
-    if (this.chance.isTrue(0.25)) {
-      device.statementsUntilKill = this.chance.pickItem(
+    if (this.random.isTrue(0.25)) {
+      device.statementsUntilKill = this.random.pickItem(
         Array.from({ length: 40 }, (_, index) => index + 1),
       )
     }
@@ -194,7 +194,7 @@ class Simulation {
   }
 
   /** Two rounds: in the first every device pushes, and in the second every device pulls. */
-  private async settle(): Promise<void> {
+  private async syncUntilConverged(): Promise<void> {
     for (const device of [...this.devices, ...this.devices]) {
       device.isOnline = true
       const { kind } = await device.engine.syncLibrary()

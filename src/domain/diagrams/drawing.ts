@@ -48,7 +48,7 @@ export interface DrawingOptions {
 /** Inter's capitals and digits are this share of the font size tall. */
 const CAP_HEIGHT = 0.73
 
-function round(value: number): number {
+function roundCoordinate(value: number): number {
   return Math.round(value * 100) / 100
 }
 
@@ -58,7 +58,7 @@ export function traceLine(
   x2: number,
   y2: number,
 ): string {
-  return `M${round(x1)} ${round(y1)}L${round(x2)} ${round(y2)}`
+  return `M${roundCoordinate(x1)} ${roundCoordinate(y1)}L${roundCoordinate(x2)} ${roundCoordinate(y2)}`
 }
 
 /** A horizontal bar with round ends centered on `x1` and `x2`; a circle when they are equal. */
@@ -68,8 +68,14 @@ export function traceCapsule(
   y: number,
   radius: number,
 ): string {
-  const [left, right] = [round(Math.min(x1, x2)), round(Math.max(x1, x2))]
-  const [top, bottom] = [round(y - radius), round(y + radius)]
+  const [left, right] = [
+    roundCoordinate(Math.min(x1, x2)),
+    roundCoordinate(Math.max(x1, x2)),
+  ]
+  const [top, bottom] = [
+    roundCoordinate(y - radius),
+    roundCoordinate(y + radius),
+  ]
   const arc = `A${radius} ${radius} 0 0 1`
   return `M${left} ${top}H${right}${arc} ${right} ${bottom}H${left}${arc} ${left} ${top}Z`
 }
@@ -82,9 +88,9 @@ export function traceKey(
   height: number,
   radius: number,
 ): string {
-  const [left, right, bottom] = [x, x + width, y + height].map(round)
+  const [left, right, bottom] = [x, x + width, y + height].map(roundCoordinate)
   const arc = `a${radius} ${radius} 0 0 1`
-  return `M${left} ${y}H${right}V${round(bottom - radius)}${arc} ${-radius} ${radius}H${round(left + radius)}${arc} ${-radius} ${-radius}Z`
+  return `M${left} ${y}H${right}V${roundCoordinate(bottom - radius)}${arc} ${-radius} ${radius}H${roundCoordinate(left + radius)}${arc} ${-radius} ${-radius}Z`
 }
 
 export function centerLabel(
@@ -94,6 +100,6 @@ export function centerLabel(
   fontSize: number,
   color: DrawingColor,
 ): DrawingLabel {
-  const baseline = round(y + (fontSize * CAP_HEIGHT) / 2)
-  return { text, x: round(x), y: baseline, fontSize, color }
+  const baseline = roundCoordinate(y + (fontSize * CAP_HEIGHT) / 2)
+  return { text, x: roundCoordinate(x), y: baseline, fontSize, color }
 }

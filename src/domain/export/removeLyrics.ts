@@ -1,6 +1,6 @@
 import type { Line, SongDocument } from '../sheet/model'
 
-/** A chord chart: lyric lines keep only their chords, and those without any go. */
+/** A chord chart: lyric lines keep only their chords, and those without any are removed. */
 export function removeLyrics({ song, lines }: SongDocument): SongDocument {
   const chartLines = lines
     .filter((line) => line.kind !== 'lyric' || line.placements.length > 0)

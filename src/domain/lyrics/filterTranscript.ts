@@ -73,8 +73,8 @@ function hasImpossibleRate(words: TimedWord[]): boolean {
   )
 }
 
-/** A chorus repeats later in time; a loop repeats in place. */
-function repeatsInPlace(
+/** A chorus repeats later in time; a decoding loop repeats at almost the same start time. */
+function isDecodingLoop(
   words: TimedWord[],
   previousWords: TimedWord[] | undefined,
 ): boolean {
@@ -100,7 +100,7 @@ export function filterTranscript({
       (words, index, allPhrases) =>
         !isStockCaption(words) &&
         !hasImpossibleRate(words) &&
-        !repeatsInPlace(words, allPhrases[index - 1]),
+        !isDecodingLoop(words, allPhrases[index - 1]),
     )
   const hasLyrics = phrases.some(
     (words) => !AMBIGUOUS_CAPTION_PATTERN.test(normalizePhrase(words)),

@@ -30,7 +30,7 @@ export function getRequiredFreeByteCount(
   return bytesTotal - bytesDone + RESERVED_BYTE_COUNT
 }
 
-/** Timeouts, rate limits and server faults pass; any other refusal would only repeat. */
+/** Timeouts, rate limits and server errors are transient; any other status is permanent. */
 export function isTransientHttpStatus(statusCode: number): boolean {
   return statusCode === 408 || statusCode === 429 || statusCode >= 500
 }

@@ -67,10 +67,10 @@ function findLastStarted<Item extends { startSec: number }>(
   items: Item[],
   positionSec: number,
 ): Item | undefined {
-  const nextPosition = items.findIndex(
+  const nextIndex = items.findIndex(
     ({ startSec }) => startSec > positionSec + POSITION_TOLERANCE_SEC,
   )
-  return items[(nextPosition < 0 ? items.length : nextPosition) - 1]
+  return items[(nextIndex < 0 ? items.length : nextIndex) - 1]
 }
 
 export function findLineAt(
@@ -106,7 +106,7 @@ export function joinRanges(first: TimeRange, second: TimeRange): TimeRange {
 const MIN_PREVIEW_SEC = 1.5
 const MAX_PREVIEW_SEC = 3
 
-/** The stretch of the recording against which to judge a chord: up to the next one. */
+/** The range of the recording that previews a chord: up to the next one. */
 export function getPreviewRange(
   { chords }: Timeline,
   startSec: number,

@@ -21,31 +21,31 @@ export function createBatchPacker<Item>(
   let batch: Item[] = []
   let batchLength = 0
 
-  function finish(): Item[][] {
+  function flushBatch(): Item[][] {
     const batches = batch.length > 0 ? [batch] : []
     batch = []
     batchLength = 0
     return batches
   }
 
-  function makeRoom(recordCount: number, length: number): Item[][] {
-    const hasRoom =
+  function flushBatchIfFull(recordCount: number, length: number): Item[][] {
+    const isWithinLimits =
       batch.length + recordCount <= limits.maxRecordCount &&
       batchLength + length <= limits.maxLength
-    return hasRoom ? [] : finish()
+    return isWithinLimits ? [] : flushBatch()
   }
 
   function addGroup(records: Item[]): Item[][] {
     const lengths = records.map((record) => JSON.stringify(record).length)
     const groupLength = lengths.reduce((sum, length) => sum + length, 0)
-    const fullBatches = makeRoom(records.length, groupLength)
+    const fullBatches = flushBatchIfFull(records.length, groupLength)
     records.forEach((record, index) => {
-      fullBatches.push(...makeRoom(1, lengths[index]))
+      fullBatches.push(...flushBatchIfFull(1, lengths[index]))
       batch.push(record)
       batchLength += lengths[index]
     })
     return fullBatches
   }
 
-  return { addGroup, finish }
+  return { addGroup, finish: flushBatch }
 }

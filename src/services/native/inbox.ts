@@ -97,7 +97,7 @@ export function createInbox(
     }
   }
 
-  async function takeShares() {
+  async function dequeueShares() {
     // With no listener, shares stay on disk, where they outlive the process.
     if (listeners.size === 0) return
     try {
@@ -113,9 +113,9 @@ export function createInbox(
     }
   }
 
-  /** Reads run one at a time, so that none sees a share that another is taking. */
+  /** Reads run one at a time, so that none sees a share that another is removing. */
   function scheduleRead() {
-    void enqueueOperation(takeShares).then(deliverShares)
+    void enqueueOperation(dequeueShares).then(deliverShares)
   }
 
   module.onShareAdded(scheduleRead)

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 import { getModelPaths } from '@/features/lyricsModel/modelFiles'
-import { cannedSpeechEngine } from '../../../dev/preview/services/speech/cannedSpeechEngine'
+import { fakeSpeechEngine } from '../../../dev/fakes/speechEngine'
 import { createFakeModelBytes } from '../../../dev/preview/services/speech/fakeModel'
 import { createFetchModelTransfer } from '../../../dev/preview/services/speech/fetchModelTransfer'
 
@@ -46,6 +46,6 @@ export function createFakeSpeechServices({ fileSystem }) {
         },
       ),
     },
-    speechEngine: { loadModel: jest.fn(cannedSpeechEngine.loadModel) },
+    speechEngine: { loadModel: jest.fn(fakeSpeechEngine.loadModel) },
   }
 }

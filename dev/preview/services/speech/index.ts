@@ -1,7 +1,7 @@
 import type { SpeechServices } from '@/services/speech'
 import type { CoreServices } from '@/services/types'
+import { fakeSpeechEngine } from '../../../fakes/speechEngine'
 import { switches } from '../../switches'
-import { cannedSpeechEngine } from './cannedSpeechEngine'
 import { createFetchModelTransfer } from './fetchModelTransfer'
 
 export function createPreviewSpeechServices(
@@ -17,6 +17,6 @@ export function createPreviewSpeechServices(
           url: `${request.url}?mode=${switches.getState().modelDownload}`,
         }),
     },
-    speechEngine: cannedSpeechEngine,
+    speechEngine: fakeSpeechEngine,
   }
 }

@@ -3,7 +3,7 @@ import type { Stanza } from './stanzas'
 
 const STANZA_GAP = 11
 
-/** A taller stanza may break between lines, rather than leave a large hole. */
+/** A taller stanza may break between lines, rather than leave a large gap. */
 const MAX_UNBROKEN_STANZA_HEIGHT = 260
 
 /** A taller line would not fit a column, so it may break between rows. */
@@ -33,7 +33,7 @@ function splitAtBreaks(stanza: Stanza): Block[][] {
   return headingRows.length > 0 ? [...groups, headingRows] : groups
 }
 
-/** Fills columns in turn. `getColumnHeight` gives the room in each, by its index. */
+/** Fills columns in turn. `getColumnHeight` gives the height of each, by its index. */
 export function flowColumns(
   stanzas: Stanza[],
   getColumnHeight: (columnIndex: number) => number,

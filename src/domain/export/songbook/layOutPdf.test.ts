@@ -15,7 +15,7 @@ import { renderHtml } from './renderHtml'
 
 const POINTS_PER_MILLIMETER = 72 / 25.4
 
-function layOut(document, options = {}) {
+function layOutSong(document, options = {}) {
   return layOutPdf(document, {
     paper: A4,
     details: 'Key C',
@@ -61,7 +61,7 @@ function expectWithinMargins(pages) {
 }
 
 test('each chord opens the cell of its word', () => {
-  expect(getCells(layOut(buildSong('Oh [C]hello my [G]friend')))).toEqual([
+  expect(getCells(layOutSong(buildSong('Oh [C]hello my [G]friend')))).toEqual([
     { label: '', text: 'Oh ' },
     { label: 'C', text: 'hello my ' },
     { label: 'G', text: 'friend ' },
@@ -73,9 +73,9 @@ test.each([
   [{ simplify: true }, 'C'],
   [{ showNumbers: true }, '1maj7'],
 ])('prints what the screen shows with %j', (settings, expected) => {
-  expect(getCells(layOut(buildSong('[Cmaj7]Hello', settings)))[0].label).toBe(
-    expected,
-  )
+  expect(
+    getCells(layOutSong(buildSong('[Cmaj7]Hello', settings)))[0].label,
+  ).toBe(expected)
 })
 
 test('prints the bars of a chord-only line, with a sign where a chord is held', () => {
@@ -84,7 +84,7 @@ test('prints the bars of a chord-only line, with a sign where a chord is held', 
     placement.barIndex = [0, 0, 2][index]
   })
 
-  expect(getTexts(layOut(document), 'chord')).toEqual(['C   G', '%', 'F'])
+  expect(getTexts(layOutSong(document), 'chord')).toEqual(['C   G', '%', 'F'])
 })
 
 test('prints the held bars after the last chord', () => {
@@ -92,11 +92,11 @@ test('prints the held bars after the last chord', () => {
   document.lines[0].placements[0].barIndex = 0
   document.lines[0].barCount = 3
 
-  expect(getTexts(layOut(document), 'chord')).toEqual(['C', '%', '%'])
+  expect(getTexts(layOutSong(document), 'chord')).toEqual(['C', '%', '%'])
 })
 
 test('prints one diagram for each distinct chord', () => {
-  const pages = layOut(buildSong('[C]a [G]b [C]c [N.C.]d'), {
+  const pages = layOutSong(buildSong('[C]a [G]b [C]c [N.C.]d'), {
     diagrams: { instrument: 'guitar', isLeftHanded: false },
     link: null,
   })
@@ -105,22 +105,23 @@ test('prints one diagram for each distinct chord', () => {
 })
 
 test('a short song is enlarged to fill its page', () => {
-  const [page] = layOut(buildSong('[C]Hello'))
+  const [page] = layOutSong(buildSong('[C]Hello'))
 
   expect(A4.width / page.width).toBeCloseTo(1.3)
 })
 
 test('numbers every page', () => {
-  const pageNumbers = getTexts(layOut(buildGeneratedSong(50)), 'footer').filter(
-    (text) => text.includes('/'),
-  )
+  const pageNumbers = getTexts(
+    layOutSong(buildGeneratedSong(50)),
+    'footer',
+  ).filter((text) => text.includes('/'))
 
   expect(pageNumbers).toEqual(['1 / 2', '2 / 2'])
 })
 
 test('a wrapped line is never split across pages', () => {
   const line = `[C]Begin ${'and on we go '.repeat(20)}[G]end`
-  const pages = layOut(buildSong(Array(60).fill(line).join('\n')))
+  const pages = layOutSong(buildSong(Array(60).fill(line).join('\n')))
 
   expect(pages.length).toBeGreaterThan(2)
   for (const page of pages.filter((each) => getCells([each]).length > 0)) {
@@ -133,7 +134,7 @@ test('a section label stays with the line after it', () => {
     const verse = Array(lineCount)
       .fill(`[C]${'long line '.repeat(8)}`)
       .join('\n')
-    const pages = layOut(
+    const pages = layOutSong(
       buildSong(`${verse}\n# Chorus\n[G]Refrain\n${verse}`),
       { link: null },
     )
@@ -145,7 +146,7 @@ test('a section label stays with the line after it', () => {
 
 test('wrapping keeps every word and chord, in order', () => {
   const document = buildGeneratedSong(120)
-  const cells = getCells(layOut(document, { paper: LETTER }))
+  const cells = getCells(layOutSong(document, { paper: LETTER }))
 
   expect(
     cells
@@ -175,7 +176,7 @@ test.each([
   const diagrams = { instrument: 'piano', isLeftHanded: false }
 
   expectWithinMargins(
-    layOut(buildSong(text, { title: 'W'.repeat(200) }), { diagrams }),
+    layOutSong(buildSong(text, { title: 'W'.repeat(200) }), { diagrams }),
   )
 })
 
@@ -184,7 +185,7 @@ test('any sheet stays within the margins', () => {
   fc.assert(
     fc.property(draftArbitrary, (draft) => {
       expectWithinMargins(
-        layOut(createSongDocument(draft, options), { link: null }),
+        layOutSong(createSongDocument(draft, options), { link: null }),
       )
     }),
     { seed: 1, numRuns: 50 },
@@ -192,7 +193,7 @@ test('any sheet stays within the margins', () => {
 })
 
 test('a right-to-left line ends at the right margin', () => {
-  const [page] = layOut(buildSong('[Am]שלום [C]עולם'))
+  const [page] = layOutSong(buildSong('[Am]שלום [C]עולם'))
   const [row] = getItems([page], 'lyric')
 
   expect(row.isRightToLeft).toBe(true)
@@ -201,7 +202,7 @@ test('a right-to-left line ends at the right margin', () => {
 
 describe('in a right-to-left song', () => {
   test('a label and a chord-only line end at the right margin', () => {
-    const [page] = layOut(buildSong('# Intro\n[Am]\n[Am]שלום'))
+    const [page] = layOutSong(buildSong('# Intro\n[Am]\n[Am]שלום'))
     const items = getItems([page], 'text').filter(
       ({ style }) => style === 'section' || style === 'chord',
     )
@@ -217,7 +218,7 @@ describe('in a right-to-left song', () => {
     document.lines[0].placements.forEach((placement, index) => {
       placement.barIndex = [0, 0, 1][index]
     })
-    const bars = getItems(layOut(document), 'text').filter(
+    const bars = getItems(layOutSong(document), 'text').filter(
       ({ style }) => style === 'chord',
     )
     bars.sort((first, second) => first.x - second.x)
@@ -226,7 +227,7 @@ describe('in a right-to-left song', () => {
   })
 
   test('the first column is on the right', () => {
-    const [page] = layOut(buildSong(Array(40).fill('[Am]שלום').join('\n')))
+    const [page] = layOutSong(buildSong(Array(40).fill('[Am]שלום').join('\n')))
     const rows = getItems([page], 'lyric')
 
     expect(rows[0].x).toBeGreaterThan(page.width / 2)
@@ -238,7 +239,7 @@ test('a chord inside a character does not part a letter from its vowel sign', ()
   const document = buildSong('[C]मेरा')
   document.lines[0].placements[0].characterOffset = 3
 
-  expect(getCells(layOut(document))).toEqual([
+  expect(getCells(layOutSong(document))).toEqual([
     { label: '', text: 'मे' },
     { label: 'C', text: 'रा ' },
   ])
@@ -247,7 +248,7 @@ test('a chord inside a character does not part a letter from its vowel sign', ()
 test('no row of a Japanese line begins with punctuation', () => {
   for (const prefix of ['', '夜']) {
     const rows = getItems(
-      layOut(buildSong(prefix + '空、'.repeat(60))),
+      layOutSong(buildSong(prefix + '空、'.repeat(60))),
       'lyric',
     )
 
@@ -259,7 +260,7 @@ test('no row of a Japanese line begins with punctuation', () => {
 
 describe('the QR code', () => {
   test('is on the last page only', () => {
-    const pages = layOut(buildGeneratedSong(50))
+    const pages = layOutSong(buildGeneratedSong(50))
 
     expect(pages.map((page) => getItems([page], 'svg').length)).toEqual([0, 1])
   })
@@ -268,7 +269,7 @@ describe('the QR code', () => {
     ['a short song', buildRisingSun()],
     ['a long song', buildGeneratedSong(65)],
   ])('of %s has modules of at least 0.6 mm', (_name, document) => {
-    const [code] = getItems(layOut(document), 'svg')
+    const [code] = getItems(layOutSong(document), 'svg')
     const moduleCount = Number(/viewBox="0 0 (\d+)/.exec(code.svg)[1])
 
     expect(
@@ -277,7 +278,7 @@ describe('the QR code', () => {
   })
 
   test('gives way to the link and a note when the song exceeds a code', () => {
-    const pages = layOut(buildGeneratedSong(120))
+    const pages = layOutSong(buildGeneratedSong(120))
     const hyperlink = getItems(pages, 'text').find((item) => item.url)
 
     expect(getItems(pages, 'svg')).toEqual([])
@@ -293,5 +294,7 @@ test('title, artist, labels and lyrics stay text in the HTML', () => {
     artist: markup,
   })
 
-  expect(renderHtml(markup, layOut(document), A4)).not.toMatch(/<img|<script/i)
+  expect(renderHtml(markup, layOutSong(document), A4)).not.toMatch(
+    /<img|<script/i,
+  )
 })

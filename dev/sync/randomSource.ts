@@ -1,6 +1,6 @@
 import { createRandom } from '../../test/audio/random'
 
-export interface Chance {
+export interface RandomSource {
   /** Undefined only when `items` is empty. */
   pickItem: <Item>(items: readonly Item[]) => Item
   isTrue: (probability: number) => boolean
@@ -8,7 +8,7 @@ export interface Chance {
   createLabel: () => string
 }
 
-export function createChance(seed: number): Chance {
+export function createRandomSource(seed: number): RandomSource {
   // The multiplier spreads consecutive seeds, whose first numbers would be alike.
   const getRandom = createRandom(((seed * 1_000_003) % 2147483646) + 1)
   let labelCount = 0

@@ -21,8 +21,8 @@ function createPhrase(line: string, lineIndex: number): SpeechPhrase {
   return { text: ` ${line}`, tokens }
 }
 
-/** Hears the same lines in any audio, as many as fit its length. */
-export const cannedSpeechEngine: SpeechEngine = {
+/** Returns the same lines for any audio, as many as fit its length. */
+export const fakeSpeechEngine: SpeechEngine = {
   loadModel: async () => ({
     async transcribe(samples) {
       const lineCount = Math.floor(samples.length / SAMPLE_RATE / PHRASE_SEC)
