@@ -31,7 +31,8 @@ export function ImportReviewScreen({
     batchSave.savedCount > 0 ||
     isSaving
   const hasUnsavedWork =
-    batchSave.isHeld || candidates.some(({ isCorrected }) => isCorrected)
+    batchSave.isBlockedByLimit ||
+    candidates.some(({ isCorrected }) => isCorrected)
   const isGuarded = isSaving || hasUnsavedWork
 
   function requestLeave(): void {
@@ -82,7 +83,9 @@ export function ImportReviewScreen({
         <ConfirmationDialog
           title={t('discard.title')}
           message={t(
-            batchSave.isHeld ? 'discard.heldMessage' : 'discard.message',
+            batchSave.isBlockedByLimit
+              ? 'discard.limitReachedMessage'
+              : 'discard.message',
           )}
           cancelLabel={t('discard.keep')}
           confirmLabel={t('discard.confirm')}

@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { Notice } from '@/components/Notice'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
-import { showError } from '@/components/toast'
+import { useOpenSystemSettings } from '@/features/settings/useOpenSystemSettings'
 import { useScannerCamera } from '@/features/sharing/useScannerCamera'
 import { useSongScan } from '@/features/sharing/useSongScan'
 import { Viewfinder } from '@/features/sharing/Viewfinder'
@@ -21,16 +21,17 @@ import { layout, spacing } from '@/theme/tokens'
 export function ScanScreen(): ReactElement {
   const { t } = useTranslation(['sharing', 'common'])
   const navigation = useAppNavigation()
-  const { appLifecycle, codeScanner } = useServices()
+  const { codeScanner } = useServices()
+  const openSystemSettings = useOpenSystemSettings()
   const camera = useScannerCamera()
   // Going back to the camera would scan the same code again at once.
   const scan = useSongScan((link) =>
     navigation.replace('ReceivedSong', { link }),
   )
 
-  const openSettings = {
+  const settingsAction = {
     label: t('common:openSettings'),
-    onPress: () => void appLifecycle.openSystemSettings().catch(showError),
+    onPress: openSystemSettings,
   }
 
   const bottomBar = (
@@ -40,7 +41,7 @@ export function ScanScreen(): ReactElement {
           icon={TriangleAlert}
           tone="warning"
           message={t(`scan.${scan.problem}`)}
-          action={scan.problem === 'photosDenied' ? openSettings : undefined}
+          action={scan.problem === 'photosDenied' ? settingsAction : undefined}
         />
       )}
       <Button
@@ -62,7 +63,7 @@ export function ScanScreen(): ReactElement {
           title={t('scan.cameraDenied.title')}
           message={t('scan.cameraDenied.message')}
         >
-          <Button {...openSettings} />
+          <Button {...settingsAction} />
         </EmptyState>
       )}
       {camera.status === 'failed' && (

@@ -18,7 +18,7 @@ async function playRecording() {
   return audioOutput
 }
 
-function isSoundOf(samples, symbol) {
+function containsChord(samples, symbol) {
   return synthesizeChord(getChordPitches(symbol), 8000).every(
     (value, index) => value === samples[index],
   )
@@ -109,7 +109,7 @@ test('a chord is previewed over the recording at the recording’s pitch', async
   await pressControl('A major')
   await pressControl('Hear it')
   expect(audioOutput.request.startSec).toBe(4)
-  expect(isSoundOf(audioOutput.samples, 'G')).toBe(true)
+  expect(containsChord(audioOutput.samples, 'G')).toBe(true)
 })
 
 test('without a recording there is no player, and a chord plays alone as it will sound', async () => {
@@ -120,7 +120,7 @@ test('without a recording there is no player, and a chord plays alone as it will
   await pressControl('A flat major')
   await pressControl('Hear it')
   expect(audioOutput.request).toBeNull()
-  expect(isSoundOf(audioOutput.samples, 'Bb')).toBe(true)
+  expect(containsChord(audioOutput.samples, 'Bb')).toBe(true)
 })
 
 test.each([

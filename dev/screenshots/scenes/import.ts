@@ -5,6 +5,7 @@ import {
   createFile,
   getFixturePath,
 } from '../../import/chooseFiles'
+import { pressButton } from '../pressButton'
 import type { Scene } from '../scene'
 
 const SHEET = `Amazing Grace
@@ -36,10 +37,6 @@ The water is [D]wide, I [G]cannot get [D]o'er
 Oh [C]Shenandoah, I [F]long to [C]hear you
 `
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click()
-}
-
 function openImportTab(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Import' }).click()
 }
@@ -53,7 +50,7 @@ export const scenes: Scene[] = [
       await setSwitches(page, { permissions: 'denied' })
       await pressButton(page, 'Camera photo')
       await capture('import-camera-denied')
-      await pressButton(page, 'Cancel')
+      await pressButton(page, 'Not now')
       await pressButton(page, 'Pick image')
       await capture('import-photos-denied')
     },
@@ -119,7 +116,7 @@ export const scenes: Scene[] = [
       await page.getByRole('dialog').waitFor()
       await page.keyboard.press('Escape')
       await page.getByText(/used up your free songs/).waitFor()
-      await capture('import-several-held')
+      await capture('import-several-limit-reached')
     },
   },
   {

@@ -6,6 +6,7 @@ import {
   encodeSampleWav,
   synthesizeSampleAudio,
 } from '../../samples/sampleAudio'
+import { pressButton } from '../pressButton'
 import type { Scene } from '../scene'
 
 declare global {
@@ -21,9 +22,6 @@ const WITH_CONSENT = {
   entitlement: { songsCreated: 18 },
 }
 
-const clickButton = (page: Page, name: string): Promise<void> =>
-  page.getByRole('button', { name, exact: true }).click()
-
 async function openListen(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Listen' }).click()
 }
@@ -36,7 +34,7 @@ async function startListening(page: Page): Promise<void> {
       return { async close() {} }
     }
   })
-  await clickButton(page, 'Start listening')
+  await pressButton(page, 'Start listening')
   await page.getByRole('timer').waitFor()
 }
 
@@ -69,7 +67,7 @@ async function openFile(
   name: string,
   bytes: Uint8Array,
 ): Promise<void> {
-  await clickButton(page, 'Open audio/video file')
+  await pressButton(page, 'Open audio/video file')
   const chooser = page.waitForEvent('filechooser')
   await page.getByRole('button', { name: /^Files/ }).click()
   await (
@@ -106,7 +104,7 @@ async function recordSong(page: Page, durationSec: number): Promise<void> {
   await openListen(page)
   await startListening(page)
   await playAudio(page, durationSec)
-  await clickButton(page, 'Stop listening')
+  await pressButton(page, 'Stop listening')
   await page.getByRole('textbox', { name: 'Title' }).fill('Kitchen idea')
   await page.getByRole('button', { name: /^Save/ }).click()
 }
@@ -121,21 +119,21 @@ export const scenes: Scene[] = [
       await startListening(page)
       await playAudio(page, 4, [0])
       await capture('listen-consent')
-      await clickButton(page, 'Allow')
+      await pressButton(page, 'Allow')
       await capture('listen-no-sound')
       await playAudio(page, 16)
       await capture('listen-chords')
       await playAudio(page, 21.5)
       await page.getByText('sweet').waitFor()
       await capture('listen-lyrics')
-      await clickButton(page, 'Discard recording')
+      await pressButton(page, 'Discard recording')
       await capture('listen-discard')
-      await clickButton(page, 'Keep listening')
+      await pressButton(page, 'Keep listening')
       const lastChunk = page.waitForResponse(/index=9/)
       await playAudio(page, 247)
       await lastChunk
       await capture('listen-last-seconds')
-      await clickButton(page, 'Stop listening')
+      await pressButton(page, 'Stop listening')
       await page.getByRole('textbox', { name: 'Title' }).waitFor()
       await capture('listen-title-prompt')
     },
@@ -145,20 +143,20 @@ export const scenes: Scene[] = [
     setup: { seed: WITH_CONSENT, switches: { permissions: 'denied' } },
     async run(page, capture) {
       await openListen(page)
-      await clickButton(page, 'Start listening')
+      await pressButton(page, 'Start listening')
       await capture('listen-microphone-denied')
-      await clickButton(page, 'Open Settings')
+      await pressButton(page, 'Open Settings')
       await setSwitches(page, { storage: 'full' })
-      await clickButton(page, 'Start listening')
+      await pressButton(page, 'Start listening')
       await capture('listen-storage-full')
-      await clickButton(page, 'OK')
+      await pressButton(page, 'OK')
       await setSwitches(page, { storage: 'available' })
       await startListening(page)
       await playAudio(page, 6, [0])
-      await clickButton(page, 'Stop listening')
+      await pressButton(page, 'Stop listening')
       await page.getByText('No chords heard').waitFor()
       await capture('listen-no-chords')
-      await clickButton(page, 'Discard')
+      await pressButton(page, 'Discard')
       await startListening(page)
       await playAudio(page, 24)
       await page.evaluate(() => window.scriptedMicrophone.onInterruption())
@@ -172,7 +170,7 @@ export const scenes: Scene[] = [
       await playAudio(page, 8)
       await page.waitForTimeout(500)
       await setSwitches(page, { storage: 'full' })
-      await clickButton(page, 'Stop listening')
+      await pressButton(page, 'Stop listening')
       await page.getByText('The song isn’t saved yet').waitFor()
       await capture('listen-save-failed')
     },
@@ -182,17 +180,17 @@ export const scenes: Scene[] = [
     setup: { seed: WITH_CONSENT },
     async run(page, capture) {
       await openListen(page)
-      await clickButton(page, 'Open audio/video file')
+      await pressButton(page, 'Open audio/video file')
       await capture('listen-file-source')
       await page.keyboard.press('Escape')
       await openFile(page, 'Concert.wav', encodeSampleWav(302, 8000))
       await page.getByText('Songs can be up to 5 minutes').waitFor()
       await capture('listen-file-too-long')
-      await clickButton(page, 'OK')
+      await pressButton(page, 'OK')
       await openFile(page, 'Notes.wav', Uint8Array.of(1, 2, 3))
       await page.getByText('This file can’t be read').waitFor()
       await capture('listen-file-unreadable')
-      await clickButton(page, 'OK')
+      await pressButton(page, 'OK')
       await pauseAnalysis(page)
       await openFile(page, 'Rehearsal, Tuesday.wav', encodeSampleWav(300, 8000))
       await page.getByText(/^[4-9]\d%$/).waitFor()
@@ -209,15 +207,15 @@ export const scenes: Scene[] = [
       await recordSong(page, 64)
       await page.getByRole('button', { name: 'Add lyrics' }).waitFor()
       await capture('sheet-lyrics-need-consent')
-      await clickButton(page, 'Add lyrics')
+      await pressButton(page, 'Add lyrics')
       await capture('sheet-lyrics-consent-question')
-      await clickButton(page, 'Allow')
+      await pressButton(page, 'Allow')
       await capture('sheet-lyrics-offline')
       await setSwitches(page, { network: 'wifi', recognizerMode: 'refusal' })
       await page.getByRole('button', { name: 'Try now' }).waitFor()
       await capture('sheet-lyrics-refused')
       await setSwitches(page, { recognizerMode: 'timeout' })
-      await clickButton(page, 'Try now')
+      await pressButton(page, 'Try now')
       await capture('sheet-lyrics-in-progress')
       await setSwitches(page, { recognizerMode: 'normal' })
       await page.reload()
@@ -247,7 +245,7 @@ export const scenes: Scene[] = [
           Promise.reject(new Error('Out of memory'))
       })
       await page.getByRole('tab', { name: 'Settings' }).click()
-      await clickButton(page, 'Download lyrics model')
+      await pressButton(page, 'Download lyrics model')
       await page.getByText('Ready ·').waitFor()
       await recordSong(page, 24)
       await page.getByRole('button', { name: 'Try now' }).waitFor()

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test'
 import { setSwitches } from '../../browser/openApp'
 import { FAKE_MODEL_PATH } from '../../preview/services/speech/fakeModel'
+import { pressButton } from '../pressButton'
 import type { Scene } from '../scene'
 
 const MODEL_ROUTE = `**${FAKE_MODEL_PATH}*`
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click()
-}
 
 async function openSettings(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click()

@@ -6,6 +6,7 @@ import {
   buildGeneratedSong,
   buildRisingSun,
 } from '../../../test/fixtures/links/songs'
+import { pressButton } from '../pressButton'
 import type { Scene } from '../scene'
 
 const risingSun = buildRisingSun()
@@ -15,10 +16,6 @@ const link = encodeSongLink(
   'https://example.com',
 )!
 const newerLink = `earsheet://s#${deflateSync('{"v":2}').toString('base64url')}`
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click()
-}
 
 async function chooseSongAction(
   page: Page,

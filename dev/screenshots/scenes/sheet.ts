@@ -7,6 +7,7 @@ import { setSwitches } from '../../browser/openApp'
 import { buildSong } from '../../samples/buildSong'
 import { buildTimedSong, createRecordingSeed } from '../../samples/recordedSong'
 import type { Seed } from '../../samples/seed'
+import { pressButton } from '../pressButton'
 import type { Scene } from '../scene'
 
 const recordedSeed = createRecordingSeed(
@@ -82,10 +83,6 @@ const longSong = importSong(
     tempo: 96,
   },
 )
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click()
-}
 
 /** A scene that begins on the sheet of the seed's only song. */
 function createScene(name: string, seed: Seed, run: Scene['run']): Scene {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test'
 import { setSwitches } from '../../browser/openApp'
 import { buildSong } from '../../samples/buildSong'
 import { buildSampleLibrary } from '../../samples/sampleLibrary'
+import { pressButton } from '../pressButton'
 import type { Scene } from '../scene'
 
 const CHANGES_URL = /\/changes/
@@ -10,10 +11,6 @@ const CHANGES_URL = /\/changes/
 async function openSyncScreen(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Settings' }).click()
   await page.getByRole('button', { name: /Sync is off/ }).click()
-}
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click()
 }
 
 function waitForStatus(page: Page, name: string): Promise<void> {

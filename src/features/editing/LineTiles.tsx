@@ -54,14 +54,16 @@ export function LineTiles({
     target: ChordTarget,
   ): ReactElement {
     const isSelected = placement.id === getSelectedPlacementId(activity)
-    const moveHere = (): void =>
+    const selectMoveTarget = (): void =>
       isSelected ? editor.endActivity() : editor.selectTarget(target)
     return (
       <Touchable
         key={placement.id}
         aria-label={describePlacement(placement)}
         aria-selected={isSelected}
-        onPress={isMoving ? moveHere : () => editor.openChord(placement.id)}
+        onPress={
+          isMoving ? selectMoveTarget : () => editor.openChord(placement.id)
+        }
         style={styles.target}
       >
         <Text

@@ -63,8 +63,8 @@ async function openSession(document, existingDatabase = null) {
     await waitUntilIdle()
   }
 
-  const getShown = () => session.store.getState().document
-  return { database, session, getShown, loadStored, editElsewhere }
+  const getDisplayedDocument = () => session.store.getState().document
+  return { database, session, getDisplayedDocument, loadStored, editElsewhere }
 }
 
 const replaceChord = (chord, symbol) => (document) =>
@@ -154,13 +154,15 @@ async function checkEditSequences(verifyEdits) {
 
 describe('after any sequence of edits', () => {
   test('the stored song is the one that was shown', () =>
-    checkEditSequences(async (edits, { session, getShown, loadStored }) => {
-      for (const edit of edits) {
-        session.applyEdit(edit)
-        const shown = getShown()
-        expect(await loadStored()).toEqual(shown)
-      }
-    }))
+    checkEditSequences(
+      async (edits, { session, getDisplayedDocument, loadStored }) => {
+        for (const edit of edits) {
+          session.applyEdit(edit)
+          const shown = getDisplayedDocument()
+          expect(await loadStored()).toEqual(shown)
+        }
+      },
+    ))
 
   test('undo restores the stored song', () =>
     checkEditSequences(async (edits, { session, loadStored }, original) => {
@@ -184,13 +186,16 @@ describe('after any sequence of edits', () => {
 
   test('undo among another device’s edits stores the song that it shows', () =>
     checkEditSequences(
-      async (edits, { session, getShown, loadStored, editElsewhere }) => {
+      async (
+        edits,
+        { session, getDisplayedDocument, loadStored, editElsewhere },
+      ) => {
         for (const [position, edit] of edits.entries()) {
           if (position % 2 === 0) session.applyEdit(edit)
           else await editElsewhere(edit)
         }
         edits.forEach(session.undo)
-        const shown = getShown()
+        const shown = getDisplayedDocument()
         expect(await loadStored()).toEqual(shown)
       },
     ))
@@ -309,26 +314,26 @@ describe('when late lyrics have replaced a chord-only line', () => {
 
 test('an edit made while another device’s change is loading keeps both', async () => {
   const song = buildSong('[C]one')
-  const { database, session, getShown } = await openSession(song)
+  const { database, session, getDisplayedDocument } = await openSession(song)
   await database.write(
     (transaction) => updateSong(transaction, song.song.id, { title: 'Synced' }),
     'sync',
   )
   session.applyEdit(replaceChord('C', 'G'))
   await waitUntilIdle()
-  expect([getShown().song.title, formatSheet(getShown())]).toEqual([
-    'Synced',
-    '[G]one',
-  ])
+  expect([
+    getDisplayedDocument().song.title,
+    formatSheet(getDisplayedDocument()),
+  ]).toEqual(['Synced', '[G]one'])
 })
 
 test('reloading keeps the identity of unchanged lines', async () => {
-  const { getShown, editElsewhere } = await openSession(
+  const { getDisplayedDocument, editElsewhere } = await openSession(
     buildSong('[C]one\n[G]two'),
   )
-  const [firstLine] = getShown().lines
+  const [firstLine] = getDisplayedDocument().lines
   await editElsewhere(replaceWord('two', 'too'))
-  expect(getShown().lines[0]).toBe(firstLine)
+  expect(getDisplayedDocument().lines[0]).toBe(firstLine)
 })
 
 test('an edit does not bring back a song that was just deleted', async () => {

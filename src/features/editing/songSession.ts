@@ -123,7 +123,7 @@ export function createSongSession(
   }
 
   /** One operation at a time: taps that arrive during a write are saved together by the next. */
-  async function synchronize(): Promise<void> {
+  async function synchronizeDocument(): Promise<void> {
     if (isSynchronizing) return
     isSynchronizing = true
     while (hasUnsavedChanges() || staleScope) {
@@ -134,7 +134,7 @@ export function createSongSession(
 
   function markStale(includesLines: boolean): void {
     staleScope = includesLines ? 'document' : (staleScope ?? 'song')
-    void synchronize()
+    void synchronizeDocument()
   }
 
   function changeDocument(
@@ -145,7 +145,7 @@ export function createSongSession(
     if (!before) return
     const after = shareUnchanged(before, edit(before))
     store.setState({ document: after, ...getHistory?.({ before, after }) })
-    void synchronize()
+    void synchronizeDocument()
   }
 
   function applyEdit(edit: Edit): void {

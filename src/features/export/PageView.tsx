@@ -30,11 +30,11 @@ export const PRINT_FONTS: Record<PrintFont, string> = {
 }
 
 /** Widths are estimates, so text gets this many points more before it is cut. */
-const TEXT_SLACK = 60
-const SLACK_BEFORE: Record<TextAlignment, number> = {
+const TEXT_WIDTH_MARGIN = 60
+const LEFT_MARGINS: Record<TextAlignment, number> = {
   left: 0,
-  center: TEXT_SLACK / 2,
-  right: TEXT_SLACK,
+  center: TEXT_WIDTH_MARGIN / 2,
+  right: TEXT_WIDTH_MARGIN,
 }
 
 function getBoxStyle({ x, y, width, height }: Box, scale: number): ViewStyle {
@@ -47,11 +47,11 @@ function getBoxStyle({ x, y, width, height }: Box, scale: number): ViewStyle {
   }
 }
 
-function addSlack(box: Box, alignment: TextAlignment): Box {
+function widenTextBox(box: Box, alignment: TextAlignment): Box {
   return {
     ...box,
-    x: box.x - SLACK_BEFORE[alignment],
-    width: box.width + TEXT_SLACK,
+    x: box.x - LEFT_MARGINS[alignment],
+    width: box.width + TEXT_WIDTH_MARGIN,
   }
 }
 
@@ -92,7 +92,7 @@ function LyricRow({
   scale: number
 }): ReactElement {
   const { cells, hasChords, isRightToLeft } = item
-  const box = addSlack(item, isRightToLeft ? 'right' : 'left')
+  const box = widenTextBox(item, isRightToLeft ? 'right' : 'left')
   const chordGap = CHORD_GAP * scale
   const chordStyle = isRightToLeft
     ? { marginLeft: chordGap }
@@ -130,7 +130,7 @@ function ItemView({
 }): ReactElement | null {
   switch (item.type) {
     case 'text': {
-      const box = getBoxStyle(addSlack(item, item.alignment), scale)
+      const box = getBoxStyle(widenTextBox(item, item.alignment), scale)
       return (
         <PrintText
           text={item.text}

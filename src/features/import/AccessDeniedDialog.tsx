@@ -3,8 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Dialog } from '@/components/Dialog'
-import { showError } from '@/components/toast'
-import { useServices } from '@/runtime/hooks'
+import { useOpenSystemSettings } from '@/features/settings/useOpenSystemSettings'
 
 export type DeniedSource = 'camera' | 'photos'
 
@@ -18,13 +17,11 @@ export function AccessDeniedDialog({
   onClose,
 }: AccessDeniedDialogProps): ReactElement {
   const { t } = useTranslation(['import', 'common'])
-  const { appLifecycle } = useServices()
+  const openSystemSettings = useOpenSystemSettings()
 
   function openSettings(): void {
     onClose()
-    appLifecycle
-      .openSystemSettings()
-      .catch((error) => showError(error, t('denied.settingsFailed')))
+    openSystemSettings()
   }
 
   return (
@@ -34,7 +31,7 @@ export function AccessDeniedDialog({
       title={t(`denied.${source}.title`)}
       message={t(`denied.${source}.message`)}
       actions={[
-        { label: t('common:cancel'), variant: 'neutral', onPress: onClose },
+        { label: t('common:notNow'), variant: 'secondary', onPress: onClose },
         { label: t('common:openSettings'), onPress: openSettings },
       ]}
       onClose={onClose}

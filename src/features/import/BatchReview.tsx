@@ -35,7 +35,7 @@ export function BatchReview({
   const failures = useImportState((state) => state.failures)
   const [folderId, setFolderId] = useState<string | null>(null)
   const [openId, setOpenId] = useState<string | null>(null)
-  const { saveSongs, fraction, savedCount, isHeld } = batchSave
+  const { saveSongs, fraction, savedCount, isBlockedByLimit } = batchSave
   const selected = candidates.filter(({ isSelected }) => isSelected)
   const openCandidate = candidates.find(({ id }) => id === openId)
   const canJoin =
@@ -98,11 +98,11 @@ export function BatchReview({
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
-            {isHeld && (
+            {isBlockedByLimit && (
               <Notice
                 icon={Lock}
                 tone="warning"
-                message={t('batch.held', { count: savedCount })}
+                message={t('batch.limitReached', { count: savedCount })}
               />
             )}
             {canJoin && (

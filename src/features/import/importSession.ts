@@ -68,7 +68,7 @@ export interface ImportSession {
 }
 
 /** The part of an item's progress that is reading; the rest is the search for duplicates. */
-const READING_SHARE = 0.7
+const READ_PROGRESS_FRACTION = 0.7
 const DUPLICATE_CHECKS_PER_STEP = 50
 const EMPTY_REVIEW = { progress: null, candidates: [], failures: [] }
 
@@ -114,7 +114,7 @@ export function createImportSession(
     const { source, sheets, original } = await readInput(item, {
       ...context,
       reportProgress: (fraction) =>
-        context.reportProgress(fraction * READING_SHARE),
+        context.reportProgress(fraction * READ_PROGRESS_FRACTION),
     })
     const candidates: Candidate[] = []
     for (const sheet of sheets) {
@@ -140,8 +140,8 @@ export function createImportSession(
       })
       if (candidates.length % DUPLICATE_CHECKS_PER_STEP === 0)
         await context.reportProgress(
-          READING_SHARE +
-            ((1 - READING_SHARE) * candidates.length) / sheets.length,
+          READ_PROGRESS_FRACTION +
+            ((1 - READ_PROGRESS_FRACTION) * candidates.length) / sheets.length,
         )
     }
     return candidates

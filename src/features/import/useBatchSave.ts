@@ -16,7 +16,7 @@ export interface BatchSave {
   /** Over all saves of this import. */
   savedCount: number
   /** The user closed the unlock offer, so some songs wait in the list. */
-  isHeld: boolean
+  isBlockedByLimit: boolean
 }
 
 /** Each saved song leaves the list at once, so trying again never saves one twice. */
@@ -64,6 +64,6 @@ export function useBatchSave(): BatchSave {
         save.variables.candidates.length
       : null,
     savedCount,
-    isHeld: save.data?.isComplete === false,
+    isBlockedByLimit: save.data?.isComplete === false,
   }
 }

@@ -6,8 +6,7 @@ import Timer from 'lucide-react-native/icons/timer'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Dialog, type DialogAction } from '@/components/Dialog'
-import { showError } from '@/components/toast'
-import { useServices } from '@/runtime/hooks'
+import { useOpenSystemSettings } from '@/features/settings/useOpenSystemSettings'
 import type { ListenProblem } from './listenController'
 
 const PROBLEM_ICONS: Record<ListenProblem, LucideIcon> = {
@@ -27,18 +26,14 @@ export function ProblemDialog({
   onClose: () => void
 }): ReactElement {
   const { t } = useTranslation(['listen', 'common'])
-  const { appLifecycle } = useServices()
+  const openSystemSettings = useOpenSystemSettings()
   const permissionActions: DialogAction[] = [
-    { label: t('problems.notNow'), variant: 'secondary', onPress: onClose },
+    { label: t('common:notNow'), variant: 'secondary', onPress: onClose },
     {
       label: t('common:openSettings'),
       onPress: () => {
         onClose()
-        appLifecycle
-          .openSystemSettings()
-          .catch((error) =>
-            showError(error, t('problems.microphoneDenied.message')),
-          )
+        openSystemSettings()
       },
     },
   ]

@@ -49,7 +49,7 @@ async function decodeSong(
 }
 
 /** A video's picture would fill the phone, so only its sound is kept. */
-async function extractSound(
+async function extractAudio(
   services: Services,
   videoPath: string,
   wavPath: string,
@@ -87,7 +87,7 @@ export async function importMedia(
     await fileSystem.moveFile(picked.path, sourcePath)
     checkDuration(await audioDecoder.getDurationSec(sourcePath))
     if (isVideo)
-      await extractSound(services, sourcePath, audioPath, options.signal)
+      await extractAudio(services, sourcePath, audioPath, options.signal)
     const analysis = await analyzeAudio(
       await decodeSong(services, audioPath, CHUNK_SAMPLE_RATE),
       options,

@@ -51,19 +51,20 @@ async function recognizeChunk(
       saveCrashCount(transaction, recordingId, count),
     )
   // Asked at the last moment, because the user may withdraw consent at any time.
-  const canGoOnline = (): boolean => getLyricsPath(runtime, null) === 'online'
+  const canRecognizeOnline = (): boolean =>
+    getLyricsPath(runtime, null) === 'online'
 
   if (onDeviceRecognizer && crashCount < MAX_CRASH_COUNT) {
     await setCrashCount(crashCount + 1)
     try {
       return await onDeviceRecognizer.recognizeChunk(chunk, language)
     } catch (error) {
-      if (!canGoOnline()) throw error
+      if (!canRecognizeOnline()) throw error
     } finally {
       await setCrashCount(0)
     }
   }
-  if (canGoOnline()) {
+  if (canRecognizeOnline()) {
     return createOnlineRecognizer(runtime.services.apiClient).recognizeChunk(
       chunk,
       language,

@@ -24,18 +24,18 @@ let server
 let services
 let paths
 let requestedOffsets
-/** The fault of each coming request, in order. Later requests get `lastingFault`. */
+/** The fault of each coming request, in order. Later requests get `defaultFault`. */
 let faults
-let lastingFault
+let defaultFault
 let stopManager
 
 beforeEach(async () => {
   requestedOffsets = []
   faults = []
-  lastingFault = undefined
+  defaultFault = undefined
   server = createServer((request, response) => {
     requestedOffsets.push(Number(/\d+/.exec(request.headers.range)[0]))
-    const fault = faults.length > 0 ? faults.shift() : lastingFault
+    const fault = faults.length > 0 ? faults.shift() : defaultFault
     if (fault === 'stall') server.emit('stall')
     void serveModel(request, response, MODEL_BYTES, { fault })
   })
@@ -277,7 +277,7 @@ describe('a faulty server', () => {
 
   test('connections that keep dropping fail the download and keep its ranges', async () => {
     faults = [undefined]
-    lastingFault = 'dropConnection'
+    defaultFault = 'dropConnection'
     expect(await downloadToEnd()).toMatchObject({
       status: 'failed',
       reason: 'connection',

@@ -84,7 +84,7 @@ export function OpenSong({
     editor.setEditMode(!isEditMode)
   }
 
-  function hearChord(draft: ChordDraft): void {
+  function playChordPreview(draft: ChordDraft): void {
     const { pitches, timeSec } = getChordPreview(
       document,
       draft,
@@ -159,7 +159,7 @@ export function OpenSong({
           editor={editor}
           instrument={instrument}
           columnWidth={scroll.viewport.width}
-          onHear={hearChord}
+          onHear={playChordPreview}
           onHeightChange={setEditorHeight}
         />
       )}

@@ -67,7 +67,7 @@ export function useAutoscroll(
   )
 
   /** At the end of the song, it starts again from the top. */
-  function start(): void {
+  function startScrolling(): void {
     const isAtEnd = offset.get() >= contentHeight.get() - viewportHeight - 2
     position.set(isAtEnd ? 0 : offset.get())
     setStatus('running')
@@ -75,7 +75,7 @@ export function useAutoscroll(
 
   return {
     status,
-    start,
+    start: startScrolling,
     pause,
     close,
     touchProps: {
@@ -85,7 +85,7 @@ export function useAutoscroll(
         pause()
       },
       // A drag goes to the list instead, and so never ends here.
-      onResponderRelease: () => wasPausedAtTouch.current && start(),
+      onResponderRelease: () => wasPausedAtTouch.current && startScrolling(),
     },
   }
 }

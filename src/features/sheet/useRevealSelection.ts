@@ -40,14 +40,14 @@ export function useRevealSelection(
       viewportRef.current?.measureInWindow((_x, top, _width, height) =>
         mark.current?.measureInWindow(
           (_markX, markTop, _markWidth, markHeight) => {
-            const roomAbove = markTop - top - MARGIN_ABOVE
-            const hiddenBelow =
+            const distanceToTop = markTop - top - MARGIN_ABOVE
+            const bottomOverflow =
               markTop +
               markHeight +
               MARGIN_BELOW -
               (top + height - coveredHeight)
-            if (roomAbove < 0 || hiddenBelow > 0) {
-              scrollBy(Math.min(roomAbove, Math.max(0, hiddenBelow)))
+            if (distanceToTop < 0 || bottomOverflow > 0) {
+              scrollBy(Math.min(distanceToTop, Math.max(0, bottomOverflow)))
             }
           },
         ),

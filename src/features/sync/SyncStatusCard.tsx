@@ -6,6 +6,7 @@ import { Button } from '@/components/Button'
 import { Icon } from '@/components/Icon'
 import { showError } from '@/components/toast'
 import type { SyncStatus } from '@/domain/sync/status'
+import { useOpenSystemSettings } from '@/features/settings/useOpenSystemSettings'
 import { useServices } from '@/runtime/hooks'
 import { radii, spacing } from '@/theme/tokens'
 import { createUseStyles } from '@/theme/useTheme'
@@ -43,7 +44,8 @@ export function SyncStatusCard({
 function StatusAction({ status }: { status: SyncStatus }): ReactElement | null {
   const { t } = useTranslation(['sync', 'common'])
   const engine = useSyncEngine()
-  const { appLifecycle, cloudAccount } = useServices()
+  const { cloudAccount } = useServices()
+  const openSystemSettings = useOpenSystemSettings()
   const [isSigningIn, setIsSigningIn] = useState(false)
 
   function signIn(): void {
@@ -68,10 +70,7 @@ function StatusAction({ status }: { status: SyncStatus }): ReactElement | null {
       )
     case 'noAccount':
       return cloudAccount.provider === 'icloud' ? (
-        <Button
-          label={t('common:openSettings')}
-          onPress={() => void appLifecycle.openSystemSettings()}
-        />
+        <Button label={t('common:openSettings')} onPress={openSystemSettings} />
       ) : (
         <Button
           label={t('actions.chooseAccount')}

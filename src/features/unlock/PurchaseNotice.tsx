@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice'
 import { useAnnouncement } from '@/components/useAnnouncement'
 import type { PurchaseOutcome } from './usePurchase'
 
-const NOTICE_LOOKS = {
+const NOTICE_PROPS = {
   pending: { icon: Clock, tone: 'warning' },
   nothingToRestore: { icon: Info, tone: 'neutral' },
   purchaseFailed: { icon: CircleAlert, tone: 'danger' },
@@ -22,5 +22,5 @@ export function PurchaseNotice({
   const { t } = useTranslation('unlock')
   const message = t(`outcomes.${outcome}`)
   useAnnouncement(message)
-  return <Notice {...NOTICE_LOOKS[outcome]} message={message} />
+  return <Notice {...NOTICE_PROPS[outcome]} message={message} />
 }

@@ -25,7 +25,7 @@ export function UnlockOffer({
 }: {
   onClose: () => void
 }): ReactElement {
-  const { t } = useTranslation('unlock')
+  const { t } = useTranslation(['unlock', 'common'])
   const { billing } = useServices()
   const { isUnlocked, remainingCount } = useSongAllowance()
   const { status, outcome, purchaseUnlock, restoreUnlock } = usePurchase()
@@ -55,7 +55,7 @@ export function UnlockOffer({
           isBusy={status === 'restoring'}
           onPress={restoreUnlock}
         />
-        <Button variant="link" label={t('offer.notNow')} onPress={onClose} />
+        <Button variant="link" label={t('common:notNow')} onPress={onClose} />
       </ButtonRow>
     </>
   )
