@@ -24,7 +24,10 @@ export function createFakeReactNativeFs(rootDirectory) {
       ),
     async read(filePath, length, position, encoding) {
       const bytes = await fs.readFile(filePath)
-      if (position >= bytes.length) throw new Error('Read past the end')
+      if (position >= bytes.length)
+        throw new Error(
+          `position ${position} is past the file's ${bytes.length} bytes`,
+        )
       const end = length === 0 ? undefined : position + length
       return bytes.subarray(position, end).toString(encoding)
     },

@@ -38,7 +38,7 @@ func (g *GoogleIssuer) KeysURL() string {
 	return g.URL + "/keys"
 }
 
-// SignToken returns a token for subject that is valid unless overrides spoil a claim.
+// SignToken returns a token for subject that is valid unless overrides invalidate a claim.
 func (g *GoogleIssuer) SignToken(subject string, overrides map[string]any) string {
 	claims := map[string]any{
 		"iss": "https://accounts.google.com",

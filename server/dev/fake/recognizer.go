@@ -48,7 +48,7 @@ func WithRecognizerMode(next http.Handler) http.Handler {
 	})
 }
 
-// Recognizer hears the same hymn in any sound. Each word has a fixed time in
+// Recognizer returns the same hymn for any audio. Each word has a fixed time in
 // the song, so overlapping chunks agree.
 type Recognizer struct{}
 

@@ -16,7 +16,7 @@ const MaxBatchRecords = 2000
 var pageLimit = PageLimit{RecordCount: MaxBatchRecords, DataBytes: 2 << 20}
 
 var (
-	// ErrStorageFull rejects a record that the account has no room for.
+	// ErrStorageFull rejects a record that would exceed the account's quota.
 	ErrStorageFull = errors.New("account storage quota is exhausted")
 	// ErrStoreUnavailable wraps every failure of the Store.
 	ErrStoreUnavailable = errors.New("database is unavailable")
@@ -135,7 +135,7 @@ func (b *batch) addRecord(index int, record Record) error {
 	return nil
 }
 
-// keepDeletions lets a full account make room. It rejects all other records,
+// keepDeletions lets a full account free quota. It rejects all other records,
 // not just the overflow, so that other devices do not receive half a song.
 func (b *batch) keepDeletions(stored map[Key]Record) (deletions []Record, rejected []Rejection) {
 	for position, record := range b.records {

@@ -16,7 +16,7 @@ import (
 
 const (
 	retryAfterSeconds = "10"
-	// nginx's convention for a client that hung up, which is no fault of the server's.
+	// nginx's convention for a client that disconnected, which is not a server error.
 	statusClientClosedRequest = 499
 )
 

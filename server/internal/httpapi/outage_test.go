@@ -19,7 +19,7 @@ import (
 	"earsheet.app/server/internal/lyrics"
 )
 
-// outage cuts the server off from its own temporary database.
+// outage disconnects the server from its own temporary database.
 type outage struct {
 	t            *testing.T
 	databaseName string
@@ -50,7 +50,7 @@ func (o outage) end() {
 	o.executeSQL("ALTER DATABASE " + o.databaseName + " ALLOW_CONNECTIONS true")
 }
 
-// interruptPush takes the database away while a push is inside its transaction.
+// interruptPush starts an outage while a push is inside its transaction.
 func interruptPush(t *testing.T) (*device, *httptest.ResponseRecorder, outage) {
 	t.Helper()
 	databaseURL := localdb.CreateForTest(t)

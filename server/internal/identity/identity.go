@@ -19,7 +19,7 @@ const (
 const requestTimeout = 10 * time.Second
 
 var (
-	// ErrInvalidToken means that the provider does not vouch for the token.
+	// ErrInvalidToken means that the provider rejected the token.
 	ErrInvalidToken = errors.New("token is invalid or expired")
 	// ErrUnavailable means that the token could not be checked.
 	ErrUnavailable = errors.New("identity provider is unavailable")

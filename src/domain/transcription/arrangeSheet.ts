@@ -91,7 +91,7 @@ function separateStanzas(stanzas: TimedLine[][]): NewLine[] {
   ])
 }
 
-/** A line with no time, such as a section label, stands before the next line that has one. */
+/** A line with no time, such as a section label, sorts before the next line that has one. */
 function getLineTimeSec({ id }: Line, sheetLines: Line[]): number {
   const position = sheetLines.findIndex((line) => line.id === id)
   return (

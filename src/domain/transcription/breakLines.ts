@@ -52,7 +52,7 @@ function getMedianIntervalSec(words: SungWord[]): number {
   return intervalsSec[Math.floor(intervalsSec.length / 2)]
 }
 
-/** What the recognizer's phrasing and spelling say for a break between two words. */
+/** Scores a break between two words by the recognizer's phrasing and spelling. */
 function scoreText(previous: SungWord, word: SungWord): number {
   const isCapitalized =
     /^\p{Lu}/u.test(word.text) && !/^I($|['’])/.test(word.text)

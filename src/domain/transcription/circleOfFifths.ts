@@ -24,7 +24,7 @@ function getPosition(root: PitchClass, isMinor: boolean): number {
   return toPitchClass((root + (isMinor ? 3 : 0)) * 7)
 }
 
-/** A diminished chord has a minor third, so it stands with the minors. */
+/** A diminished chord has a minor third, so it is on the minor ring. */
 export function findChordSector(symbol: string): CircleSector | null {
   const triad = parseChord(simplifySymbol(symbol))
   if (!triad) return null

@@ -9,7 +9,7 @@ interface Anchor {
 }
 
 /**
- * Returns the function that finds where in `words` a chord stands. It gives null
+ * Returns the function that finds a chord's anchor in `words`. It returns null
  * in an instrumental passage. In text without spaces each character counts as a word.
  */
 export function createAnchorFinder(
@@ -29,12 +29,12 @@ export function createAnchorFinder(
     const index = findWordIndex(
       startsSec,
       chordTimeSec,
-      // No instrumental passage can stand inside a word.
+      // No instrumental passage can begin inside a word.
       isInsideWord ? Infinity : barSec,
     )
     if (index === null) return null
     const { word, part } = parts[index]
-    // A change in the pause after a word stands at that word's end.
+    // A change in the pause after a word is anchored at that word's end.
     const isAfterWord = chordTimeSec > word.endSec
     return {
       word,

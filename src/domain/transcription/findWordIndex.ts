@@ -4,7 +4,7 @@ const TOLERANCE_SEC = 0.25
 const MIN_LOOKBACK_SEC = 2
 
 /**
- * The word above which a chord stands: the first at or after the chord within
+ * The index of the word that anchors a chord: the first at or after the chord within
  * 0.25 s, else the previous one. Null when that began more than 2 s (or one
  * bar, if longer) earlier: the chord is then part of an instrumental passage.
  */

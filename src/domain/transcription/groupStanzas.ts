@@ -6,7 +6,7 @@ const STANZA_PAUSE_SEC = 4
 const MAX_FILL_CHORD_COUNT = 2
 const MAX_STANZA_LINE_COUNT = 8
 const MIN_STANZA_LINE_COUNT = 3
-/** In seconds of pause: what it is worth that repeated text, such as a chorus, begins or ends here. */
+/** The score, in seconds of pause, for a break where repeated text such as a chorus begins or ends. */
 const REPEAT_BOUNDARY_BONUS = 1
 const FOUR_LINE_BONUS = 0.3
 
@@ -74,7 +74,7 @@ function splitLongStanza(
   return stanzas
 }
 
-/** An instrumental passage stands alone, unless it is a short fill between two sung lines. */
+/** An instrumental passage is its own stanza, unless it is a short fill between two sung lines. */
 export function groupStanzas(lines: TimedLine[]): TimedLine[][] {
   const isFill = (index: number): boolean =>
     lines[index].placements.length <= MAX_FILL_CHORD_COUNT &&

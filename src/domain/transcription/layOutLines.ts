@@ -11,7 +11,7 @@ export interface TimedPlacement {
   timeSec: number
 }
 
-/** A line that has no place in a sheet yet. */
+/** A line that has no ID or index yet. */
 export type TimedLine = Pick<
   Line,
   'kind' | 'words' | 'placements' | 'barCount'

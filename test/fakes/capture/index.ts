@@ -4,7 +4,7 @@ import { WAV_HEADER_BYTE_COUNT } from '@/domain/audio/wav'
 /** Reads mono 16-bit WAV under any name, and trusts its header as a real decoder does. */
 function parseWav(bytes) {
   if (String.fromCharCode(...bytes.subarray(0, 4)) !== 'RIFF')
-    throw new Error('Not a WAV file')
+    throw new Error('The file has no RIFF header')
   const view = new DataView(bytes.buffer, bytes.byteOffset)
   return {
     sampleRate: view.getUint32(24, true),

@@ -30,7 +30,7 @@ export async function installLyricsModel(services) {
   return services
 }
 
-/** Ranges come from memory, and the engine hears "Oh Shenandoah I long to hear you". */
+/** Ranges come from memory, and the engine returns "Oh Shenandoah I long to hear you". */
 export function createFakeSpeechServices({ fileSystem }) {
   return {
     modelTransfer: {
