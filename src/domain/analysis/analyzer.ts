@@ -7,7 +7,8 @@ import { ANALYSIS_SAMPLE_RATE } from './spectrogram'
 import type { AnalysisResult, Analyzer } from './types'
 
 const FIRST_LIVE_TEMPO_SEC = 6
-const LIVE_TEMPO_INTERVAL_SEC = 3
+/** The estimate covers all audio so far, so it is renewed each time that grows by this ratio. */
+const LIVE_TEMPO_RENEWAL_RATIO = 1.2
 
 function decodeRecording(
   frontEnd: FrontEnd,
@@ -74,7 +75,7 @@ export function createAnalyzer(): Analyzer {
       const chord = liveChords.getChord()
       if (chord && durationSec >= nextLiveTempoSec) {
         liveTempo = Math.round(frontEnd.tempoEstimator.estimateTempo())
-        nextLiveTempoSec = durationSec + LIVE_TEMPO_INTERVAL_SEC
+        nextLiveTempoSec = durationSec * LIVE_TEMPO_RENEWAL_RATIO
       }
       return { chord, key: liveChords.getKey(), tempo: liveTempo }
     },

@@ -3,9 +3,9 @@ import { createZeros } from './model/linear'
 export interface Autocorrelation {
   /** Every value pushed so far, less a moving average. */
   readonly values: number[]
-  push(value: number): void
+  push: (value: number) => void
   /** The correlation at each lag in frames, normalized to 1 at lag 0. */
-  getCoefficients(): number[]
+  getCoefficients: () => number[]
 }
 
 /** Accumulates a signal's autocorrelation as it arrives, so that reading it costs little. */

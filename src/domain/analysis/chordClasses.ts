@@ -82,17 +82,17 @@ export function transposeEvidence(
   evidence: ChordEvidence,
   semitones: number,
 ): ChordEvidence {
-  const rotate = (values: number[]): number[] => {
+  const rotateRoots = (values: number[]): number[] => {
     const split = (-semitones * values.length) / 12
     return [...values.slice(split), ...values.slice(0, split)]
   }
   const { triads, sevenths, basses } = evidence
   return {
     triads: [
-      ...rotate(triads.slice(0, NO_CHORD_CLASS)),
+      ...rotateRoots(triads.slice(0, NO_CHORD_CLASS)),
       triads[NO_CHORD_CLASS],
     ],
-    sevenths: rotate(sevenths),
-    basses: rotate(basses),
+    sevenths: rotateRoots(sevenths),
+    basses: rotateRoots(basses),
   }
 }

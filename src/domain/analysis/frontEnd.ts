@@ -18,8 +18,8 @@ export interface FrameEvidence {
 export interface FrontEnd {
   tempoEstimator: TempoEstimator
   /** Takes samples at ANALYSIS_SAMPLE_RATE. */
-  pushSamples(samples: Float32Array): void
-  finish(): FrameEvidence
+  pushSamples: (samples: Float32Array) => void
+  finish: () => FrameEvidence
 }
 
 /** All per-frame work: features, the chord network and the tempo statistics. */

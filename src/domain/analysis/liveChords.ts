@@ -24,10 +24,10 @@ interface LiveSpan {
 }
 
 export interface LiveChordTracker {
-  push(triadProbabilities: number[]): void
-  getChord(): string | null
-  getKey(): string | null
-  getChords(): DetectedChord[]
+  push: (triadProbabilities: number[]) => void
+  getChord: () => string | null
+  getKey: () => string | null
+  getChords: () => DetectedChord[]
 }
 
 /** Follows the leading state of a forward Viterbi pass. Reports triads only, which change least. */

@@ -5,7 +5,7 @@ export const CHORD_FRAME_RATE = 10
 export const BINS_PER_SEMITONE = 3
 /** Six octaves from A1. */
 export const SEMITONE_COUNT = 72
-export const LOWEST_MIDI_NOTE = 33
+const LOWEST_MIDI_NOTE = 33
 export const PITCH_BIN_COUNT = SEMITONE_COUNT * BINS_PER_SEMITONE
 export const PITCH_WINDOW_SIZE = 2048
 
@@ -24,8 +24,8 @@ interface TriangularFilter {
 
 export interface PitchFeatureExtractor {
   /** Takes samples at ANALYSIS_SAMPLE_RATE. */
-  pushSamples(samples: Float32Array): void
-  getOverallTuningCents(): number
+  pushSamples: (samples: Float32Array) => void
+  getOverallTuningCents: () => number
 }
 
 function createFilterBank(tuningCents: number): TriangularFilter[] {

@@ -4,7 +4,26 @@ import FFT from 'fft.js'
 export const ANALYSIS_SAMPLE_RATE = 8000
 
 export interface Spectrogram {
-  pushSamples(samples: Float32Array): void
+  pushSamples: (samples: Float32Array) => void
+}
+
+function applyWindow(
+  samples: Float32Array,
+  window: number[],
+  output: number[],
+): void {
+  for (let index = 0, count = output.length; index < count; index++) {
+    output[index] = samples[index] * window[index]
+  }
+}
+
+function computeMagnitudes(spectrum: number[], output: number[]): void {
+  const { sqrt } = Math
+  for (let bin = 0, count = output.length; bin < count; bin++) {
+    const real = spectrum[2 * bin]
+    const imaginary = spectrum[2 * bin + 1]
+    output[bin] = sqrt(real * real + imaginary * imaginary)
+  }
 }
 
 /**
@@ -29,18 +48,11 @@ export function createSpectrogram(
   let bufferedCount = windowSize / 2
 
   function emitFrame(): void {
-    const { sqrt } = Math
-    for (let index = 0; index < windowSize; index++) {
-      windowed[index] = buffer[index] * hannWindow[index]
-    }
+    applyWindow(buffer, hannWindow, windowed)
     fft.realTransform(spectrum, windowed)
     // One NaN or infinite sample would otherwise persist in every running average.
     if (!Number.isFinite(spectrum[0])) spectrum.fill(0)
-    for (let bin = 0, binCount = magnitudes.length; bin < binCount; bin++) {
-      const real = spectrum[2 * bin]
-      const imaginary = spectrum[2 * bin + 1]
-      magnitudes[bin] = sqrt(real * real + imaginary * imaginary)
-    }
+    computeMagnitudes(spectrum, magnitudes)
     onFrame(magnitudes)
   }
 

@@ -16,18 +16,18 @@ const CANDIDATE_TEMPOS = Array.from(
 )
 /** Where the evidence fits two octaves equally, listeners tap the one nearer this tempo. */
 const PREFERRED_TEMPO = 118
-const PREFERENCE_WEIGHT = 2
+const PREFERENCE_WEIGHT = 3
 const ONSET_LAGS_IN_BEATS = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1, 1.5, 2, 3, 4]
 const CHANGE_LAGS_IN_BEATS = [1, 1.5, 2, 3, 4, 6, 8]
 
 export interface TempoEstimator {
-  pushOnsets(flux: number[]): void
-  pushChangeProbability(probability: number): void
+  pushOnsets: (flux: number[]) => void
+  pushChangeProbability: (probability: number) => void
   /** The tempo network's input: one row for each candidate tempo. */
-  getFeatures(): number[]
-  estimateTempo(): number
+  getFeatures: () => number[]
+  estimateTempo: () => number
   /** The onset strength of each frame, by register. */
-  getOnsets(): number[][]
+  getOnsets: () => number[][]
 }
 
 function countLags(lagsInBeats: number[], frameRate: number): number {

@@ -1,6 +1,6 @@
 import { CLASS_COUNT, NO_CHORD_CLASS, TRIAD_QUALITIES } from './chordClasses'
 
-/** Log-probability offsets by TRIAD_QUALITIES, which favor plain chords on weak evidence. */
+/** Log-probability offsets by TRIAD_QUALITIES. They favor plain chords; sus2 is rare enough already. */
 const QUALITY_BIASES = [0, 0, -1, -1.5, 0, -1.5]
 /** Limits how much one overconfident frame can count against a chord. */
 const PROBABILITY_FLOOR = 0.002

@@ -1,13 +1,15 @@
 export interface TuningTracker {
   /** Takes one magnitude spectrum and returns the tuning offset to analyze it with, in cents. */
-  update(magnitudes: number[]): number
-  /** The offset of all audio so far from A = 440 Hz, in cents within ±50. */
-  getOverallCents(): number
+  update: (magnitudes: number[]) => number
+  /** The offset of all audio so far from A = 440 Hz, in cents, wrapped to one semitone. */
+  getOverallCents: () => number
 }
 
 const MIN_FREQUENCY_HZ = 130
 const MAX_FREQUENCY_HZ = 2000
-/** The offset may pass ±50 by this much before it wraps, so that a quarter-tone does not flip. */
+/** Guitars in tune read about 8 cents sharp and produced songs about 0, so the range centers between. */
+const CENTER_CENTS = 3
+/** The offset may leave its range by this much before it wraps, so that a quarter-tone does not flip. */
 const WRAP_HYSTERESIS_CENTS = 6
 /** A peak counts when it exceeds the bins at the edges of its main lobe by this ratio. */
 const MIN_PEAK_RATIO = 2
@@ -20,8 +22,10 @@ export function createTuningTracker(binWidthHz: number): TuningTracker {
   let sineSum = 0
   let trackedCents = 0
 
-  const getOverallCents = (): number =>
-    (50 * Math.atan2(sineSum, cosineSum)) / Math.PI
+  function getOverallCents(): number {
+    const cents = (50 * Math.atan2(sineSum, cosineSum)) / Math.PI
+    return cents < CENTER_CENTS - 50 ? cents + 100 : cents
+  }
 
   return {
     getOverallCents,
@@ -48,7 +52,7 @@ export function createTuningTracker(binWidthHz: number): TuningTracker {
       const unwrappedCents =
         cents + 100 * Math.round((trackedCents - cents) / 100)
       trackedCents =
-        Math.abs(unwrappedCents) <= 50 + WRAP_HYSTERESIS_CENTS
+        Math.abs(unwrappedCents - CENTER_CENTS) <= 50 + WRAP_HYSTERESIS_CENTS
           ? unwrappedCents
           : cents
       return trackedCents

@@ -43,16 +43,16 @@ export interface ChordNetworkWeights {
 }
 
 export interface FrameSink {
-  push(frame: number[]): void
+  push: (frame: number[]) => void
   /** Emits the frames that still wait for their lookahead. */
-  flush(): void
+  flush: () => void
 }
 
 export interface ChordNetworkListener {
   /** Called during each push. */
-  onLiveOutput(output: number[]): void
+  onLiveOutput: (output: number[]) => void
   /** Called once per frame, in order, about 2 s later. */
-  onFinalOutput(output: number[]): void
+  onFinalOutput: (output: number[]) => void
 }
 
 function createTemporalLayer(
