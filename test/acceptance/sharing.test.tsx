@@ -54,7 +54,7 @@ describe('sharing', () => {
     const { clipboard } = await openShareSheet(song)
     await pressControl('Copy link')
 
-    await screen.findByText('Link copied')
+    await screen.findByText('Copied')
     expect(await clipboard.getText()).toBe(link)
   })
 

@@ -113,7 +113,7 @@ function LinkButtons({
       <Button
         variant="secondary"
         icon={isCopied ? Check : Copy}
-        label={t(isCopied ? 'share.linkCopied' : 'share.copyLink')}
+        label={t(isCopied ? 'share.copied' : 'share.copyLink')}
         onPress={() => void copyLink()}
       />
       <Button icon={Share} label={t('share.shareLink')} onPress={shareLink} />
