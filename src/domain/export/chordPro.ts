@@ -1,7 +1,7 @@
 import type { Instrument } from '../music/instrument'
 import type { DraftChord, DraftLine, SheetDraft } from '../sheet/draft'
 import { writeChordDefinition } from './chordProDefinitions'
-import { groupByBar } from './groupByBar'
+import { groupByBar } from '../sheet/groupByBar'
 
 /** Tells Earsheet's importer that every line is exactly what it appears to be. */
 const GENERATOR_DIRECTIVE = '{x_earsheet: 1}'

@@ -4,7 +4,7 @@ import type {
   ExportFormat,
   PaperSize,
 } from '@/domain/export/options'
-import { removeLyrics } from '@/domain/export/removeLyrics'
+import { removeLyrics } from '@/domain/sheet/removeLyrics'
 import {
   type ImageLayout,
   layOutImage,

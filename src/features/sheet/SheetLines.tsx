@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react'
 import { View } from 'react-native'
-import { removeLyrics } from '@/domain/export/removeLyrics'
+import { removeLyrics } from '@/domain/sheet/removeLyrics'
 import type { SongDocument } from '@/domain/sheet/model'
 import { mergeTablature } from './mergeTablature'
 import { SheetLine } from './SheetLine'

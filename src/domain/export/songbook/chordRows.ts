@@ -1,5 +1,5 @@
 import type { Line } from '../../sheet/model'
-import { groupByBar, HELD_BAR_SIGN } from '../groupByBar'
+import { groupByBar, HELD_BAR_SIGN } from '../../sheet/groupByBar'
 import type { GetLabel } from './lyricRows'
 import { measureText, wrapText } from './measureText'
 import { type Block, mirrorBlock, type PageItem } from './page'

@@ -13,7 +13,7 @@ import {
   TEXT_STYLES,
 } from './page'
 import { createTextItem, createTextRows } from './textBlocks'
-import { isRightToLeft } from './textDirection'
+import { isRightToLeft } from '../../sheet/textDirection'
 
 const DIAGRAM_WIDTHS = { guitar: 46, ukulele: 46, piano: 76 }
 const DIAGRAM_GAP = 5

@@ -2,7 +2,7 @@ import { getCutOffset } from '../../sheet/cutOffset'
 import type { ChordPlacement, Line, Word } from '../../sheet/model'
 import { measureText, splitWideWord } from './measureText'
 import { type Block, CHORD_GAP, type LyricCell, TEXT_STYLES } from './page'
-import { isRightToLeft } from './textDirection'
+import { isRightToLeft } from '../../sheet/textDirection'
 
 export type GetLabel = (placement: ChordPlacement) => string
 

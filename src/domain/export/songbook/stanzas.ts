@@ -4,7 +4,7 @@ import { createChordRows } from './chordRows'
 import { createLyricRows, type GetLabel } from './lyricRows'
 import { type Block, createSpacer } from './page'
 import { createTablatureStaves, createTextRows } from './textBlocks'
-import { isRightToLeft } from './textDirection'
+import { isRightToLeft } from '../../sheet/textDirection'
 
 const STAFF_GAP = 6
 

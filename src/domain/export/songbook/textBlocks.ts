@@ -6,7 +6,7 @@ import {
   type TextItem,
   type TextStyleName,
 } from './page'
-import { isRightToLeft } from './textDirection'
+import { isRightToLeft } from '../../sheet/textDirection'
 
 const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 }
 

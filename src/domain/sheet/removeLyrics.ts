@@ -1,4 +1,4 @@
-import type { Line, SongDocument } from '../sheet/model'
+import type { Line, SongDocument } from './model'
 
 /** A chord chart: lyric lines keep only their chords, and those without any are removed. */
 export function removeLyrics({ song, lines }: SongDocument): SongDocument {
