@@ -1,6 +1,6 @@
 import { createAnalyzer } from '@/domain/analysis/analyzer'
 
-import { synthesizeProgression } from '../../test/audio/synthesizeProgression'
+import { synthesizeProgression } from '../samples/synthesizeProgression'
 
 const CHORDS = 'G D Em C G D C C Am F C G7 Am F Bb D'.split(' ')
 /** Not a whole number of analysis frames, although the loop is a whole number of blocks. */

@@ -3,7 +3,7 @@ import { convertToInt16 } from '@/domain/audio/pcm'
 import { encodeWav } from '@/domain/audio/wav'
 import { listPlacements } from '@/domain/editing/document'
 import type { Line, Song, SongDocument } from '@/domain/sheet/model'
-import { synthesizeProgression } from '../../test/audio/synthesizeProgression'
+import { synthesizeProgression } from './synthesizeProgression'
 import { buildSong } from './buildSong'
 import type { Seed } from './seed'
 

@@ -1,6 +1,6 @@
 import { convertToInt16 } from '@/domain/audio/pcm'
 import { encodeWav } from '@/domain/audio/wav'
-import { synthesizeProgression } from '../../test/audio/synthesizeProgression'
+import { synthesizeProgression } from './synthesizeProgression'
 
 export const SAMPLE_CHORDS = ['G', 'D', 'Em', 'C']
 

@@ -5,7 +5,7 @@ import { createDisplayedDraft } from '@/domain/sharing/displayedDraft'
 import { decodeSongLink, encodeSongLink } from '@/domain/sharing/songLink'
 import { buildSong } from '../../dev/samples/buildSong'
 import { createFakeServices } from '../fakes/createFakeServices'
-import { buildGeneratedSong } from '../fixtures/links/songs'
+import { buildGeneratedSong } from '../../dev/samples/exportSongs'
 import { pressControl, renderApp, restartApp } from '../support/renderApp'
 
 const song = buildSong('[Am]Hello [F]there', { title: 'Greeting', key: 'Am' })

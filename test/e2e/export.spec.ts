@@ -9,7 +9,10 @@ import { createDisplayedDraft } from '@/domain/sharing/displayedDraft'
 import { decodeSongLink, findPrintedSongLink } from '@/domain/sharing/songLink'
 import { openApp } from '../../dev/browser/openApp'
 import { buildSong } from '../../dev/samples/buildSong'
-import { buildGeneratedSong, buildRisingSun } from '../fixtures/links/songs'
+import {
+  buildGeneratedSong,
+  buildRisingSun,
+} from '../../dev/samples/exportSongs'
 
 const DOTS_PER_POINT = 150 / 72
 

@@ -10,7 +10,10 @@ import {
 import { getLaunchOptions } from '../../dev/browser/chromium'
 import { openApp } from '../../dev/browser/openApp'
 import { DEVICE_SIZES } from '../../dev/preview/deviceSizes'
-import { buildGeneratedSong, buildRisingSun } from '../fixtures/links/songs'
+import {
+  buildGeneratedSong,
+  buildRisingSun,
+} from '../../dev/samples/exportSongs'
 
 /** The whole of the short song. A longer sheet renders its later lines only on scrolling. */
 const COMPARED_LINE_COUNT = 13

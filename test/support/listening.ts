@@ -3,7 +3,7 @@ import { listRecordings } from '@/database/recordings'
 import { loadSongDocument } from '@/database/songs'
 import { createRuntime } from '@/runtime/runtime'
 import { synthesizeSampleAudio } from '../../dev/samples/sampleAudio'
-import { synthesizeProgression } from '../audio/synthesizeProgression'
+import { synthesizeProgression } from '../../dev/samples/synthesizeProgression'
 import { enterText, pressControl } from './renderApp'
 
 const SAMPLE_RATE = 32_000

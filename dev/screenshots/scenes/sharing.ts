@@ -2,10 +2,7 @@ import type { Page } from '@playwright/test'
 import { createDisplayedDraft } from '@/domain/sharing/displayedDraft'
 import { encodeSongLink } from '@/domain/sharing/songLink'
 import { deflateSync } from 'node:zlib'
-import {
-  buildGeneratedSong,
-  buildRisingSun,
-} from '../../../test/fixtures/links/songs'
+import { buildGeneratedSong, buildRisingSun } from '../../samples/exportSongs'
 import { pressButton } from '../pressButton'
 import type { Scene } from '../scene'
 

@@ -2,7 +2,7 @@ import {
   synthesizeNoise,
   synthesizeSpeech,
 } from '../../../test/audio/synthesizeNonMusic'
-import { synthesizeProgression } from '../../../test/audio/synthesizeProgression'
+import { synthesizeProgression } from '../../../dev/samples/synthesizeProgression'
 import { createAnalyzer } from './analyzer'
 
 const SAMPLE_RATE = 16000

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { draftArbitrary } from '../../../test/fixtures/links/draftArbitrary'
-import { buildRisingSun } from '../../../test/fixtures/links/songs'
+import { buildRisingSun } from '../../../dev/samples/exportSongs'
 import { importText } from '../import/importText'
 import { createDisplayedDraft } from '../sharing/displayedDraft'
 import { createPayload } from '../sharing/payload'

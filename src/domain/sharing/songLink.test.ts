@@ -5,7 +5,7 @@ import { draftArbitrary } from '../../../test/fixtures/links/draftArbitrary'
 import {
   buildGeneratedSong,
   buildRisingSun,
-} from '../../../test/fixtures/links/songs'
+} from '../../../dev/samples/exportSongs'
 import goldenCases from '../../../test/fixtures/links/version1.json'
 import { buildSong } from '../../../dev/samples/buildSong'
 import { createSongDocument } from '../sheet/draft'

@@ -1,4 +1,4 @@
-import { buildGeneratedSong } from '../../../../test/fixtures/links/songs'
+import { buildGeneratedSong } from '../../../../dev/samples/exportSongs'
 import { layOutImage, MAX_IMAGE_HEIGHT_PIXELS } from './layOutImage'
 
 function layOutLongSong(lineCount) {

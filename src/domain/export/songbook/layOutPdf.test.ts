@@ -3,7 +3,7 @@ import { draftArbitrary } from '../../../../test/fixtures/links/draftArbitrary'
 import {
   buildGeneratedSong,
   buildRisingSun,
-} from '../../../../test/fixtures/links/songs'
+} from '../../../../dev/samples/exportSongs'
 import { buildSong } from '../../../../dev/samples/buildSong'
 import { createDisplayedDraft } from '../../sharing/displayedDraft'
 import { encodeSongLink } from '../../sharing/songLink'

@@ -1,4 +1,4 @@
-import { createRandom } from './random'
+import { createRandom } from '../../test/audio/random'
 
 export interface ProgressionOptions {
   /** Symbols such as 'G', 'F#m7' or 'C/E'. */
