@@ -1,7 +1,13 @@
 import { legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js'
 import { ImportError } from '../importError'
 
-/** The encodings that both libraries know: jschardet's name, then the WHATWG label. */
+const SPACE = 0x20
+const TAB = 0x09
+
+/**
+ * The allowed encodings: jschardet's name, then the WHATWG label. Windows-1257 and
+ * Mac Roman are left out because they win over Windows-1252 on short Western text.
+ */
 const ENCODING_LABELS: Record<string, string> = {
   'utf-8': 'utf-8',
   'utf-8-sig': 'utf-8',
@@ -14,7 +20,6 @@ const ENCODING_LABELS: Record<string, string> = {
   cp1253: 'windows-1253',
   cp1254: 'windows-1254',
   cp1255: 'windows-1255',
-  cp1257: 'windows-1257',
   cp874: 'windows-874',
   cp932: 'shift_jis',
   cp949: 'euc-kr',
@@ -23,7 +28,6 @@ const ENCODING_LABELS: Record<string, string> = {
   big5hkscs: 'big5',
   'iso8859-2': 'iso-8859-2',
   'koi8-r': 'koi8-r',
-  'mac-roman': 'macintosh',
 }
 
 /** jschardet and pdf.js construct a `TextDecoder` as they load, and Hermes has none. */
@@ -44,9 +48,14 @@ export async function preloadEncodingModel(): Promise<void> {
 export async function decodeText(bytes: Uint8Array): Promise<string> {
   installTextDecoder()
   const { chardet } = await import('jschardet')
-  const { encoding, mimeType } = chardet.detect(bytes, {
+  // jschardet scores byte pairs, and "è" or "à" beside a space has the bytes of a
+  // common Cyrillic word ending. A pair with a tab favors no encoding.
+  const tabbedBytes = bytes.map((byte) => (byte === SPACE ? TAB : byte))
+  const { encoding, mimeType } = chardet.detect(tabbedBytes, {
     includeEncodings: Object.keys(ENCODING_LABELS),
     compatNames: false,
+    // A songbook's first non-ASCII character can lie past the default of 200 kB.
+    maxBytes: Math.max(bytes.length, 1),
   })
   if (encoding === null) {
     throw new ImportError('binary', `Input is not text but ${mimeType}`)
