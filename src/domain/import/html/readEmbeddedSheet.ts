@@ -15,7 +15,14 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Every scalar with its property name, shallowest first, outside arrays of other songs. */
+function hasName(value: unknown): value is { name: string } {
+  return typeof (value as { name?: unknown } | null)?.name === 'string'
+}
+
+/**
+ * Every scalar with its property name, shallowest first, outside arrays of other songs.
+ * An object with a name, such as `artist: { name }`, also counts as that name.
+ */
 function listProperties(json: unknown): [string, string][] {
   const properties: [string, string][] = []
   const queue = [json]
@@ -26,6 +33,7 @@ function listProperties(json: unknown): [string, string][] {
     for (const [name, value] of Object.entries(node)) {
       if (typeof value === 'object') queue.push(value)
       else if (value !== '') properties.push([name, String(value)])
+      if (hasName(value)) properties.push([name, value.name])
     }
   }
   return properties

@@ -195,7 +195,13 @@ function classifyRow(
   ) {
     return [createChords(row, chordRow, true)]
   }
-  if (label && text[0] === '[' && label.rest.trim() === '') {
+  // One word and a colon is a label in any language, unless chords stand over it.
+  const isOneWordLabel = !isBelowChords && /^\S+(?: \d)?[:：]$/.test(text)
+  if (
+    label &&
+    (text[0] === '[' || isOneWordLabel) &&
+    label.rest.trim() === ''
+  ) {
     return [{ kind: 'section', text: label.name }]
   }
   const isHashComment = text[0] === '#' && !isBelowChords

@@ -8,6 +8,8 @@ const MINOR_WORD_PATTERN =
 const MAX_SHORT_TITLE_WORD_COUNT = 6
 const UNLISTED_FIELD_PATTERN = /^[\w -]{1,20}: \S/
 const BYLINE_PATTERN = /^(?:by|de|von|par) (?=[^a-z])(.+)$/i
+/** What follows "by" in "Stand by Me", "Stay by My Side" or "London by Night". */
+const NON_ARTIST_PATTERN = /^(?:(?:Me|You)\b.*|(?:My|Your) \S+|Day|Night)$/
 
 function isTitleCase(text: string): boolean {
   return text
@@ -39,13 +41,20 @@ export function cleanArtist(text: string): string {
   return text.replace(/^by:? /i, '').replace(/^\(([^()]+)\)$/, '$1')
 }
 
+function matchByline(text: string): RegExpExecArray | null {
+  const match = /^(.+) by ([^a-z].*)$/.exec(text)
+  if (!match) return null
+  const [, title, artist] = match
+  // As in "Step by Step".
+  const isWordRepeated = title.split(' ').pop() === artist.split(' ')[0]
+  return isWordRepeated || NON_ARTIST_PATTERN.test(artist) ? null : match
+}
+
 /** Splits "Title by Artist" or "Title - Artist", but not "Stand by Me". */
 export function splitTitle(text: string): SheetMetadata {
   const match =
     /^(["“].+["”]) by (.+)$/.exec(text) ??
-    /^(.+) by (?!(?:Me|You|My|Your|One|Day|Side|Night|Step)\b)([^a-z].*)$/.exec(
-      text,
-    ) ??
+    matchByline(text) ??
     /^(.+?) [-–—] (.+)$/.exec(text)
   return match
     ? { title: cleanTitle(match[1]), artist: cleanTitle(match[2]) }

@@ -6,8 +6,12 @@ const MIN_DASH_COUNT = 4
 const STRING_NAME_PATTERN = /^[A-H][#b]?/
 /** A string's name, a bar line, dashes and the first fret: "D|--5". */
 const STRING_START_PATTERN = /^(?:[A-Ha-h][#b]? {0,2})?[|:]{1,2}-+[(<]?\d/
+/** A string that is not played: "E:------", or more dashes than would hold a chord. */
+const EMPTY_STRING_PATTERN = /^[A-Ha-h][#b]? {0,2}(?::-{4,}:?|-{12,})$/
 /** Beat marks and string ends above or below a staff. */
 const STAFF_MARKS_PATTERN = /^[|v^][\s|v^'.]*$/
+/** Palm muting above or below a staff: "P.M.----|". */
+const PALM_MUTE_PATTERN = /^P\.?M[-.|\s][-.|\sPM]*$/
 /** The count below a staff: "1 & 2 &". */
 const COUNT_PATTERN = /^1(?: +[ea])? *[&+][\s\d&+ea|]*$/
 const FRETS_PATTERN =
@@ -28,7 +32,8 @@ function countMatches(text: string, pattern: RegExp): number {
 
 /** Mostly dashes and frets, unlike "G---- C----", where dashes hold a chord. */
 function isStringRow(text: string): boolean {
-  if (STRING_START_PATTERN.test(text)) return true
+  if (STRING_START_PATTERN.test(text) || EMPTY_STRING_PATTERN.test(text))
+    return true
   if (!/[-–—]{2}|—|\d-\d{1,2}-\d/.test(text)) return false
   const staff = text.replace(STRING_NAME_PATTERN, '')
   const hasFrets = /[-–—|(/\\][\dx]/.test(staff)
@@ -70,6 +75,7 @@ export function isTablature(text: string): boolean {
   return (
     isFingeringRow(text.replace(/\|/g, ' ').trim()) ||
     STAFF_MARKS_PATTERN.test(text) ||
+    PALM_MUTE_PATTERN.test(text) ||
     COUNT_PATTERN.test(text) ||
     STRING_NAMES_PATTERN.test(text) ||
     (text.length > 4 && STRUMMING_PATTERN.test(text) && !/Du|du/.test(text))
