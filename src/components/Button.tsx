@@ -52,7 +52,7 @@ export function Button({
         weight="semibold"
         color={content}
         isCentered
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={isCompact ? layout.maxBarFontScale : 1.6}
         style={styles.label}
       >
         {label}

@@ -52,6 +52,8 @@ const styles = StyleSheet.create({
     minWidth: layout.minTouchTarget,
     maxWidth: 240,
     justifyContent: 'center',
+    // Separates wrapped rows once large text makes a chip as tall as its target.
+    paddingVertical: spacing.xs,
   },
   chip: {
     flexDirection: 'row',

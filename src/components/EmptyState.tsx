@@ -5,6 +5,7 @@ import { layout, spacing } from '@/theme/tokens'
 import { AppText } from './AppText'
 import { IconBadge } from './IconBadge'
 import type { Tone } from './tones'
+import { useIsShortWindow } from './useIsShortWindow'
 
 interface EmptyStateProps {
   title: string
@@ -25,13 +26,17 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps): ReactElement {
+  // In a short window the badge would push the buttons out of view.
+  const isShortWindow = useIsShortWindow()
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
       {illustration}
-      {icon && <IconBadge icon={icon} tone={tone} size={72} />}
+      {icon && !isShortWindow && (
+        <IconBadge icon={icon} tone={tone} size={72} />
+      )}
       <View style={styles.column}>
         <AppText role="heading" variant="title" isCentered>
           {title}

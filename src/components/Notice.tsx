@@ -49,6 +49,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    rowGap: spacing.sm,
+    paddingVertical: spacing.md,
     borderRadius: radii.control,
   },
   message: {
@@ -57,12 +59,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
   },
   text: { flex: 1 },
   action: {
     minHeight: layout.minTouchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
+    // The touch target extends into the notice's padding and adds no height.
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
   },
 })

@@ -10,6 +10,7 @@ import { AppText } from '@/components/AppText'
 import { BottomBar } from '@/components/BottomBar'
 import { Icon } from '@/components/Icon'
 import { Touchable } from '@/components/Touchable'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 import { layout, radii, spacing } from '@/theme/tokens'
 import { createUseStyles } from '@/theme/useTheme'
 import { openTab, TAB_NAMES, type TabName, useAppNavigation } from './routes'
@@ -25,6 +26,7 @@ export function TabBar({ activeTab }: { activeTab: TabName }): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const navigation = useAppNavigation()
+  const isShortWindow = useIsShortWindow()
   return (
     <BottomBar contentStyle={styles.bar}>
       <View role="tablist" style={styles.tabs}>
@@ -37,7 +39,7 @@ export function TabBar({ activeTab }: { activeTab: TabName }): ReactElement {
               role="tab"
               aria-selected={isActive}
               onPress={() => !isActive && openTab(navigation, name)}
-              style={styles.tab}
+              style={isShortWindow ? styles.inlineTab : styles.tab}
             >
               <View
                 style={[styles.indicator, isActive && styles.activeIndicator]}
@@ -45,10 +47,11 @@ export function TabBar({ activeTab }: { activeTab: TabName }): ReactElement {
                 <Icon icon={TAB_ICONS[name]} color={color} size={22} />
               </View>
               <AppText
+                variant="caption"
                 weight={isActive ? 'semibold' : 'medium'}
                 color={color}
                 maxFontSizeMultiplier={layout.maxBarFontScale}
-                style={styles.label}
+                style={!isShortWindow && styles.label}
               >
                 {t(`tabs.${name}`)}
               </AppText>
@@ -64,6 +67,14 @@ const useStyles = createUseStyles((colors) => ({
   bar: { paddingTop: 0, paddingHorizontal: spacing.sm },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: spacing.sm },
+  inlineTab: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: layout.minTouchTarget,
+  },
   indicator: {
     width: 56,
     height: 30,

@@ -93,7 +93,7 @@ export function ImportPasteScreen({
         ) : (
           <ButtonRow>
             <Button
-              variant="neutral"
+              variant="secondary"
               label={t('paste.clear')}
               onPress={() => setText('')}
             />

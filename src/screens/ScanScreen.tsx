@@ -60,6 +60,7 @@ export function ScanScreen(): ReactElement {
       {camera.status === 'denied' && (
         <EmptyState
           icon={CameraOff}
+          tone="warning"
           title={t('scan.cameraDenied.title')}
           message={t('scan.cameraDenied.message')}
         >

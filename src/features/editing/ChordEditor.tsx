@@ -114,7 +114,7 @@ export function ChordEditor({
               <AppText
                 variant="caption"
                 color="textMuted"
-                numberOfLines={1}
+                numberOfLines={2}
                 maxFontSizeMultiplier={layout.maxBarFontScale}
               >
                 {caption.filter(Boolean).join(' · ')}

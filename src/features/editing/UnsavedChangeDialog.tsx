@@ -24,7 +24,7 @@ export function UnsavedChangeDialog({
       actions={[
         {
           label: t('unsaved.discard'),
-          variant: 'secondary',
+          variant: 'dangerSecondary',
           onPress: session.discardFailedChange,
         },
         { label: t('common:tryAgain'), onPress: session.retryFailedChange },

@@ -1,7 +1,6 @@
+import Check from 'lucide-react-native/icons/check'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import Circle from 'lucide-react-native/icons/circle'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -10,7 +9,7 @@ import { Icon } from '@/components/Icon'
 import { Touchable } from '@/components/Touchable'
 import { hasChords } from '@/domain/import/buildSheet'
 import { toTypographicSymbol } from '@/domain/music/pitch'
-import { layout, spacing } from '@/theme/tokens'
+import { layout, radii, spacing } from '@/theme/tokens'
 import { createUseStyles } from '@/theme/useTheme'
 import type { Candidate, Failure } from './importSession'
 import { getInputName } from './readInput'
@@ -61,11 +60,9 @@ export function CandidateRow({
         onPress={onToggle}
         style={styles.leading}
       >
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          color={isSelected ? 'accent' : 'textMuted'}
-          size={24}
-        />
+        <View style={[styles.checkbox, isSelected && styles.checkedCheckbox]}>
+          {isSelected && <Icon icon={Check} color="onAccent" size={16} />}
+        </View>
       </Touchable>
       <Touchable disabled={isDisabled} onPress={onOpen} style={styles.body}>
         <View style={styles.text}>
@@ -112,6 +109,19 @@ export function FailureRow({ failure }: { failure: Failure }): ReactElement {
 const useStyles = createUseStyles((colors) => ({
   row: { flexDirection: 'row' },
   leading: { width: layout.minTouchTarget, justifyContent: 'center' },
+  checkbox: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.textMuted,
+    borderRadius: radii.pill,
+  },
+  checkedCheckbox: {
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
   body: {
     flex: 1,
     flexDirection: 'row',

@@ -39,7 +39,11 @@ export function ReadingState({
           <ActivityIndicator aria-label={title} color={accent} />
         )}
       </View>
-      <Button variant="neutral" label={t('common:cancel')} onPress={onCancel} />
+      <Button
+        variant="secondary"
+        label={t('common:cancel')}
+        onPress={onCancel}
+      />
     </EmptyState>
   )
 }

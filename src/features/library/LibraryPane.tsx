@@ -4,11 +4,12 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus'
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Chip } from '@/components/Chip'
 import { ChipRow } from '@/components/ChipRow'
 import { IconButton } from '@/components/IconButton'
 import { ScreenHeader } from '@/components/ScreenHeader'
+import { useIsShortWindow } from '@/components/useIsShortWindow'
 import type { Folder } from '@/domain/sheet/model'
 import { RecoveredRecordingNotice } from '@/features/listen/RecoveredRecordingNotice'
 import { useAppNavigation } from '@/navigation/routes'
@@ -40,7 +41,7 @@ export function LibraryPane({
     null,
   )
 
-  const isShortWindow = useWindowDimensions().height < layout.shortWindowHeight
+  const isShortWindow = useIsShortWindow()
   const isSearching = query.trim() !== ''
   const folder =
     (!isSearching && folders.find(({ id }) => id === folderId)) || null

@@ -16,7 +16,7 @@ import type { Folder } from '@/domain/sheet/model'
 import { useRuntime } from '@/runtime/hooks'
 import { queryKeys } from '@/runtime/queryClient'
 
-export const LIBRARY_PAGE_SIZE = 50
+const LIBRARY_PAGE_SIZE = 50
 
 const NO_FOLDERS: Folder[] = []
 

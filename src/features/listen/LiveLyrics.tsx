@@ -14,7 +14,7 @@ import { useLiveDisplay } from './ListenProvider'
 const NO_SOUND_SEC = 3
 const PANEL_HEIGHT_FRACTION = 0.165
 const MIN_PANEL_HEIGHT = 88
-const FADE_HEIGHT = 20
+const FADE_HEIGHT = 32
 
 /** The lyric lines so far, or why there are none. Its height is steady, so the circle never jumps. */
 export function LiveLyrics(): ReactElement {

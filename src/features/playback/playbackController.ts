@@ -7,7 +7,7 @@ import {
 } from '@/domain/playback/timeline'
 import type { AudioPlayer } from '@/services/playback/audioPlayer'
 
-export const PLAYBACK_RATES = [1, 0.75, 0.5]
+const PLAYBACK_RATES = [1, 0.75, 0.5]
 
 export interface PlaybackState {
   status: 'closed' | 'loading' | 'playing' | 'paused'

@@ -13,7 +13,7 @@ export const CREDITS = [
   {
     name: 'FluidR3 GM, MuseScore General and TimGM6mb',
     credit:
-      'Soundfonts that rendered the training audio. MIT, MIT and GPL-2.0.',
+      'Soundfonts that rendered the training audio. TimGM6mb is GPL-2.0, and the others are MIT.',
   },
   {
     name: 'Whisper and whisper.cpp',

@@ -78,5 +78,5 @@ export function SheetIntro({
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: spacing.md, paddingBottom: spacing.xs },
+  intro: { gap: spacing.md, paddingBottom: spacing.sm },
 })

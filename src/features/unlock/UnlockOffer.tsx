@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  benefit: { flexDirection: 'row', gap: spacing.md },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   benefitText: { flexShrink: 1 },
 })
