@@ -5,7 +5,7 @@
 import { chromium, type Page } from '@playwright/test'
 import { isDeepStrictEqual } from 'node:util'
 import { importBytes } from '@/domain/import/importBytes'
-import { createRandom } from '../../test/audio/random'
+import { createRandom } from '../samples/random'
 import { getLaunchOptions } from '../browser/chromium'
 import {
   type GeneratedLine,

@@ -8,7 +8,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { importBytes } from '@/domain/import/importBytes'
 import { ImportError } from '@/domain/import/importError'
-import { createRandom } from '../../test/audio/random'
+import { createRandom } from '../samples/random'
 import { assertValidDraft } from './assertValidDraft'
 import { SYNTAX_SAMPLES } from './syntaxSamples'
 

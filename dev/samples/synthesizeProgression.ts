@@ -1,4 +1,4 @@
-import { createRandom } from '../../test/audio/random'
+import { createRandom } from './random'
 
 export interface ProgressionOptions {
   /** Symbols such as 'G', 'F#m7' or 'C/E'. */

@@ -1,4 +1,4 @@
-import { createRandom } from '../../test/audio/random'
+import { createRandom } from '../samples/random'
 
 export interface RandomSource {
   /** Undefined only when `items` is empty. */

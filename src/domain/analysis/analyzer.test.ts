@@ -1,7 +1,7 @@
 import {
   synthesizeNoise,
   synthesizeSpeech,
-} from '../../../test/audio/synthesizeNonMusic'
+} from '../../../dev/samples/synthesizeNonMusic'
 import { synthesizeProgression } from '../../../dev/samples/synthesizeProgression'
 import { createAnalyzer } from './analyzer'
 

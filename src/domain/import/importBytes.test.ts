@@ -7,7 +7,7 @@ import {
 } from '../../../dev/import/generateSheet'
 import { summarizeSheet } from '../../../dev/import/summarizeSheet'
 import { writePdf } from '../../../dev/import/writePdf'
-import { createRandom } from '../../../test/audio/random'
+import { createRandom } from '../../../dev/samples/random'
 import { encodeSongLink } from '../sharing/songLink'
 import { importBytes } from './importBytes'
 import { importText } from './importText'
