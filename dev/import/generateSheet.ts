@@ -22,10 +22,10 @@ export function generateLines(
   random: () => number,
   wordCount = 8,
 ): GeneratedLine[] {
-  const pick = (values: string[]): string =>
+  const pickItem = (values: string[]): string =>
     values[Math.floor(random() * values.length)]
   return Array.from({ length: lineCount }, () => {
-    const words = Array.from({ length: wordCount }, () => pick(WORDS))
+    const words = Array.from({ length: wordCount }, () => pickItem(WORDS))
     words[0] = words[0][0].toUpperCase() + words[0].slice(1)
     const line: GeneratedLine = {
       lyric: words.join(' '),
@@ -39,7 +39,7 @@ export function generateLines(
         start >= freeIndex &&
         (random() < 0.45 || (wordIndex === wordCount - 1 && freeIndex === 0))
       ) {
-        const symbol = pick(SYMBOLS)
+        const symbol = pickItem(SYMBOLS)
         const index = start + (word.length > 6 && random() < 0.3 ? 3 : 0)
         line.chords.push({ symbol, index })
         line.expected.chords.push([wordIndex, symbol])

@@ -37,7 +37,7 @@ export function summarizeSheet({
   }
 }
 
-function listPlacements(lines: SummaryLine[]): string[] {
+function describePlacements(lines: SummaryLine[]): string[] {
   return lines.flatMap(({ words, chords }) =>
     chords.map(
       ([wordIndex, symbol]) =>
@@ -51,10 +51,10 @@ export function countPlacedChords(
   expected: SummaryLine[],
   actual: SummaryLine[],
 ): number {
-  const actualPlacements = listPlacements(actual)
+  const actualPlacements = describePlacements(actual)
   // The longest common subsequence, one row of its table at a time.
   let lengths = new Array<number>(actualPlacements.length + 1).fill(0)
-  for (const placement of listPlacements(expected)) {
+  for (const placement of describePlacements(expected)) {
     const next = [0]
     actualPlacements.forEach((other, index) =>
       next.push(

@@ -14,7 +14,7 @@ export interface RgbaImage {
 // Looking up a global for every pixel is very slow inside Jest's sandbox.
 const { floor, max, min } = Math
 
-export function createBitmap(width: number, height: number): Bitmap {
+function createBitmap(width: number, height: number): Bitmap {
   return { pixels: new Uint8Array(width * height).fill(255), width, height }
 }
 

@@ -13,7 +13,7 @@ import {
   type RgbaImage,
   toGrayscale,
 } from './bitmap'
-import { findSegments, straighten } from './segmentation'
+import { findSegments, deskewBitmap } from './segmentation'
 
 interface TesseractWord extends Box {
   text: string
@@ -175,7 +175,10 @@ export async function recognizeWords(
   worker: Worker,
   image: RgbaImage,
 ): Promise<RecognizedWord[]> {
-  const bitmap = straighten(flattenLighting(toGrayscale(image)), LETTER_HEIGHT)
+  const bitmap = deskewBitmap(
+    flattenLighting(toGrayscale(image)),
+    LETTER_HEIGHT,
+  )
   const words: TesseractWord[] = []
   for (const segment of findSegments(bitmap, MAX_WORD_GAP)) {
     words.push(...(await recognizeSegment(worker, bitmap, segment)))

@@ -72,7 +72,7 @@ function findSkew(letters: Box[], letterHeight: number): number {
 }
 
 /** Rotates and scales the image to level rows with letters `targetHeight` pixels high. */
-export function straighten(bitmap: Bitmap, targetHeight: number): Bitmap {
+export function deskewBitmap(bitmap: Bitmap, targetHeight: number): Bitmap {
   const { letters, letterHeight } = findLetters(bitmap)
   if (letters.length === 0) return bitmap
   const angle = findSkew(letters, letterHeight)
@@ -98,7 +98,7 @@ export function straighten(bitmap: Bitmap, targetHeight: number): Bitmap {
   })
 }
 
-function unite(first: Box, second: Box): Box {
+function mergeBoxes(first: Box, second: Box): Box {
   const left = Math.min(first.left, second.left)
   const top = Math.min(first.top, second.top)
   return {
@@ -127,7 +127,7 @@ export function findSegments(bitmap: Bitmap, maxGap: number): Box[] {
           maxGap * Math.max(letterHeight, 0.75 * letter.height),
     )
     if (index < 0) segments.push(letter)
-    else segments[index] = unite(segments[index], letter)
+    else segments[index] = mergeBoxes(segments[index], letter)
   }
   return segments
 }

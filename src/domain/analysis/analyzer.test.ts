@@ -8,7 +8,7 @@ import { createAnalyzer } from './analyzer'
 const SAMPLE_RATE = 16000
 const CHORDS = ['G', 'D', 'Em', 'C']
 
-function play(options = {}) {
+function synthesizeChords(options = {}) {
   return synthesizeProgression({
     chords: CHORDS,
     secondsPerChord: 2,
@@ -17,7 +17,7 @@ function play(options = {}) {
   })
 }
 
-function listen(
+function analyzeSamples(
   samples: Float32Array,
   sampleRate = SAMPLE_RATE,
   blockSize = 4096,
@@ -34,10 +34,10 @@ function getSymbols(chords: { chord: string }[]) {
 }
 
 function detectSymbols(samples: Float32Array, sampleRate = SAMPLE_RATE) {
-  return getSymbols(listen(samples, sampleRate).finish().chords)
+  return getSymbols(analyzeSamples(samples, sampleRate).finish().chords)
 }
 
-function mix(first: Float32Array, second: Float32Array) {
+function mixSamples(first: Float32Array, second: Float32Array) {
   return first.map((sample, index) => sample + second[index])
 }
 
@@ -45,7 +45,9 @@ describe('final chords', () => {
   it.each([8000, 11025, 16000, 22050, 44100, 48000])(
     'are right at %i Hz',
     (sampleRate) => {
-      expect(detectSymbols(play({ sampleRate }), sampleRate)).toEqual(CHORDS)
+      expect(
+        detectSymbols(synthesizeChords({ sampleRate }), sampleRate),
+      ).toEqual(CHORDS)
     },
   )
 
@@ -58,47 +60,56 @@ describe('final chords', () => {
     ['flats in a flat key', ['Eb', 'Bb', 'Cm', 'Ab']],
     ['sharps in a sharp key', ['E', 'G#m', 'C#m', 'B']],
   ])('include %s', (_, chords) => {
-    expect(detectSymbols(play({ chords }))).toEqual(chords)
+    expect(detectSymbols(synthesizeChords({ chords }))).toEqual(chords)
   })
 
   it.each([-45, -20, 30, 45])(
     'are right %i cents off concert pitch',
     (tuningCents) => {
-      expect(detectSymbols(play({ tuningCents }))).toEqual(CHORDS)
+      expect(detectSymbols(synthesizeChords({ tuningCents }))).toEqual(CHORDS)
     },
   )
 
   it('keep one reference pitch when the tuning crosses a quarter-tone', () => {
-    const analyzer = listen(play({ tuningCents: -60 }))
+    const analyzer = analyzeSamples(synthesizeChords({ tuningCents: -60 }))
     analyzer.pushSamples(
-      play({ tuningCents: -35, durationSec: 24 }),
+      synthesizeChords({ tuningCents: -35, durationSec: 24 }),
       SAMPLE_RATE,
     )
     expect(getSymbols(analyzer.finish().chords).slice(0, 4)).toEqual(CHORDS)
   })
 
   it.each([
-    ['60 dB quieter', () => play().map((sample) => sample / 1000)],
+    ['60 dB quieter', () => synthesizeChords().map((sample) => sample / 1000)],
     [
       'clipped',
-      () => play().map((sample) => Math.max(-1, Math.min(1, 12 * sample))),
+      () =>
+        synthesizeChords().map((sample) =>
+          Math.max(-1, Math.min(1, 12 * sample)),
+        ),
     ],
-    ['under noise', () => mix(play(), synthesizeNoise(8, SAMPLE_RATE))],
-    ['under speech', () => mix(play(), synthesizeSpeech(8, SAMPLE_RATE))],
+    [
+      'under noise',
+      () => mixSamples(synthesizeChords(), synthesizeNoise(8, SAMPLE_RATE)),
+    ],
+    [
+      'under speech',
+      () => mixSamples(synthesizeChords(), synthesizeSpeech(8, SAMPLE_RATE)),
+    ],
     [
       'corrupted by a sample that is not a number',
-      () => play().fill(NaN, 9000, 9001),
+      () => synthesizeChords().fill(NaN, 9000, 9001),
     ],
     [
       'corrupted by an infinite sample',
-      () => play().fill(Infinity, 9000, 9001),
+      () => synthesizeChords().fill(Infinity, 9000, 9001),
     ],
   ])('are right when the audio is %s', (_, createSamples) => {
     expect(detectSymbols(createSamples())).toEqual(CHORDS)
   })
 
   it('begin within 60 ms of each change', () => {
-    const { chords } = listen(play()).finish()
+    const { chords } = analyzeSamples(synthesizeChords()).finish()
     const errorsSec = chords.map((chord, index) =>
       Math.abs(chord.startSec - 2 * index),
     )
@@ -106,26 +117,27 @@ describe('final chords', () => {
   })
 
   it('begin on beats', () => {
-    const { chords, beatTimesSec } = listen(play()).finish()
+    const { chords, beatTimesSec } = analyzeSamples(synthesizeChords()).finish()
     expect(beatTimesSec).toEqual(
       expect.arrayContaining(chords.map((chord) => chord.startSec)),
     )
   })
 
   it('omit a pause', () => {
-    const samples = play({ durationSec: 16 }).fill(
+    const samples = synthesizeChords({ durationSec: 16 }).fill(
       0,
       4 * SAMPLE_RATE,
       12 * SAMPLE_RATE,
     )
-    const { chords } = listen(samples).finish()
+    const { chords } = analyzeSamples(samples).finish()
     expect(
       chords.filter((chord) => chord.endSec > 5 && chord.startSec < 11),
     ).toEqual([])
   })
 
   it('offer other chords as alternatives', () => {
-    const [{ alternatives }] = listen(play()).finish().chords
+    const [{ alternatives }] =
+      analyzeSamples(synthesizeChords()).finish().chords
     expect(alternatives).toHaveLength(4)
     expect(new Set([...alternatives, 'G']).size).toBe(5)
   })
@@ -141,7 +153,7 @@ describe('audio with no music', () => {
     ['rumble', () => synthesizeNoise(10, SAMPLE_RATE, 0.98)],
     ['speech', () => synthesizeSpeech(15, SAMPLE_RATE)],
   ])('gives nothing for %s', (_, createSamples) => {
-    const analyzer = listen(createSamples())
+    const analyzer = analyzeSamples(createSamples())
     expect(analyzer.getLiveChords()).toEqual([])
     expect(analyzer.finish()).toMatchObject({
       chords: [],
@@ -158,22 +170,22 @@ describe('key, tempo and bars', () => {
     ['G', CHORDS],
     ['F#m', ['F#m', 'Bm', 'C#7', 'F#m']],
   ])('finds the key of %s', (key, chords) => {
-    expect(listen(play({ chords })).finish().key).toBe(key)
+    expect(analyzeSamples(synthesizeChords({ chords })).finish().key).toBe(key)
   })
 
   it.each([84, 100, 120, 144])('finds %i beats a minute', (tempo) => {
-    const samples = play({
+    const samples = synthesizeChords({
       secondsPerChord: 240 / tempo,
       strumsPerChord: 4,
       durationSec: 20,
     })
-    expect(listen(samples).finish().tempo).toBe(tempo)
+    expect(analyzeSamples(samples).finish().tempo).toBe(tempo)
   })
 
   it.each([3, 4])('finds bars of %i beats', (beatsPerBar) => {
     const barSec = beatsPerBar / 2
-    const { barTimesSec } = listen(
-      play({ secondsPerChord: barSec, durationSec: 8 * barSec }),
+    const { barTimesSec } = analyzeSamples(
+      synthesizeChords({ secondsPerChord: barSec, durationSec: 8 * barSec }),
     ).finish()
     expect(barTimesSec).toEqual(
       [0, 1, 2, 3, 4, 5, 6, 7].map((bar) => expect.closeTo(bar * barSec, 1)),
@@ -191,39 +203,46 @@ describe('live state', () => {
   })
 
   it('shows a change within 0.6 s', () => {
-    expect(listen(play({ durationSec: 2.6 })).getLiveState().chord).toBe('D')
+    expect(
+      analyzeSamples(synthesizeChords({ durationSec: 2.6 })).getLiveState()
+        .chord,
+    ).toBe('D')
   })
 
   it('lists each change once', () => {
     expect(
-      getSymbols(listen(play({ durationSec: 16 })).getLiveChords()),
+      getSymbols(
+        analyzeSamples(synthesizeChords({ durationSec: 16 })).getLiveChords(),
+      ),
     ).toEqual([...CHORDS, ...CHORDS])
   })
 
   it('has the key and tempo after a few bars', () => {
-    const { key, tempo } = listen(play({ durationSec: 16 })).getLiveState()
+    const { key, tempo } = analyzeSamples(
+      synthesizeChords({ durationSec: 16 }),
+    ).getLiveState()
     expect(key).toBe('G')
     expect(Math.abs((tempo ?? 0) - 120)).toBeLessThanOrEqual(2)
   })
 
   it('clears the chord when the music stops', () => {
-    const samples = play().fill(0, 4 * SAMPLE_RATE)
-    expect(listen(samples).getLiveState().chord).toBeNull()
+    const samples = synthesizeChords().fill(0, 4 * SAMPLE_RATE)
+    expect(analyzeSamples(samples).getLiveState().chord).toBeNull()
   })
 })
 
 describe('the stream', () => {
   it('gives the same result for any block size', () => {
-    const samples = play({ sampleRate: 44100 })
-    expect(listen(samples, 44100, 127).finish()).toEqual(
-      listen(samples, 44100, samples.length).finish(),
+    const samples = synthesizeChords({ sampleRate: 44100 })
+    expect(analyzeSamples(samples, 44100, 127).finish()).toEqual(
+      analyzeSamples(samples, 44100, samples.length).finish(),
     )
   })
 
   it('may change its sample rate', () => {
-    const analyzer = listen(play({ chords: ['G', 'D'] }))
+    const analyzer = analyzeSamples(synthesizeChords({ chords: ['G', 'D'] }))
     analyzer.pushSamples(
-      play({ chords: ['Em', 'C'], sampleRate: 48000 }),
+      synthesizeChords({ chords: ['Em', 'C'], sampleRate: 48000 }),
       48000,
     )
     const { chords, durationSec } = analyzer.finish()

@@ -45,7 +45,7 @@ export function createLiveChordTracker(): LiveChordTracker {
   let frameCount = 0
   let key: string | null = null
 
-  const spell = (triadClass: number): string =>
+  const spellTriad = (triadClass: number): string =>
     formatChord(getTriadChord(triadClass), key)
 
   function showClass(triadClass: number): void {
@@ -60,7 +60,9 @@ export function createLiveChordTracker(): LiveChordTracker {
     spans.push({ triadClass, startFrame, endFrame: frameCount })
     if (spans.length >= MIN_KEY_CHORD_COUNT) {
       key = inferKey(
-        spans.slice(-MAX_KEY_CHORD_COUNT).map((span) => spell(span.triadClass)),
+        spans
+          .slice(-MAX_KEY_CHORD_COUNT)
+          .map((span) => spellTriad(span.triadClass)),
       )
     }
   }
@@ -86,13 +88,14 @@ export function createLiveChordTracker(): LiveChordTracker {
       if (shownClass !== NO_CHORD_CLASS)
         spans[spans.length - 1].endFrame = frameCount
     },
-    getChord: () => (shownClass === NO_CHORD_CLASS ? null : spell(shownClass)),
+    getChord: () =>
+      shownClass === NO_CHORD_CLASS ? null : spellTriad(shownClass),
     getKey: () => key,
     getChords: () =>
       spans.map(({ triadClass, startFrame, endFrame }) => ({
         startSec: startFrame / CHORD_FRAME_RATE,
         endSec: endFrame / CHORD_FRAME_RATE,
-        chord: spell(triadClass),
+        chord: spellTriad(triadClass),
         alternatives: [],
       })),
   }

@@ -49,7 +49,10 @@ function applyKernel(
   return sum
 }
 
-function concatenate(first: Float32Array, second: Float32Array): Float32Array {
+function concatenateBlocks(
+  first: Float32Array,
+  second: Float32Array,
+): Float32Array {
   const joined = new Float32Array(first.length + second.length)
   joined.set(first)
   joined.set(second, first.length)
@@ -67,7 +70,7 @@ function createHalvingResampler(): Resampler {
   return {
     process(samples) {
       const [tap0, tap1, tap3, tap5, tap7, tap9, tap11] = taps
-      const input = concatenate(pending, samples)
+      const input = concatenateBlocks(pending, samples)
       const count = Math.max(0, Math.ceil(input.length / 2) - radius)
       const output = new Float32Array(count)
       for (
@@ -114,7 +117,7 @@ function createPolyphaseResampler(
 
   return {
     process(samples) {
-      const input = concatenate(pending, samples)
+      const input = concatenateBlocks(pending, samples)
       const endPosition = (input.length - tapCount + 1) * unitsPerSample
       const output = new Float32Array(
         Math.max(0, Math.ceil((endPosition - position) / step)),

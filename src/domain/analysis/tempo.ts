@@ -1,5 +1,5 @@
 import { createAutocorrelation } from './autocorrelation'
-import { applyPointwise, applyRelu, dequantize } from './model/linear'
+import { applyPointwise, applyRelu, dequantizeLayer } from './model/linear'
 import { TEMPO_WEIGHTS } from './model/tempoWeights.generated'
 import { ONSET_FRAME_RATE, ONSET_REGISTER_COUNT } from './onsetFeatures'
 import { CHORD_FRAME_RATE } from './pitchFeatures'
@@ -55,7 +55,7 @@ function appendSamples(
  * fractions and multiples of its beat. The chord changes settle half and double tempo.
  */
 export function createTempoEstimator(): TempoEstimator {
-  const [hiddenLayer, outputLayer] = TEMPO_WEIGHTS.map(dequantize)
+  const [hiddenLayer, outputLayer] = TEMPO_WEIGHTS.map(dequantizeLayer)
   const onsets = Array.from({ length: ONSET_REGISTER_COUNT }, () =>
     createAutocorrelation(
       countLags(ONSET_LAGS_IN_BEATS, ONSET_FRAME_RATE),

@@ -11,7 +11,7 @@ import {
   applyPointwise,
   applyRelu,
   createZeros,
-  dequantize,
+  dequantizeLayer,
   type QuantizedLinear,
 } from './linear'
 
@@ -60,7 +60,7 @@ function createTemporalLayer(
   next: FrameSink,
 ): FrameSink {
   const { dilation, lookahead } = weights
-  const linear = dequantize(weights.linear)
+  const linear = dequantizeLayer(weights.linear)
   const length = linear.biases.length
   const padding = createZeros(12 * length)
   const history = new Array<number[]>(2 * dilation).fill(padding)
@@ -95,8 +95,8 @@ function createPitchLayer(
   next: FrameSink,
 ): FrameSink {
   const { decay } = weights
-  const bottleneck = dequantize(weights.bottleneck)
-  const linear = dequantize(weights.linear)
+  const bottleneck = dequantizeLayer(weights.bottleneck)
+  const linear = dequantizeLayer(weights.linear)
   const stride = bottleneck.biases.length
   const length = 12 * stride
   // Two octaves, so that the circular window of every pitch class is contiguous.
@@ -163,7 +163,7 @@ function createHead(
   onOutput: (output: number[]) => void,
   next?: FrameSink,
 ): FrameSink {
-  const linear = dequantize(weights)
+  const linear = dequantizeLayer(weights)
   return {
     push(frame) {
       onOutput(applyPointwise(linear, applyRelu(frame)))
@@ -175,8 +175,8 @@ function createHead(
 
 /** Applies one filter bank to every semitone, then folds the octaves into channels. */
 function createInputLayer(next: FrameSink): FrameSink {
-  const notes = dequantize(CHORD_WEIGHTS.notes)
-  const fold = dequantize(CHORD_WEIGHTS.fold)
+  const notes = dequantizeLayer(CHORD_WEIGHTS.notes)
+  const fold = dequantizeLayer(CHORD_WEIGHTS.fold)
   const channelCount = notes.biases.length
   const padded = createZeros(3 * PITCH_BIN_COUNT)
   const noteTaps = CHORD_WEIGHTS.noteTaps.map(({ offset, length }) => ({

@@ -22,7 +22,7 @@ export function createZeros(length: number): number[] {
   return new Array<number>(length).fill(0)
 }
 
-export function dequantize({
+export function dequantizeLayer({
   scale,
   weights,
   biases,

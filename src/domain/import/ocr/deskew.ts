@@ -5,7 +5,7 @@ export interface UprightWord extends Box {
   text: string
 }
 
-function rotate({ x, y }: Point, angle: number): Point {
+function rotatePoint({ x, y }: Point, angle: number): Point {
   const cosine = Math.cos(angle)
   const sine = Math.sin(angle)
   return { x: x * cosine + y * sine, y: y * cosine - x * sine }
@@ -14,7 +14,7 @@ function rotate({ x, y }: Point, angle: number): Point {
 function rotateWords(words: RecognizedWord[], angle: number): UprightWord[] {
   return words.map(({ text, corners }) => {
     const [topLeft, topRight, bottomRight, bottomLeft] = corners.map((corner) =>
-      rotate(corner, angle),
+      rotatePoint(corner, angle),
     )
     const left = (topLeft.x + bottomLeft.x) / 2
     const top = (topLeft.y + topRight.y) / 2
@@ -82,7 +82,7 @@ function findResidualAngle(words: UprightWord[]): number {
 }
 
 /** Rotates the words so that their rows are horizontal. */
-export function deskew(words: RecognizedWord[]): UprightWord[] {
+export function deskewWords(words: RecognizedWord[]): UprightWord[] {
   const boxAngle = getBoxAngle(words)
   return rotateWords(
     words,

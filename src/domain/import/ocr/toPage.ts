@@ -1,7 +1,7 @@
 import { type Fragment, getMedian, type Page } from '../layout/fragment'
 import { assertWithinLimit } from '../limits'
 import { correctChords } from './correctChords'
-import { deskew, type UprightWord } from './deskew'
+import { deskewWords, type UprightWord } from './deskew'
 import type { RecognizedWord } from './recognizedWord'
 
 /** Heights in font sizes, typical of text faces. */
@@ -45,7 +45,9 @@ function toFragment(word: UprightWord, bodyFontSize: number): Fragment {
 /** Straightens the words of one image and repairs misread chords. */
 export function toPage(recognizedWords: RecognizedWord[]): Page {
   assertWithinLimit(recognizedWords.length, 'pageFragmentCount')
-  const words = deskew(recognizedWords.filter(({ text }) => text.trim() !== ''))
+  const words = deskewWords(
+    recognizedWords.filter(({ text }) => text.trim() !== ''),
+  )
   const bodyFontSize = getMedian(words.map(estimateFontSize))
   return {
     fragments: correctChords(

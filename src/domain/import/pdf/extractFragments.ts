@@ -42,7 +42,7 @@ function readGlyphText({ unicode }: Glyph): string {
     .replace(UNPRINTED_PATTERN, '')
 }
 
-function multiply(outer: Matrix, inner: ArrayLike<number>): Matrix {
+function multiplyMatrices(outer: Matrix, inner: ArrayLike<number>): Matrix {
   const [a, b, c, d, e, f] = outer
   return [
     a * inner[0] + c * inner[1],
@@ -54,8 +54,8 @@ function multiply(outer: Matrix, inner: ArrayLike<number>): Matrix {
   ]
 }
 
-function translate(matrix: Matrix, x: number, y: number): Matrix {
-  return multiply(matrix, [1, 0, 0, 1, x, y])
+function translateMatrix(matrix: Matrix, x: number, y: number): Matrix {
+  return multiplyMatrices(matrix, [1, 0, 0, 1, x, y])
 }
 
 /**
@@ -107,7 +107,7 @@ export function extractFragments(
   }
 
   function showText(glyphs: (Glyph | number)[]): void {
-    const [scaleX, skewY, , scaleY, x, y] = multiply(
+    const [scaleX, skewY, , scaleY, x, y] = multiplyMatrices(
       state.transform,
       lineMatrix,
     )
@@ -150,7 +150,7 @@ export function extractFragments(
         break
       case 'paintFormXObjectBegin':
         savedStates.push({ ...state })
-        state.transform = multiply(
+        state.transform = multiplyMatrices(
           state.transform,
           (operands[0] as Matrix | null) ?? IDENTITY,
         )
@@ -160,7 +160,7 @@ export function extractFragments(
         state = savedStates.pop() ?? state
         break
       case 'transform':
-        state.transform = multiply(state.transform, operands as Matrix)
+        state.transform = multiplyMatrices(state.transform, operands as Matrix)
         break
       case 'beginText':
         startLine(IDENTITY)
@@ -170,13 +170,13 @@ export function extractFragments(
         break
       case 'setLeadingMoveText':
         state.leading = -second
-        startLine(translate(lineMatrix, first, second))
+        startLine(translateMatrix(lineMatrix, first, second))
         break
       case 'moveText':
-        startLine(translate(lineMatrix, first, second))
+        startLine(translateMatrix(lineMatrix, first, second))
         break
       case 'nextLine':
-        startLine(translate(lineMatrix, 0, -state.leading))
+        startLine(translateMatrix(lineMatrix, 0, -state.leading))
         break
       case 'setLeading':
         state.leading = first

@@ -47,7 +47,7 @@ function createSongState(): SongState {
   }
 }
 
-function capitalize(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }
 
@@ -82,7 +82,8 @@ function openEnvironment(song: SongState, directive: Directive): void {
     environment === 'bridge' ||
     environment === 'intro' ||
     environment === 'outro'
-  const label = readLabel(directive) || (isNamed ? capitalize(environment) : '')
+  const label =
+    readLabel(directive) || (isNamed ? capitalizeText(environment) : '')
   const isLabeledAbove =
     song.rows[song.rows.length - 1]?.kind === 'section' && !readLabel(directive)
   if (label && !isLabeledAbove) song.rows.push({ kind: 'section', text: label })
@@ -156,7 +157,7 @@ function applyDirective(song: SongState, directive: Directive): void {
   } else {
     addRow(song, {
       kind: 'comment',
-      text: value ? `${capitalize(name)}: ${value}` : `{${name}}`,
+      text: value ? `${capitalizeText(name)}: ${value}` : `{${name}}`,
     })
   }
 }
