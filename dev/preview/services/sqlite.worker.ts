@@ -7,7 +7,10 @@ import { createWasmConnection } from '../../sqlite/wasmConnection'
 async function openPersistentConnection(): Promise<SqlConnection> {
   const sqlite = await initializeSqlite()
   const pool = await sqlite.installOpfsSAHPoolVfs({})
-  return createWasmConnection(new pool.OpfsSAHPoolDb('/earsheet.sqlite'))
+  const database = new pool.OpfsSAHPoolDb('/earsheet.sqlite')
+  // A browser's flush is slow, and the journal already covers a closed tab.
+  database.exec('PRAGMA synchronous = OFF')
+  return createWasmConnection(database)
 }
 
 const connectionReady = openPersistentConnection()
