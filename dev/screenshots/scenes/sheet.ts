@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test'
 import { importText } from '@/domain/import/importText'
 import { createSongDocument } from '@/domain/sheet/draft'
 import type { Song, SongDocument } from '@/domain/sheet/model'
