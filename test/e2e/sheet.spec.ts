@@ -100,6 +100,19 @@ test('a chord takes a tap anywhere in a 44-point square', async ({ page }) => {
   expect(missedCorners).toEqual([])
 })
 
+test('a chord’s target does not cover a chord inside the next word', async ({
+  page,
+}) => {
+  await openSheet(page, { songs: [buildSong('[F]I [G]a[C]long')] })
+  const isUncovered = await getButton(page, 'G major')
+    .last()
+    .evaluate((button) => {
+      const { left, top } = button.getBoundingClientRect()
+      return button.contains(document.elementFromPoint(left + 6, top + 22))
+    })
+  expect(isUncovered).toBe(true)
+})
+
 test('the mark follows the real recording', async ({ page }) => {
   await openSheet(page, createRecordingSeed(longSong))
   await getButton(page, 'Play recording').click()

@@ -1,8 +1,6 @@
 import { fonts, layout, radii, spacing, typography } from '@/theme/tokens'
 import { createUseStyles } from '@/theme/useTheme'
 
-export type TileStyles = ReturnType<typeof useTileStyles>
-
 const TILE_RADIUS = 9
 const TILE_INSET = 2
 /** A line's card reaches into the gutter, so that its words stay where they were. */

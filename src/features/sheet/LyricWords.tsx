@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Text, View, type ViewStyle } from 'react-native'
+import { Text, View } from 'react-native'
 import type { ChordPlacement, Line } from '@/domain/sheet/model'
 import { type LyricUnit, splitIntoUnits } from './lyricUnits'
 import type { SheetAppearance } from './useSheetAppearance'
@@ -23,7 +23,11 @@ export function LyricWords({
   renderChord,
   onPressWord,
 }: LyricWordsProps): ReactElement {
-  const rowStyle = [styles.row, isReversed && styles.reversedRow]
+  const rowStyle = [
+    styles.row,
+    styles.chordRow,
+    isReversed && styles.reversedRow,
+  ]
   const units = splitIntoUnits(line)
 
   function renderText(unit: LyricUnit, position: number): ReactElement {
@@ -45,14 +49,11 @@ export function LyricWords({
   }
 
   /** A lone child needs no row, which spares a sheet hundreds of views. */
-  function renderRow(
-    children: ReactElement[],
-    style?: ViewStyle,
-  ): ReactElement {
+  function renderRow(children: ReactElement[]): ReactElement {
     return children.length === 1 ? (
       children[0]
     ) : (
-      <View key={children[0].key} style={[rowStyle, style]}>
+      <View key={children[0].key} style={rowStyle}>
         {children}
       </View>
     )
@@ -67,7 +68,7 @@ export function LyricWords({
         key={text.key}
         style={[styles.segment, isReversed && styles.reversedSegment]}
       >
-        {renderRow(placements.map(renderChord), styles.chordStack)}
+        {renderRow(placements.map(renderChord))}
         {text}
       </View>
     )

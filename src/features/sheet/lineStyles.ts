@@ -63,6 +63,8 @@ export function createLineStyles(colors: Colors, textSize: number) {
     },
     reversedRow: { flexDirection: 'row-reverse' },
     segment: {
+      // Lifts the chord's target above the next word.
+      zIndex: 1,
       maxWidth: '100%',
       alignItems: 'flex-start',
     },
@@ -100,7 +102,8 @@ export function createLineStyles(colors: Colors, textSize: number) {
       paddingLeft: CHORD_TARGET_OVERHANG,
       marginLeft: -CHORD_TARGET_OVERHANG,
     },
-    chordStack: { zIndex: 1 },
+    /** Level with `segment`, so that the previous chord's target stays beneath. */
+    chordRow: { zIndex: 1 },
     chordRun: { columnGap: spacing.xl * scale, rowGap: spacing.sm },
     bars: { alignItems: 'stretch', rowGap: spacing.sm },
     bar: {
