@@ -63,6 +63,26 @@ test('a chord after the last word stands level with the other chords', async ({
   expect(await getChordTop('D major')).toBe(await getChordTop('C major'))
 })
 
+test('four crowded bars stand as two rows of two', async ({ page }) => {
+  const song = buildSong('[Bm] [Dmaj7] [Bm] [Dmaj7] [Bm] [Dmaj7] [Bm] [Dmaj7]')
+  song.lines[0].placements.forEach((placement, position) => {
+    placement.barIndex = Math.floor(position / 2)
+  })
+  await openSheet(page, { songs: [song] })
+  const barStarts = await page
+    .getByRole('group')
+    .getByText('Bm', { exact: true })
+    .evaluateAll((chords) =>
+      chords.map((chord) => chord.getBoundingClientRect().left),
+    )
+  expect(barStarts).toEqual([
+    barStarts[0],
+    barStarts[1],
+    barStarts[0],
+    barStarts[1],
+  ])
+})
+
 test('a wrapped row is indented, and the next line is not', async ({
   page,
 }) => {

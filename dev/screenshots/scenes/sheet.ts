@@ -157,7 +157,10 @@ export const scenes: Scene[] = [
       .getByRole('button', { name: 'D major', exact: true })
       .nth(2)
       .click()
-    await pressButton(page, 'Dm')
+    // A real click would scroll the suggestions while the editor is still opening.
+    await page
+      .getByRole('button', { name: 'Dm', exact: true })
+      .dispatchEvent('click')
     await capture('sheet-chord-editor')
     await pressButton(page, 'Move')
     await capture('sheet-moving-chord')

@@ -28,6 +28,9 @@ interface SheetLineProps {
   shortcuts?: LineShortcuts
 }
 
+/** The characters that fit a quarter of a phone's width. */
+const MAX_NARROW_BAR_LENGTH = 5
+
 /** One line as a musician reads it. */
 export const SheetLine = memo(function SheetLine({
   line,
@@ -44,6 +47,12 @@ export const SheetLine = memo(function SheetLine({
   const isReversed = isRightToLeft(getLyricText(line))
   const bars =
     line.kind === 'chords' ? groupByBar(line.placements, line.barCount) : null
+  // Two bars a row keep the bar lines aligned, where four would wrap as three and one.
+  const hasWideBars = bars?.some(
+    (bar) =>
+      bar.map((placement) => formatChord(placement).label).join(' ').length >
+      MAX_NARROW_BAR_LENGTH,
+  )
 
   function renderChord(placement: ChordPlacement): ReactElement {
     const isMarked = placement.id === markedPlacementId
@@ -77,7 +86,10 @@ export const SheetLine = memo(function SheetLine({
 
   function renderBar(bar: ChordPlacement[], barIndex: number): ReactElement {
     return (
-      <View key={barIndex} style={[styles.row, styles.bar]}>
+      <View
+        key={barIndex}
+        style={[styles.row, styles.bar, hasWideBars && styles.wideBar]}
+      >
         {bar.map(renderChord)}
         {bar.length === 0 && (
           <Text style={styles.heldBar}>{HELD_BAR_SIGN}</Text>

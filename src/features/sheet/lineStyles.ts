@@ -114,6 +114,7 @@ export function createLineStyles(colors: Colors, textSize: number) {
       borderLeftWidth: 1,
       borderLeftColor: colors.controlTrack,
     },
+    wideBar: { minWidth: '50%' },
     heldBar: {
       ...chordType,
       fontFamily: fonts.regular,
