@@ -140,9 +140,9 @@ def add_parts(
         if part == "singing" and random.random() < 0.5:
             audio = effects.add_reverb(audio, random.uniform(-14, -2), random)
         if part == "bass" and random.random() < 0.25:
-            audio = effects.distort(audio, random.uniform(0.5, 3))
+            audio = effects.apply_distortion(audio, random.uniform(0.5, 3))
         if part in ("bass", "drums"):
-            audio = effects.equalize(audio, 5, random)
+            audio = effects.apply_equalizer(audio, 5, random)
         mix += set_level(audio, random.uniform(*level_ranges_db[part]))
     return mix
 
@@ -164,10 +164,10 @@ def create_synthetic_clip(sources: Sources, random: Random) -> Clip:
         is_overdriven = family == "distorted" and random.random() < 0.6
         track = Track(sources.bank_directory, "guitar" if is_overdriven else family, sample_count, random)
         arrangement.play_accompaniment(track, score, family, "bass" in parts, random)
-        audio = effects.distort(track.audio, random.uniform(1, 10)) if is_overdriven else track.audio
+        audio = effects.apply_distortion(track.audio, random.uniform(1, 10)) if is_overdriven else track.audio
         if random.random() < 0.2:
             audio = effects.add_chorus(audio, random)
-        audio = effects.equalize(audio, 4, random)
+        audio = effects.apply_equalizer(audio, 4, random)
         accompaniment += set_level(effects.vary_level(audio, 3, random), random.uniform(-8, 0))
     return Clip(add_parts(sources, score, accompaniment, parts, random), score)
 
@@ -205,7 +205,7 @@ def create_guitarset_clip(sources: Sources, entry: dict[str, Any], random: Rando
     parts = choose_parts({"bass": band_probability, "drums": band_probability, "singing": 0.3}, random)
     audio = resample_poly(audio, SAMPLE_RATE, sample_rate)
     if random.random() < 0.08:
-        audio = effects.distort(audio, random.uniform(1, 6))
+        audio = effects.apply_distortion(audio, random.uniform(1, 6))
     performed_chords = read_beat_chords(sources.data_directory / entry["performedLabels"], midpoints)
     return Clip(add_parts(sources, score, audio, parts, random), score, performed_chords)
 

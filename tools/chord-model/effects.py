@@ -15,7 +15,7 @@ def change_speed(audio: Audio, ratio: float) -> tuple[Audio, float]:
     return resample_poly(audio, fraction.denominator, fraction.numerator), float(fraction)
 
 
-def equalize(
+def apply_equalizer(
     audio: Audio, spread_db: float, random: Random, band_hz: tuple[float, float] = (1, 1e5)
 ) -> Audio:
     """Apply a smooth random response and a band-pass."""
@@ -36,7 +36,7 @@ def add_reverb(audio: Audio, wet_db: float, random: Random) -> Audio:
     return oaconvolve(audio, response.astype(np.float32))[: len(audio)]
 
 
-def distort(audio: Audio, drive: float) -> Audio:
+def apply_distortion(audio: Audio, drive: float) -> Audio:
     oversampled = resample_poly(set_level(audio), 2, 1)
     return resample_poly(np.tanh(drive * oversampled + 0.2) - np.float32(np.tanh(0.2)), 1, 2)
 
@@ -77,7 +77,7 @@ def simulate_capture(audio: Audio, random: Random) -> Audio:
         audio = set_level(audio) + set_level(create_noise(len(audio), random), -random.uniform(7, 40))
     low_hz = sample_log_uniform(random, 70, 400) if random.random() < 0.5 else 20
     high_hz = random.uniform(1200, 4000) if random.random() < 0.25 else 1e5
-    audio = equalize(audio, random.uniform(0, 5), random, (low_hz, high_hz))
+    audio = apply_equalizer(audio, random.uniform(0, 5), random, (low_hz, high_hz))
     if random.random() < 0.12:
         audio = np.clip(set_level(audio) * np.float32(random.uniform(0.4, 1.5)), -1, 1)
     return audio * np.float32(sample_log_uniform(random, 0.02, 0.99) / (np.abs(audio).max() + 1e-9))
