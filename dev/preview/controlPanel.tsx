@@ -88,7 +88,8 @@ function ControlPanel(): ReactElement {
         <button onClick={shareText}>Share text into the app</button>
         <button onClick={restartApp}>Restart the app</button>
         <small>
-          Escape is Android’s back button. The theme follows your system.
+          Escape is Android’s back button. The theme follows your system. A
+          browser profile is one device, so keep one tab open in each.
         </small>
       </aside>
     </>
