@@ -9,6 +9,7 @@ import { MAX_TITLE_LENGTH, type SongSource } from '@/domain/sheet/model'
 import type { Runtime } from '@/runtime/runtime'
 import { generateId } from '@/services/generateId'
 import { isStorageFullError } from '@/services/storageFull'
+import { yieldToEventLoop } from '@/services/yieldToEventLoop'
 import {
   getInputName,
   type ImportItem,
@@ -71,10 +72,6 @@ export interface ImportSession {
 const READ_PROGRESS_FRACTION = 0.7
 const DUPLICATE_CHECKS_PER_STEP = 50
 const EMPTY_REVIEW = { progress: null, candidates: [], failures: [] }
-
-function waitForRedraw(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0))
-}
 
 function getFailureCode(error: unknown): Failure['code'] {
   if (error instanceof ImportError) return error.code
@@ -165,7 +162,7 @@ export function createImportSession(
             store.setState({
               progress: { name, index, count: items.length, fraction },
             })
-          await waitForRedraw()
+          await yieldToEventLoop()
           if (signal.aborted) throw new Error('The import was cancelled')
         },
       }

@@ -2,6 +2,7 @@ import { createAnalyzer } from '@/domain/analysis/analyzer'
 import type { AnalysisResult } from '@/domain/analysis/types'
 import type { SampleSource } from '@/domain/audio/pcm'
 import { CHUNK_SAMPLE_RATE } from '@/domain/lyrics/recognizer'
+import { yieldToEventLoop } from '@/services/yieldToEventLoop'
 
 export interface WorkOptions {
   signal: AbortSignal
@@ -30,7 +31,7 @@ export async function forEachBlock(
     )
     if (Date.now() - sliceStartMs < TIME_SLICE_MS) continue
     onProgress?.(startIndex / audio.sampleCount)
-    await new Promise<void>((resolve) => setTimeout(resolve, 0))
+    await yieldToEventLoop()
     sliceStartMs = Date.now()
   }
 }
