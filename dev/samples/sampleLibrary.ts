@@ -2,6 +2,24 @@ import { subDays } from 'date-fns/subDays'
 import { buildSong } from './buildSong'
 import type { Seed } from './seed'
 
+export const RISING_SUN_TEXT = `# Intro
+  [Am] [C] [D] [F]
+  # Verse 1
+  There [Am]is a [C]house in [D]New [F]Orleans
+  They [Am]call the [C]Rising [E]Sun
+  And it’s [Am]been the [C]ruin of [D]many a poor [F]boy
+  And [Am]God, I [E]know I’m [Am]one
+  # Verse 2
+  My [Am]mother [C]was a [D]tailor
+  She [Am]sewed my [C]new blue [E]jeans
+  My [Am]father [C]was a [D]gambling [F]man
+  [Am]Down in [E]New [Am]Orleans
+  # Verse 3
+  Oh [Am]mother, [C]tell your [D]children
+  Not to [Am]do what [C]I have [E]done
+  [Am]Spend your [C]lives in [D]sin and [F]misery
+  In the [Am]house of the [E]Rising [Am]Sun`
+
 /** Traditional songs, all in the public domain. */
 const SAMPLE_SONGS = [
   {
@@ -13,23 +31,7 @@ const SAMPLE_SONGS = [
       folderId: 'sample-gig',
     },
     ageInDays: 0,
-    text: `# Intro
-      [Am] [C] [D] [F]
-      # Verse 1
-      There [Am]is a [C]house in [D]New [F]Orleans
-      They [Am]call the [C]Rising [E]Sun
-      And it’s [Am]been the [C]ruin of [D]many a poor [F]boy
-      And [Am]God, I [E]know I’m [Am]one
-      # Verse 2
-      My [Am]mother [C]was a [D]tailor
-      She [Am]sewed my [C]new blue [E]jeans
-      My [Am]father [C]was a [D]gambling [F]man
-      [Am]Down in [E]New [Am]Orleans
-      # Verse 3
-      Oh [Am]mother, [C]tell your [D]children
-      Not to [Am]do what [C]I have [E]done
-      [Am]Spend your [C]lives in [D]sin and [F]misery
-      In the [Am]house of the [E]Rising [Am]Sun`,
+    text: RISING_SUN_TEXT,
   },
   {
     song: {

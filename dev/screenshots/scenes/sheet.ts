@@ -5,36 +5,18 @@ import { generateId } from '@/services/generateId'
 import { setSwitches } from '../../browser/openApp'
 import { buildSong } from '../../samples/buildSong'
 import { buildTimedSong, createRecordingSeed } from '../../samples/recordedSong'
+import { RISING_SUN_TEXT } from '../../samples/sampleLibrary'
 import type { Seed } from '../../samples/seed'
 import { pressButton } from '../pressButton'
 import type { Scene } from '../scene'
 
 const recordedSeed = createRecordingSeed(
-  buildTimedSong(
-    `# Intro
-    [Am] [C] [D] [F]
-    # Verse 1
-    There [Am]is a [C]house in [D]New [F]Orleans
-    They [Am]call the [C]Rising [E]Sun
-    And it’s [Am]been the [C]ruin of [D]many a poor [F]boy
-    And [Am]God, I [E]know I’m [Am]one
-    # Verse 2
-    My [Am]mother [C]was a [D]tailor
-    She [Am]sewed my [C]new blue [E]jeans
-    My [Am]father [C]was a [D]gambling [F]man
-    [Am]Down in [E]New [Am]Orleans
-    # Verse 3
-    Oh [Am]mother, [C]tell your [D]children
-    Not to [Am]do what [C]I have [E]done
-    [Am]Spend your [C]lives in [D]sin and [F]misery
-    In the [Am]house of the [E]Rising [Am]Sun`,
-    {
-      title: 'House of the Rising Sun',
-      artist: 'Traditional',
-      key: 'Am',
-      tempo: 120,
-    },
-  ),
+  buildTimedSong(RISING_SUN_TEXT, {
+    title: 'House of the Rising Sun',
+    artist: 'Traditional',
+    key: 'Am',
+    tempo: 120,
+  }),
 )
 
 function importSong(
