@@ -1,87 +1,24 @@
-import { act, render, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { readFileSync } from 'node:fs'
-import { App } from '@/App'
-import { writeLine } from '@/domain/export/chordPro'
-import { importText } from '@/domain/import/importText'
-import { createDisplayedDraft } from '@/domain/sharing/displayedDraft'
-import { encodeSongLink } from '@/domain/sharing/songLink'
-import { loadSongDocument } from '@/database/songs'
 import { writePdf } from '../../dev/import/writePdf'
 import { buildSong } from '../../dev/samples/buildSong'
 import { createFakeServices } from '../fakes/createFakeServices'
 import {
-  enterText,
-  pressControl,
-  renderApp,
-  restartApp,
-} from '../support/renderApp'
+  LINK,
+  loadLibrary,
+  openFiles,
+  openImportTab,
+  pasteText,
+  saveSong,
+} from '../support/importSteps'
+import { enterText, pressControl, restartApp } from '../support/renderApp'
 
 // The first PDF waits for Babel to transform pdf.js.
 jest.setTimeout(180_000)
 
-const ADDRESS = 'https://chords.test/song'
-const PAGE = '<html><h1>Web Song</h1><pre>G    C\nFrom the web</pre></html>'
 const PHOTO = readFileSync('test/fixtures/import/photo-monospace-rotated.jpg')
 const SONGBOOK =
   '{t: One}\n[G]First\n{ns}\n{t: Two}\n[C]Second\n{ns}\n{t: Three}\n[D]Third'
-const LINK = encodeSongLink(
-  importText('{title: Linked}\n[G]Sing')[0].draft,
-  'https://share.test',
-)
-
-/** The saved songs by title, each with its lines in bracket notation. */
-function loadLibrary(services) {
-  // Lists on the screen keep rendering in batches meanwhile.
-  return act(() => readSongs(services))
-}
-
-async function readSongs(services) {
-  const connection = await services.openSqlConnection()
-  const rows = await connection.execute(
-    'SELECT id FROM songs WHERE deleted = 0 ORDER BY title',
-    [],
-  )
-  const documents = await Promise.all(
-    rows.map(({ id }) => loadSongDocument(connection, id)),
-  )
-  return documents.map((document) => ({
-    ...document.song,
-    lines: createDisplayedDraft(document).lines.map(writeLine),
-  }))
-}
-
-async function openImportTab(options) {
-  const services = await renderApp(options)
-  await pressControl('Import', 'tab')
-  return services
-}
-
-async function pasteText(text, options) {
-  const services = await openImportTab(options)
-  await pressControl('Paste')
-  await enterText('Chords and lyrics', text)
-  await pressControl('Preview')
-  return services
-}
-
-async function openFiles(
-  contentByName,
-  { source = 'Open file', ...options } = {},
-) {
-  const services = await openImportTab(options)
-  await services.sheetPicker.chooseFiles(contentByName)
-  await pressControl(source)
-  return services
-}
-
-async function saveSong() {
-  await pressControl('Save')
-  await pressControl('Save song')
-  await screen.findByRole('button', { name: 'Share' })
-}
-
-const shareItems = (services, items) =>
-  act(async () => services.inbox.sendItems(items))
 
 describe('one sheet', () => {
   test('pasted inline chords stand on their words', async () => {
@@ -322,65 +259,5 @@ describe('the free limit', () => {
     await pressControl('Continue')
     await screen.findByText('3 songs added to your library')
     expect(await loadLibrary(services)).toHaveLength(3)
-  })
-})
-
-describe('sharing into the app', () => {
-  test('a page shared before the app started is previewed', async () => {
-    const services = createFakeServices()
-    services.inbox.sendItems([{ kind: 'html', html: PAGE }])
-    await render(<App services={services} />)
-    expect(await screen.findByText('Web Song')).toBeOnTheScreen()
-  })
-
-  test('an address alone is fetched', async () => {
-    const services = await renderApp()
-    services.pageFetcher.contentByAddress[ADDRESS] = PAGE
-    await shareItems(services, [
-      { kind: 'text', text: `Web Song chords ${ADDRESS}` },
-    ])
-    await saveSong()
-    expect(await loadLibrary(services)).toMatchObject([
-      { source: 'web', lines: ['[G]From [C]the web'] },
-    ])
-  })
-
-  test('an address shared offline is kept for another try', async () => {
-    const services = await renderApp({
-      services: createFakeServices({ connectionType: 'offline' }),
-    })
-    services.pageFetcher.contentByAddress[ADDRESS] = PAGE
-    await shareItems(services, [{ kind: 'text', text: ADDRESS }])
-    await screen.findByText(/paste its text or import a screenshot/)
-    await act(async () => services.device.setConnectionType('wifi'))
-    await pressControl('Try again')
-    expect(await screen.findByText('Web Song')).toBeOnTheScreen()
-  })
-
-  test('a second share joins the review of the first', async () => {
-    const services = await pasteText('[Am]Hello')
-    await screen.findByRole('button', { name: 'Save' })
-    await shareItems(services, [{ kind: 'html', html: PAGE }])
-    expect(await screen.findByText('2 songs found')).toBeOnTheScreen()
-  })
-
-  test('a song link opens the received song', async () => {
-    const services = await renderApp()
-    await shareItems(services, [{ kind: 'text', text: LINK }])
-    expect(await screen.findByText('Linked')).toBeOnTheScreen()
-  })
-
-  test('a song link that arrives during listening waits until it ends', async () => {
-    const services = await renderApp({
-      seed: { settings: { onlineLyricsConsent: false } },
-    })
-    await pressControl('Listen', 'tab')
-    await pressControl('Start listening')
-    await screen.findByRole('button', { name: 'Stop listening' })
-    await shareItems(services, [{ kind: 'text', text: LINK }])
-    expect(screen.queryByText('Linked')).toBeNull()
-    await pressControl('Discard recording')
-    await pressControl('Discard')
-    expect(await screen.findByText('Linked')).toBeOnTheScreen()
   })
 })
