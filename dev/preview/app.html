@@ -15,7 +15,8 @@
       #root {
         height: 100%;
         margin: 0;
-        overflow: hidden;
+        /* Unlike `hidden`, this cannot scroll to a sheet that is below the window. */
+        overflow: clip;
       }
       html {
         color-scheme: light dark;

@@ -1,15 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { useRequiredContext } from '@/runtime/useRequiredContext'
 import { ThemeProvider } from '@/theme/ThemeProvider'
-import { TRANSITION_MS } from '@/theme/tokens'
-import {
-  createOverlayStore,
-  IsClosingContext,
-  type OverlayLayer,
-  OverlayStoreContext,
-} from './overlayStore'
+import { Layer } from './Layer'
+import { createOverlayStore, OverlayStoreContext } from './overlayStore'
 
 export function OverlayProvider({
   children,
@@ -60,33 +55,8 @@ export function OverlayHost({
   )
 }
 
-interface LayerProps {
-  layer: OverlayLayer
-  isCovered: boolean
-  onClosed: (id: string) => void
-}
-
-function Layer({ layer, isCovered, onClosed }: LayerProps): ReactElement {
-  const { id, content, isClosing } = layer
-  useEffect(() => {
-    if (!isClosing) return
-    const timer = setTimeout(() => onClosed(id), TRANSITION_MS)
-    return () => clearTimeout(timer)
-  }, [id, isClosing, onClosed])
-  return (
-    <View
-      aria-hidden={isCovered || isClosing}
-      collapsable={false}
-      style={[styles.fill, isClosing && styles.closingLayer]}
-    >
-      <IsClosingContext value={isClosing}>{content}</IsClosingContext>
-    </View>
-  )
-}
-
 const styles = StyleSheet.create({
   screens: { flex: 1 },
   fill: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   layers: { flex: 1, pointerEvents: 'box-none' },
-  closingLayer: { pointerEvents: 'none' },
 })

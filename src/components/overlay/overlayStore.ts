@@ -21,8 +21,6 @@ export const OverlayStoreContext = createContext<StoreApi<OverlayState> | null>(
   null,
 )
 
-export const IsClosingContext = createContext(false)
-
 export function createOverlayStore(): StoreApi<OverlayState> {
   return createStore<OverlayState>((set) => ({
     layers: [],
