@@ -120,6 +120,16 @@ test('full storage is reported, and the typed name stays', async () => {
   expect(screen.getByDisplayValue('Band')).toBeOnTheScreen()
 })
 
+test('exporting a song that cannot be read says so', async () => {
+  const services = await renderApp({ seed })
+  await screen.findByText('Valley')
+  const connection = await services.openSqlConnection()
+  await connection.execute('ALTER TABLE lines RENAME TO unreadable_lines')
+  await pressControl('More for Valley')
+  await pressControl('Export')
+  expect(await screen.findByText('This song won’t open')).toBeOnTheScreen()
+})
+
 test('the back button closes only the topmost layer', async () => {
   const { device } = await renderApp({ seed })
   await pressControl('More for Valley')

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { BottomSheet } from '@/components/BottomSheet'
+import { Dialog } from '@/components/Dialog'
 import { ListRow } from '@/components/ListRow'
 import type { Song } from '@/domain/sheet/model'
 import { ExportSheet } from '@/features/export/ExportSheet'
@@ -21,11 +22,11 @@ interface SongMenuProps {
 
 /** A library row's menu, and then the action chosen from it. */
 export function SongMenu({ song, onClose }: SongMenuProps): ReactElement {
-  const { t } = useTranslation('library')
+  const { t } = useTranslation(['library', 'sheet', 'common'])
   const [action, setAction] = useState<
     'move' | 'share' | 'export' | 'delete' | null
   >(null)
-  const { data: document } = useSongDocument(song.id)
+  const { data: document, isError } = useSongDocument(song.id)
 
   if (action === 'move') return <MoveSongSheet song={song} onClose={onClose} />
   if (action === 'delete')
@@ -34,6 +35,17 @@ export function SongMenu({ song, onClose }: SongMenuProps): ReactElement {
     return <ShareSheet document={document} onClose={onClose} />
   if (action === 'export' && document)
     return <ExportSheet document={document} onClose={onClose} />
+  if (action !== null && (isError || document === null)) {
+    const problem = isError ? 'unreadable' : 'missing'
+    return (
+      <Dialog
+        title={t(`sheet:${problem}.title`)}
+        message={t(`sheet:${problem}.message`)}
+        actions={[{ label: t('common:close'), onPress: onClose }]}
+        onClose={onClose}
+      />
+    )
+  }
   return (
     <BottomSheet title={song.title} onClose={onClose}>
       <View>
