@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import Clipboard from '@react-native-clipboard/clipboard'
 import NetInfo from '@react-native-community/netinfo'
+import { getAdapter } from 'axios'
 import Config from 'react-native-config'
 import {
   getBuildNumber,
@@ -17,6 +18,7 @@ import { parseBuildConfig } from './buildConfig'
 import { createNativeCaptureServices } from './capture'
 import { createCloudAccount } from './cloudAccount'
 import { createFileSystem } from './fileSystem'
+import { createFileUploadAdapter } from './fileUploadAdapter'
 import { haptics } from './haptics'
 import { createNativeImportServices } from './import'
 import { createInbox } from './inbox'
@@ -32,8 +34,13 @@ function createCoreServices(): CoreServices {
   const buildConfig = parseBuildConfig(Config, { isDebugBuild: __DEV__ })
   const config = buildConfig.app
   const fileSystem = createFileSystem(ReactNativeFs)
+  const apiClient = createApiClient(config.serverUrl)
+  apiClient.defaults.adapter = createFileUploadAdapter(
+    getAdapter('xhr'),
+    fileSystem,
+  )
   return {
-    apiClient: createApiClient(config.serverUrl),
+    apiClient,
     appLifecycle,
     billing: createBilling(NativeBilling, appLifecycle),
     clipboard: {

@@ -1,4 +1,5 @@
 import { setUpTemporaryFileSystem } from '../../../test/native/temporaryFileSystem'
+import { createFileSystem, WRITE_STEP_BYTE_COUNT } from './fileSystem'
 
 const fileSystem = setUpTemporaryFileSystem()
 const filePath = `${fileSystem.documentsDirectory}/nested/file.bin`
@@ -20,6 +21,31 @@ test('writes only the viewed part of a buffer', async () => {
     Uint8Array.of(1, 2, 3, 4).subarray(1, 3),
   )
   expect(await readNumbers(otherPath)).toEqual([2, 3])
+})
+
+test('replaces a longer file', async () => {
+  await fileSystem.writeBytes(filePath, Uint8Array.of(9))
+  expect(await readNumbers(filePath)).toEqual([9])
+})
+
+test.each([0, WRITE_STEP_BYTE_COUNT, 2 * WRITE_STEP_BYTE_COUNT + 1])(
+  'writes a file of %i bytes',
+  async (length) => {
+    const bytes = Uint8Array.from({ length }, (_, index) => index % 251)
+    await fileSystem.writeBytes(otherPath, bytes)
+    expect(Buffer.compare(await fileSystem.readBytes(otherPath), bytes)).toBe(0)
+  },
+)
+
+test('hands a long write to the library in steps', async () => {
+  const fs = { mkdir: jest.fn(), appendFile: jest.fn() }
+  await createFileSystem(fs).appendBytes(
+    otherPath,
+    new Uint8Array(WRITE_STEP_BYTE_COUNT + 1),
+  )
+  expect(
+    fs.appendFile.mock.calls.map(([, base64]) => atob(base64).length),
+  ).toEqual([WRITE_STEP_BYTE_COUNT, 1])
 })
 
 test('writes text as UTF-8', async () => {

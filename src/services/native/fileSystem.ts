@@ -4,6 +4,9 @@ import type { FileSystem } from '@/services/fileSystem'
 import { decodeBase64, encodeBase64 } from './base64'
 import { convertPathToFileUri } from './fileUri'
 
+/** The most that one step encodes as base64, so that a long write drops no frame. */
+export const WRITE_STEP_BYTE_COUNT = 64 * 1024
+
 export function createFileSystem(fs: typeof ReactNativeFs): FileSystem {
   const getSize = async (path: string) => (await fs.stat(path)).size
 
@@ -14,10 +17,26 @@ export function createFileSystem(fs: typeof ReactNativeFs): FileSystem {
     if (await fs.exists(path)) await fs.unlink(path)
   }
 
-  async function writeBytes(path: string, bytes: Uint8Array) {
+  async function writeInSteps(
+    path: string,
+    bytes: Uint8Array,
+    firstMethod: 'writeFile' | 'appendFile',
+  ) {
+    const encodeStep = (offset: number) =>
+      encodeBase64(bytes.subarray(offset, offset + WRITE_STEP_BYTE_COUNT))
     await createParentDirectory(path)
-    await fs.writeFile(path, encodeBase64(bytes), 'base64')
+    await fs[firstMethod](path, encodeStep(0), 'base64')
+    for (
+      let offset = WRITE_STEP_BYTE_COUNT;
+      offset < bytes.length;
+      offset += WRITE_STEP_BYTE_COUNT
+    ) {
+      await fs.appendFile(path, encodeStep(offset), 'base64')
+    }
   }
+
+  const writeBytes = (path: string, bytes: Uint8Array) =>
+    writeInSteps(path, bytes, 'writeFile')
 
   async function moveFile(sourcePath: string, destinationPath: string) {
     // Rejects for an absent source, before the destination is removed.
@@ -50,10 +69,7 @@ export function createFileSystem(fs: typeof ReactNativeFs): FileSystem {
       if (length <= 0) return new Uint8Array()
       return decodeBase64(await fs.read(path, length, range.offset, 'base64'))
     },
-    async appendBytes(path, bytes) {
-      await createParentDirectory(path)
-      await fs.appendFile(path, encodeBase64(bytes), 'base64')
-    },
+    appendBytes: (path, bytes) => writeInSteps(path, bytes, 'appendFile'),
     writeBytesAt: (path, bytes, offset) =>
       fs.write(path, encodeBase64(bytes), offset, 'base64'),
     writeText: (path, text) => writeBytes(path, Buffer.from(text)),
