@@ -13,7 +13,6 @@ import type { SampleSource } from '@/domain/audio/pcm'
 import {
   countChunks,
   countCompleteChunks,
-  extractChunk,
   getChunkView,
 } from '@/domain/lyrics/chunks'
 import {
@@ -29,6 +28,7 @@ import type { Recording } from '@/domain/sheet/model'
 import { getBackoffDelayMs } from '@/domain/sync/backoff'
 import type { Runtime } from '@/runtime/runtime'
 import { applyLyrics } from './applyLyrics'
+import { readChunk } from './readChunk'
 import { getLyricsPath, recognizeNextChunk } from './recognizeNextChunk'
 
 /** A recording in progress. Its chunks go before those of saved songs. */
@@ -139,7 +139,7 @@ export function createLyricsQueue(runtime: Runtime): LyricsQueue {
       await recognizeNextChunk(runtime, {
         recordingId: recording.id,
         job,
-        chunk: extractChunk(audio, job.transcripts.length),
+        chunk: await readChunk(audio, job.transcripts.length),
         onDeviceRecognizer,
       })
       failureCount = 0
