@@ -9,8 +9,8 @@ export function createFakeEvent() {
     subscribe,
     addListener: (listener) => ({ remove: subscribe(listener) }),
     /** Resolves once the promises that the listeners chained have run. */
-    async emit() {
-      listeners.forEach((listener) => listener())
+    async emit(payload) {
+      listeners.forEach((listener) => listener(payload))
       await new Promise(setImmediate)
     },
   }

@@ -9,7 +9,7 @@ export interface RecordingRequest {
   /** Called about twenty times a second. */
   onPosition: (positionSec: number) => void
   onEnd: () => void
-  /** A call or another app stopped the sound or, on iOS, headphones were unplugged. */
+  /** A call or another app stopped the sound, or headphones disconnected. */
   onInterruption: () => void
 }
 

@@ -10,11 +10,10 @@ import type {
   RecordingRequest,
 } from '@/services/playback/audioPlayer'
 import { convertPathToFileUri } from '../fileUri'
+import NativeAudioRoute from '../specs/NativeAudioRouteAndroid'
+import { subscribeToInterruptions } from './interruptions'
 
-/**
- * The recording is held decoded, and the library copies it for the source that
- * plays: at this rate five minutes take 2 × 38 MB for each channel.
- */
+/** The recording is held decoded: at this rate five minutes take 38 MB for each channel. */
 const SAMPLE_RATE = 32_000
 const POSITION_INTERVAL_MS = 50
 const IDLE_TIMEOUT_MS = 1000
@@ -25,18 +24,13 @@ interface Output {
 }
 
 function openOutput(onInterruption: () => void): Output {
-  const subscriptions = [
-    AudioManager.addSystemEventListener('interruption', ({ type }) => {
-      if (type === 'began') onInterruption()
-    }),
-    AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
-      if (reason === 'OldDeviceUnavailable') onInterruption()
-    }),
-  ]
   return {
     context: new AudioContext({ sampleRate: SAMPLE_RATE }),
-    unsubscribe: () =>
-      subscriptions.forEach((subscription) => subscription.remove()),
+    unsubscribe: subscribeToInterruptions(
+      AudioManager,
+      NativeAudioRoute,
+      onInterruption,
+    ),
   }
 }
 
@@ -44,7 +38,7 @@ function disposeSource(source: AudioBufferSourceNode | null): void {
   if (!source) return
   source.onEnded = null
   source.onPositionChanged = null
-  // Each source holds its own copy of the buffer, which must not wait for the garbage collector.
+  // A stopped source would keep the samples in memory until it is garbage collected.
   source.buffer = null
   source.stop()
   source.disconnect()
