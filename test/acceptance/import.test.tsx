@@ -63,6 +63,17 @@ describe('one sheet', () => {
     ).toBeOnTheScreen()
   })
 
+  test('a scanned PDF page without text is reported beside the song', async () => {
+    const services = createFakeServices()
+    services.textRecognizer.recognizeImage = async () => []
+    const pdf = writePdf(['# Roll On\nG   C\nRoll on river roll on', ''])
+    await openFiles({ 'scan.pdf': pdf }, { services })
+    expect(
+      await screen.findByText('scan.pdf (2/2)', {}, { timeout: 150_000 }),
+    ).toBeOnTheScreen()
+    expect(screen.getByText('Roll On')).toBeOnTheScreen()
+  })
+
   test('the clipboard fills the Paste field', async () => {
     const services = await openImportTab()
     await services.clipboard.setText('[G]Copied')

@@ -3,7 +3,7 @@ import { detectFileFormat, isHtml } from './detectFormat'
 import { ImportError } from './importError'
 import { importHtml } from './importHtml'
 import { importRecognizedWords } from './importPages'
-import { importPdf, type PdfOptions } from './importPdf'
+import { importPdf, type PagePosition, type PdfOptions } from './importPdf'
 import { importTextInSteps } from './importText'
 import { assertWithinLimit } from './limits'
 import type { RecognizedWord } from './ocr/recognizedWord'
@@ -13,6 +13,8 @@ import type { ImportedSheet } from './types'
 export interface ImportResult {
   source: SongSource
   sheets: ImportedSheet[]
+  /** The pages of a PDF in which OCR found nothing. */
+  unreadPages?: PagePosition[]
 }
 
 export interface ImportOptions extends PdfOptions {
@@ -28,7 +30,7 @@ export async function importBytes(
   assertWithinLimit(bytes.length, 'fileSize')
   const format = detectFileFormat(bytes)
   if (format === 'pdf')
-    return { source: 'pdf', sheets: await importPdf(bytes, options) }
+    return { source: 'pdf', ...(await importPdf(bytes, options)) }
   if (format === 'image') {
     return {
       source: 'photo',

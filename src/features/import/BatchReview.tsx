@@ -33,6 +33,7 @@ export function BatchReview({
   const session = useImportSession()
   const candidates = useImportState((state) => state.candidates)
   const failures = useImportState((state) => state.failures)
+  const skippedFileCount = failures.filter(({ page }) => !page).length
   const [folderId, setFolderId] = useState<string | null>(null)
   const [openId, setOpenId] = useState<string | null>(null)
   const { saveSongs, fraction, savedCount, isBlockedByLimit } = batchSave
@@ -119,8 +120,8 @@ export function BatchReview({
               <>
                 <FolderPicker folderId={folderId} onChange={setFolderId} />
                 <AppText role="heading" variant="label" color="textMuted">
-                  {failures.length > 0
-                    ? t('batch.songsWithFailures', { count: failures.length })
+                  {skippedFileCount > 0
+                    ? t('batch.songsWithFailures', { count: skippedFileCount })
                     : t('batch.songs')}
                 </AppText>
               </>

@@ -87,6 +87,7 @@ export function FailureRow({ failure }: { failure: Failure }): ReactElement {
   const { t } = useTranslation('import')
   const styles = useStyles()
   const { title, message } = useFailureText(failure)
+  const { page } = failure
   return (
     <View style={styles.row}>
       <View style={styles.leading}>
@@ -96,6 +97,7 @@ export function FailureRow({ failure }: { failure: Failure }): ReactElement {
         <View style={styles.text}>
           <AppText variant="rowTitle" numberOfLines={2}>
             {shortenName(getInputName(failure.item)) || t('batch.unnamed')}
+            {page && ` (${page.pageIndex + 1}/${page.pageCount})`}
           </AppText>
           <AppText variant="caption" color="textMuted">
             {`${title}. ${message}`}

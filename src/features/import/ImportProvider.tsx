@@ -1,7 +1,9 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
 import { useRuntime } from '@/runtime/hooks'
+import { generateId } from '@/services/generateId'
 import { createImportSession } from './importSession'
 import { type PendingCapture, PdfPageCapturer } from './PdfPageCapturer'
+import type { PdfPageWriter } from './readInput'
 import { ImportSessionContext } from './useImportSession'
 
 export function ImportProvider({
@@ -12,22 +14,21 @@ export function ImportProvider({
   const runtime = useRuntime()
   const [capture, setCapture] = useState<PendingCapture | null>(null)
   const [session] = useState(() =>
-    createImportSession(runtime, (request) =>
-      new Promise<void>((resolve, reject) =>
-        setCapture({ ...request, resolve, reject }),
-      ).finally(() =>
-        setCapture((current) =>
-          current?.outputPath === request.outputPath ? null : current,
-        ),
-      ),
-    ),
+    createImportSession(runtime, (request, read) => {
+      const id = generateId()
+      return new Promise<PdfPageWriter>((resolve, reject) =>
+        setCapture({ ...request, id, resolve, reject }),
+      )
+        .then(read)
+        .finally(() =>
+          setCapture((current) => (current?.id === id ? null : current)),
+        )
+    }),
   )
   useEffect(() => session.clear, [session])
   return (
     <ImportSessionContext value={session}>
-      {capture && (
-        <PdfPageCapturer key={capture.outputPath} capture={capture} />
-      )}
+      {capture && <PdfPageCapturer key={capture.id} capture={capture} />}
       {children}
     </ImportSessionContext>
   )

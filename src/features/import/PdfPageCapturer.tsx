@@ -1,10 +1,12 @@
 import { type ReactElement, useEffect, useRef } from 'react'
 import { PixelRatio, StyleSheet, View } from 'react-native'
 import { useServices } from '@/runtime/hooks'
-import type { PdfPageCapture } from './readInput'
+import type { PdfPageRequest, PdfPageWriter } from './readInput'
 
-export interface PendingCapture extends PdfPageCapture {
-  resolve: () => void
+export interface PendingCapture extends PdfPageRequest {
+  id: string
+  /** Called once the viewer has opened the page. */
+  resolve: (writeImage: PdfPageWriter) => void
   reject: (error: unknown) => void
 }
 
@@ -12,7 +14,7 @@ export interface PendingCapture extends PdfPageCapture {
 const LONG_SIDE_PIXELS = 2200
 const TIMEOUT_MS = 30_000
 
-/** Draws a scanned PDF page behind the screens, where the viewer still renders, and saves it for OCR. */
+/** Draws a scanned PDF page behind the screens, where the viewer still renders, so that it can be saved for OCR. */
 export function PdfPageCapturer({
   capture,
 }: {
@@ -20,7 +22,7 @@ export function PdfPageCapturer({
 }): ReactElement {
   const { PdfPageView, viewRasterizer } = useServices()
   const view = useRef<View>(null)
-  const { path, pageIndex, aspectRatio, outputPath, resolve, reject } = capture
+  const { path, pageIndex, aspectRatio, resolve, reject } = capture
   const longSide = LONG_SIDE_PIXELS / PixelRatio.get()
   const size = {
     width: longSide * Math.min(1, aspectRatio),
@@ -29,15 +31,15 @@ export function PdfPageCapturer({
 
   useEffect(() => {
     const timer = setTimeout(
-      () => reject(new Error(`PDF page was not drawn within ${TIMEOUT_MS} ms`)),
+      () => reject(new Error(`PDF page did not open within ${TIMEOUT_MS} ms`)),
       TIMEOUT_MS,
     )
     return () => clearTimeout(timer)
   }, [reject])
 
-  function writeImage(): void {
-    if (view.current)
-      viewRasterizer.writePng(view.current, outputPath).then(resolve, reject)
+  async function writeImage(outputPath: string): Promise<void> {
+    if (!view.current) throw new Error(`PDF page ${pageIndex} is unmounted`)
+    await viewRasterizer.writePng(view.current, outputPath)
   }
 
   return (
@@ -46,7 +48,7 @@ export function PdfPageCapturer({
         <PdfPageView
           path={path}
           pageIndex={pageIndex}
-          onRendered={writeImage}
+          onRendered={() => resolve(writeImage)}
           onError={reject}
         />
       </View>

@@ -3,6 +3,7 @@ import { findIdenticalSongId } from '@/database/duplicates'
 import { hasChords } from '@/domain/import/buildSheet'
 import { joinDrafts } from '@/domain/import/correctLine'
 import { ImportError, type ImportErrorCode } from '@/domain/import/importError'
+import type { PagePosition } from '@/domain/import/importPdf'
 import { getSheetFingerprint } from '@/domain/sharing/fingerprint'
 import type { SheetDraft } from '@/domain/sheet/draft'
 import { MAX_TITLE_LENGTH, type SongSource } from '@/domain/sheet/model'
@@ -36,6 +37,8 @@ export interface Failure {
   id: string
   item: ImportItem
   code: ImportErrorCode | 'storageFull'
+  /** Set when only this page of the item failed. */
+  page?: PagePosition
 }
 
 export interface Progress {
@@ -91,7 +94,7 @@ function getFallbackTitle(item: ImportItem, source: SongSource): string {
 
 export function createImportSession(
   { services, database }: Runtime,
-  capturePdfPage: ReadContext['capturePdfPage'],
+  openPdfPage: ReadContext['openPdfPage'],
 ): ImportSession {
   const store = createStore<ImportState>(() => ({
     ...EMPTY_REVIEW,
@@ -102,13 +105,18 @@ export function createImportSession(
   let fingerprints = new Set<string>()
   const temporaryPaths = new Set<string>()
 
-  async function createCandidates(
+  async function readItem(
     item: ImportItem,
     context: ReadContext,
-  ): Promise<Candidate[]> {
+  ): Promise<Pick<ImportState, 'candidates' | 'failures'>> {
     await context.reportProgress(0)
     const knownFingerprints = fingerprints
-    const { source, sheets, original } = await readInput(item, {
+    const {
+      source,
+      sheets,
+      original,
+      unreadPages = [],
+    } = await readInput(item, {
       ...context,
       reportProgress: (fraction) =>
         context.reportProgress(fraction * READ_PROGRESS_FRACTION),
@@ -141,7 +149,13 @@ export function createImportSession(
             ((1 - READ_PROGRESS_FRACTION) * candidates.length) / sheets.length,
         )
     }
-    return candidates
+    const failures = unreadPages.map((page): Failure => ({
+      id: generateId(),
+      item,
+      code: 'noTextInImage',
+      page,
+    }))
+    return { candidates, failures }
   }
 
   async function readQueue(
@@ -155,7 +169,7 @@ export function createImportSession(
       const context: ReadContext = {
         services,
         signal,
-        capturePdfPage,
+        openPdfPage,
         addTemporaryFile: (path) => temporaryPaths.add(path),
         async reportProgress(fraction) {
           if (!signal.aborted)
@@ -167,10 +181,11 @@ export function createImportSession(
         },
       }
       try {
-        const candidates = await createCandidates(item, context)
+        const { candidates, failures } = await readItem(item, context)
         if (signal.aborted) return
         store.setState((state) => ({
           candidates: [...state.candidates, ...candidates],
+          failures: [...state.failures, ...failures],
         }))
       } catch (error) {
         if (signal.aborted) return

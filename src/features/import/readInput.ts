@@ -14,6 +14,7 @@ import { generateId } from '@/services/generateId'
 import type { PickedItem } from '@/services/import/sheetPicker'
 import type { InboxItem } from '@/services/inbox'
 import type { Services } from '@/services/types'
+import { recognizePdfPage } from './recognizePdfPage'
 
 export type ImportItem = InboxItem | PickedItem
 
@@ -27,17 +28,23 @@ export interface ReadResult extends ImportResult {
   original: Original | null
 }
 
-export interface PdfPageCapture {
+export interface PdfPageRequest {
   path: string
   pageIndex: number
   aspectRatio: number
-  outputPath: string
 }
+
+/** Saves what the viewer shows at the moment as a PNG file. */
+export type PdfPageWriter = (outputPath: string) => Promise<void>
 
 export interface ReadContext {
   services: Services
   signal: AbortSignal
-  capturePdfPage: (capture: PdfPageCapture) => Promise<void>
+  /** Keeps the page open in a hidden viewer until `read` settles. */
+  openPdfPage: <Result>(
+    request: PdfPageRequest,
+    read: (writeImage: PdfPageWriter) => Promise<Result>,
+  ) => Promise<Result>
   /** Lets the screen redraw, and throws once the import is cancelled. */
   reportProgress: (fraction: number) => Promise<void>
   /** Registers a file to remove when the import ends. */
@@ -62,6 +69,22 @@ async function recognizeImage(
   } catch (error) {
     throw new ImportError('unreadableImage', String(error))
   }
+}
+
+function readScannedPage(
+  request: PdfPageRequest,
+  context: ReadContext,
+): Promise<RecognizedWord[]> {
+  const imagePath = createTemporaryPath(context, '.png')
+  return context.openPdfPage(request, (writeImage) =>
+    recognizePdfPage({
+      async captureImage() {
+        await writeImage(imagePath)
+        return context.services.fileSystem.readBytes(imagePath)
+      },
+      recognizeImage: () => recognizeImage(imagePath, context),
+    }),
+  )
 }
 
 /** The code on an Earsheet printout holds the song exactly, which OCR cannot match. */
@@ -96,11 +119,8 @@ async function readFile(
   const result = await importBytes(bytes, {
     onProgress: context.reportProgress,
     recognizeImage: () => recognizeImage(path, context),
-    async recognizePage(pageIndex, aspectRatio) {
-      const outputPath = createTemporaryPath(context, '.png')
-      await context.capturePdfPage({ path, pageIndex, aspectRatio, outputPath })
-      return recognizeImage(outputPath, context)
-    },
+    recognizePage: (pageIndex, aspectRatio) =>
+      readScannedPage({ path, pageIndex, aspectRatio }, context),
   })
   // Only the first page is shown, and that belongs to the first song.
   return { ...result, original: result.sheets.length === 1 ? original : null }

@@ -1,7 +1,7 @@
 export interface PdfPageViewProps {
   path: string
   pageIndex: number
-  /** The page is drawn, so that a capture of the view shows it. */
+  /** Drawing has begun. A phone's viewer goes on in the background, and reports no end. */
   onRendered?: () => void
   onError?: (error: unknown) => void
 }

@@ -1,11 +1,9 @@
-import { type ReactElement, useEffect, useRef } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import Pdf from 'react-native-pdf'
 import type { PdfPageViewProps } from '@/services/import/pdfPageView'
 import { convertPathToFileUri } from '../fileUri'
 
-/** The viewer draws on a background thread after loading, and reports no end to it. */
-const RENDER_DELAY_MS = 1200
 const FIT_WHOLE_PAGE = 2
 
 export function PdfPageView({
@@ -14,14 +12,6 @@ export function PdfPageView({
   onRendered,
   onError,
 }: PdfPageViewProps): ReactElement {
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined)
-  useEffect(() => () => clearTimeout(timer.current), [])
-
-  function scheduleRendered(): void {
-    clearTimeout(timer.current)
-    if (onRendered) timer.current = setTimeout(onRendered, RENDER_DELAY_MS)
-  }
-
   return (
     <Pdf
       source={{ uri: convertPathToFileUri(path) }}
@@ -30,7 +20,7 @@ export function PdfPageView({
       fitPolicy={FIT_WHOLE_PAGE}
       spacing={0}
       trustAllCerts={false}
-      onLoadComplete={scheduleRendered}
+      onLoadComplete={onRendered}
       onError={onError}
       style={styles.page}
     />
