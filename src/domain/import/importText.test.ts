@@ -37,6 +37,44 @@ test('keeps an unknown directive as a comment', () => {
   ])
 })
 
+test.each([
+  ['section', '2.'],
+  ['section', 'RIT.'],
+  ['section', 'MAIN RIFF'],
+  ['section', 'Припев - 2 раза'],
+  ['section', 'פזמון'],
+  ['comment', 'Solo on verse'],
+  ['comment', '** Half a step down **'],
+  ['comment', 'Listen at https://songs.test/roll-on'],
+  ['comment', '| / / / | / / / |'],
+  ['tablature', '|  |  O  |'],
+])('reads as a %s, not a lyric: %s', (kind, row) => {
+  expect(importDraft(`G   C\nRoll on\n${row}`).lines[1].kind).toBe(kind)
+})
+
+test.each([
+  ['accents', 'Am!   F!', ['Am', 'F']],
+  ['an inline accent', '[G!]Stop', ['G']],
+  ['repeat signs', '𝄆 [C] [F] 𝄇', ['C', 'F']],
+  ['adjoining parentheses', '(D C)(G B7)', ['D', 'C', 'G', 'B7']],
+  ['colons within a bar', '|Cm|Eb:G|', ['Cm', 'Eb', 'G']],
+  ['counted beats', '3 4 C F D7', ['C', 'F', 'D7']],
+  ['an added eleventh', 'C7M   D9(11)', ['Cmaj7', 'D9add11']],
+  ['a letter among solfège', '[Re]Uno [Bm]due [Sol]tre', ['D', 'Bm', 'G']],
+])('reads chords with %s', (_, text, symbols) => {
+  expect(importDraft(text).lines[0].chords.map(({ symbol }) => symbol)).toEqual(
+    symbols,
+  )
+})
+
+test('ignores the fences of a Markdown code block', () => {
+  expect(listKinds('```chords\nG   C\nRoll on\n```')).toEqual(['lyric'])
+})
+
+test('drops a directive whose value was left empty', () => {
+  expect(listKinds('{title: T}\n{duration:}\n[G]Sing')).toEqual(['lyric'])
+})
+
 test('keeps unknown brackets in the lyric', () => {
   expect(importDraft('[G]Sing [Xyz]it').lines[0].words).toEqual([
     { text: 'Sing' },

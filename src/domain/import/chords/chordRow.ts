@@ -21,7 +21,9 @@ export interface ChordRow {
 }
 
 const CHORD_THAT_IS_A_WORD_PATTERN =
-  /^(?:[a-h]|[ae][ms]|ab|ami|d[eiao]s|d[oó]|r[eé]|mi|f[aá]|sol|l[aá]|si|dom|sim|fam)[,.]*$/i
+  /^(?:[a-h]|[ae][ms]|ab|ami|d[eiao]s|d[oó]|r[eé]|mi|f[aá]|sol|l[aá]|si|dom|sim|fam)[,.!]*$/i
+
+const BEAT_NUMBER_PATTERN = /^[1-8],?$/
 
 /** Tokens inside parentheses that hold a non-chord, such as "(A cappella)". */
 function findParenthesizedRemarks(tokens: Token[]): Set<Token> {
@@ -61,6 +63,11 @@ function areWordsSetApart(
       hasWideGap(text, previous, token)
     )
   })
+}
+
+function countBeatMarks(tokens: Token[]): number {
+  return tokens.filter(({ kind, text }) => kind === 'bar' || text === '/')
+    .length
 }
 
 function joinTokens(tokens: Token[]): string {
@@ -130,19 +137,29 @@ export function readChordRow(
   )
   if (unknownTokens.length > 0) {
     const isSetApart = areWordsSetApart(text, tokens, chordTokens)
+    const isCount =
+      distinctiveCount > 0 &&
+      unknownTokens.every((token) => BEAT_NUMBER_PATTERN.test(token.text))
     const isRemark = isInstruction(joinTokens(unknownTokens))
       ? isSetApart || chords.length > 1
       : (isSetApart &&
           chords.length > 1 &&
           unknownTokens.length <= chords.length + 1) ||
-        (distinctiveCount > 0 && chords.length >= 3 * unknownTokens.length)
-    if (!isRemark) return null
+        (distinctiveCount > 0 &&
+          chords.length + countBeatMarks(tokens) >= 3 * unknownTokens.length)
+    if (!isRemark && !isCount) return null
   }
   const isPunctuatedWord =
     tokens.length === 1 &&
     distinctiveCount === 0 &&
     /[,.]$/.test(tokens[0].text)
-  if (isPunctuatedWord) return null
+  // As in "A! B! C!", whereas "Am! F#m!" accents its chords.
+  const isExclamation =
+    tokens.length > 1 &&
+    !isSpacedOut &&
+    distinctiveCount === 0 &&
+    tokens.every((token) => token.text.endsWith('!'))
+  if (isPunctuatedWord || isExclamation) return null
 
   const hasMinorAmongLetters =
     chords.length > 2 &&

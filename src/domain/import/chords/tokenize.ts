@@ -14,11 +14,13 @@ export type Tokenizer = (text: string) => Token[]
 
 const MAX_COMPOUND_LENGTH = 120
 const PUNCTUATION_PATTERN = /[^A-Za-z'’\u00c0-\u1fff]/
-const BAR_PATTERN = /(:?[|‖¦│]+[:\].]?)/
-const FILLER_PATTERN = /^(?:[-–—./\\%:*~_<>→,;=+()[\]^↓↑…·•]+|\d\.)$/
+const BAR_PATTERN = /(:?[|‖¦│]+[:\].]?|𝄆|𝄇)/
+const FILLER_PATTERN = /^(?:[-–—./\\%:*~_<>→,;=+()[\]{}^↓↑…·•]+|\d\.)$/
 const REPEAT_PATTERN = /^[([]?(?:[x×*]\d{1,2}|\d{1,2}[x×])[)\]]?$/i
 const REPEAT_SUFFIX_PATTERN = /(\(?[x×]\d{1,2}\)?|\(\d{1,2}[x×]\))$/
-const SEPARATOR_PATTERN = /([-–—,.>→~]+|\/{2,})/
+/** Between the parts of `(D)(G)` or `(C)Em`. */
+const GROUP_END_PATTERN = /(?<=\))(?=[(A-H])/
+const SEPARATOR_PATTERN = /([-–—,.:>→~]+|\/{2,})/
 
 function createToken(
   kind: Token['kind'],
@@ -31,7 +33,7 @@ function createToken(
 /** Reads a chord that has punctuation around it: `(G7)`, `Am,`, `D*`, `G///`. */
 function readDecoratedChord(text: string): Spellings | null {
   const opened = text.replace(/^[([*/]+:?/, '')
-  const trimmed = opened.replace(/:\/+$|[\]*,.;/~…↓↑^]+$|-{2,}$/, '')
+  const trimmed = opened.replace(/:\/+$|[\]*!,.;/~…↓↑^]+$|-{2,}$/, '')
   return (
     readSpellings(opened) ??
     readSpellings(trimmed) ??
@@ -61,6 +63,7 @@ function splitCompound(text: string): Token[] {
   for (const pattern of [
     BAR_PATTERN,
     REPEAT_SUFFIX_PATTERN,
+    GROUP_END_PATTERN,
     SEPARATOR_PATTERN,
   ]) {
     tokens = tokens.flatMap((token) =>

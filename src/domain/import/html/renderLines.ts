@@ -30,7 +30,7 @@ const BLOCK_TAGS = new Set(
   ),
 )
 const SKIPPED_NAME_PATTERN =
-  /(?:^|\s)(?:comments|comment-list|sidebar|breadcrumbs?|ads?|advert\w*|tooltip|cookie\S*|consent|nav|navbar|menu)(?:\s|$)/
+  /(?:^|\s)(?:comments|comment-list|sidebar|breadcrumbs?|ads?|advert\w*|tooltip|cookie\S*|consent|nav|navbar|menu|wp-block-button)(?:\s|$)/
 const FIELD_NAME_PATTERN = /_(?:tom|capo)\b|\b(?:artist|song-?title)\b/
 const PARAGRAPH_NAME_PATTERN = /paragraph|verse|chorus|stanza/
 const PREFORMATTED_STYLE_PATTERN = /white-space: ?(?:pre|break-spaces)/

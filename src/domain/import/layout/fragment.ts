@@ -1,5 +1,6 @@
 /** A run of characters without spaces on a page, whose y grows downwards. */
 export interface Fragment {
+  /** From left to right, whatever the script. */
   text: string
   /** The x at which each UTF-16 unit begins, then the x of the end. */
   edges: number[]
@@ -14,7 +15,9 @@ export interface Page {
 }
 
 /** Type at least this much larger than the lyrics is a title. */
-export const TITLE_SIZE_RATIO = 1.2
+export const TITLE_SIZE_RATIO = 1.15
+/** Type this much smaller than the usual size is small print. */
+export const SMALL_PRINT_RATIO = 0.85
 
 export function getLeft({ edges }: Fragment): number {
   return edges[0]
@@ -22,6 +25,10 @@ export function getLeft({ edges }: Fragment): number {
 
 export function getRight({ edges }: Fragment): number {
   return edges[edges.length - 1]
+}
+
+export function reverseText(text: string): string {
+  return Array.from(text).reverse().join('')
 }
 
 /** Returns 0 for no values. */

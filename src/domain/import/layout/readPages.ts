@@ -1,10 +1,11 @@
 import { assertWithinLimit } from '../limits'
+import { readSectionName } from '../rows/labels'
 import type { Row, SheetSource } from '../types'
 import { getMedian, type Page, TITLE_SIZE_RATIO } from './fragment'
-import type { PageRow } from './groupRows'
+import { isChordNameRow, type PageRow } from './groupRows'
 import { removeDiagrams } from './removeDiagrams'
 import { removeMargins } from './removeMargins'
-import { splitColumns } from './splitColumns'
+import { splitColumnsInReadingOrder, toLogicalOrder } from './rightToLeft'
 
 const PARAGRAPH_SPACING_RATIO = 1.45
 
@@ -29,11 +30,18 @@ function insertBlankRows(blocks: PageRow[][]): Row[] {
   )
 }
 
+/** Measured per page, since a scanned page is in pixels and the others in points. */
+function getBodyFontSize(blocks: PageRow[][]): number {
+  return getMedian(
+    blocks
+      .flat()
+      .filter((row) => !isChordNameRow(row))
+      .flatMap((row) => row.fragments.map(({ fontSize }) => fontSize)),
+  )
+}
+
 /** In a songbook, a page that opens in the type of the first title opens a song. */
 function groupBySong(blocksByPage: PageRow[][][]): PageRow[][][] {
-  const bodyFontSize = getMedian(
-    blocksByPage.flat(2).map((row) => row.geometry.fontSize),
-  )
   const songs: PageRow[][][] = []
   for (const blocks of blocksByPage.filter(
     (pageBlocks) => pageBlocks[0]?.length > 0,
@@ -44,7 +52,8 @@ function groupBySong(blocksByPage: PageRow[][][]): PageRow[][][] {
     const { fontSize } = firstRow.geometry
     const isNewSong =
       !title ||
-      (fontSize > TITLE_SIZE_RATIO * bodyFontSize &&
+      (fontSize > TITLE_SIZE_RATIO * getBodyFontSize(blocks) &&
+        !readSectionName(firstRow.text) &&
         !firstRow.text.startsWith(title.text) &&
         fontSize > 0.95 * title.geometry.fontSize)
     if (isNewSong) songs.push(blocks)
@@ -57,9 +66,9 @@ function groupBySong(blocksByPage: PageRow[][][]): PageRow[][][] {
 export function readPages(pages: Page[]): SheetSource[] {
   for (const { fragments } of pages)
     assertWithinLimit(fragments.length, 'pageFragmentCount')
-  const blocksByPage = removeMargins(pages).map(splitColumns)
+  const blocksByPage = removeMargins(pages).map(splitColumnsInReadingOrder)
   return groupBySong(blocksByPage).map((blocks) => ({
-    rows: insertBlankRows(removeDiagrams(blocks)),
+    rows: insertBlankRows(removeDiagrams(blocks).map(toLogicalOrder)),
     metadata: {},
   }))
 }

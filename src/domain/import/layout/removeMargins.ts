@@ -1,11 +1,14 @@
-import { type Fragment, getMedian, type Page } from './fragment'
+import {
+  type Fragment,
+  getMedian,
+  type Page,
+  SMALL_PRINT_RATIO,
+} from './fragment'
 import { groupRows, isChordNameRow, type PageRow } from './groupRows'
 
 /** Fractions of the page height. */
 const MARGIN_HEIGHT = 0.1
 const OUTER_MARGIN_HEIGHT = 0.04
-/** Type this much smaller than the page's usual size is small print. */
-const SMALL_PRINT_RATIO = 0.85
 /** In font sizes. */
 const MIN_FOOTNOTE_DISTANCE = 3
 const PAGE_FURNITURE_PATTERN =

@@ -1,4 +1,5 @@
-import type { Fragment } from '../layout/fragment'
+import { isRightToLeft } from '../../sheet/textDirection'
+import { type Fragment, reverseText } from '../layout/fragment'
 
 /** `[a, b, c, d, e, f]`, as in the PDF specification. */
 export type Matrix = number[]
@@ -14,10 +15,16 @@ interface Glyph {
   isSpace: boolean
 }
 
-interface GraphicsState {
-  transform: Matrix
+export interface Font {
   /** Text units per glyph unit. */
   glyphScale: number
+  /** Its glyphs are pictures, such as strum arrows, stored under the codes of letters. */
+  isDingbat: boolean
+}
+
+interface GraphicsState {
+  transform: Matrix
+  font: Font
   fontSize: number
   characterSpacing: number
   wordSpacing: number
@@ -25,21 +32,26 @@ interface GraphicsState {
   leading: number
 }
 
-/** A glyph that the font maps to no character arrives as a control character. */
-const UNPRINTED_PATTERN = /[\s\p{Cc}]/gu
+/** A glyph that maps to no character arrives as a control character, and a symbol font's as a private one. */
+const UNPRINTED_PATTERN = /[\s\p{Cc}\uf020-\uf0ff]/gu
+/** Hebrew and Arabic vowel marks, which are drawn before their letter. */
+const VOWEL_MARK_PATTERN =
+  /^[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]+$/
 /** Kangxi radicals, ligatures and Arabic letter shapes, which share a glyph with ordinary letters. */
 const PRESENTATION_FORM_PATTERN = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/g
 const MODIFIER_APOSTROPHE = '\u02bc'
+export const DEFAULT_FONT: Font = { glyphScale: 0.001, isDingbat: false }
 const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0]
 /** In font sizes: glyphs further apart than this are not one fragment. */
 const MAX_GLYPH_DISTANCE = 0.13
 
-/** The characters as they were typed, so that a search finds them. */
+/** The characters as they were typed, so that a search finds them, from left to right. */
 function readGlyphText({ unicode }: Glyph): string {
-  return unicode
+  const text = unicode
     .replace(PRESENTATION_FORM_PATTERN, (form) => form.normalize('NFKC'))
     .replace(MODIFIER_APOSTROPHE, '’')
     .replace(UNPRINTED_PATTERN, '')
+  return text.length > 1 && isRightToLeft(text) ? reverseText(text) : text
 }
 
 function multiplyMatrices(outer: Matrix, inner: ArrayLike<number>): Matrix {
@@ -66,13 +78,13 @@ function translateMatrix(matrix: Matrix, x: number, y: number): Matrix {
 export function extractFragments(
   operations: Operation[],
   pageTransform: Matrix,
-  glyphScales: Map<unknown, number>,
+  fonts: Map<unknown, Font>,
 ): Fragment[] {
   const fragments: Fragment[] = []
   const savedStates: GraphicsState[] = []
   let state: GraphicsState = {
     transform: pageTransform,
-    glyphScale: 0.001,
+    font: DEFAULT_FONT,
     fontSize: 0,
     characterSpacing: 0,
     wordSpacing: 0,
@@ -81,6 +93,7 @@ export function extractFragments(
   }
   let lineMatrix = IDENTITY
   let advance = 0
+  let pendingMarks = ''
 
   function addGlyph(
     text: string,
@@ -111,7 +124,7 @@ export function extractFragments(
       state.transform,
       lineMatrix,
     )
-    const { fontSize, horizontalScale } = state
+    const { font, fontSize, horizontalScale } = state
     // Rotated text is a watermark or a margin note.
     const isUpright = Math.abs(skewY) < 0.1 * scaleX
     for (const glyph of glyphs) {
@@ -119,16 +132,19 @@ export function extractFragments(
         advance -= (glyph / 1000) * fontSize * horizontalScale
         continue
       }
-      const width = glyph.width * state.glyphScale * fontSize * horizontalScale
-      const text = readGlyphText(glyph)
-      if (isUpright && text !== '') {
+      const width = glyph.width * font.glyphScale * fontSize * horizontalScale
+      const text = font.isDingbat ? '' : readGlyphText(glyph)
+      if (VOWEL_MARK_PATTERN.test(text)) {
+        pendingMarks += text
+      } else if (isUpright && text !== '') {
         addGlyph(
-          text,
+          pendingMarks + text,
           x + advance * scaleX,
           x + (advance + width) * scaleX,
           y,
           Math.abs(fontSize * scaleY),
         )
+        pendingMarks = ''
       }
       advance +=
         width +
@@ -182,7 +198,7 @@ export function extractFragments(
         state.leading = first
         break
       case 'setFont':
-        state.glyphScale = glyphScales.get(operands[0]) ?? 0.001
+        state.font = fonts.get(operands[0]) ?? DEFAULT_FONT
         state.fontSize = second
         break
       case 'setCharSpacing':

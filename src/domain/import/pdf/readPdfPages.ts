@@ -2,31 +2,41 @@ import type { PDFPageProxy } from 'unpdf/pdfjs'
 import { ImportError } from '../importError'
 import type { Page } from '../layout/fragment'
 import { assertWithinLimit } from '../limits'
-import { extractFragments, type Operation } from './extractFragments'
+import {
+  DEFAULT_FONT,
+  extractFragments,
+  type Font,
+  type Operation,
+} from './extractFragments'
 
 export interface PdfPage extends Page {
   width: number
   height: number
 }
 
-/** Type 3 fonts choose their own glyph units; other fonts use thousandths. */
-async function loadGlyphScales(
+async function loadFonts(
   page: PDFPageProxy,
   operations: Operation[],
-): Promise<Map<unknown, number>> {
+): Promise<Map<unknown, Font>> {
   const fontIds = new Set(
     operations
       .filter(({ name }) => name === 'setFont')
       .map(({ operands }) => String(operands[0])),
   )
-  const scales = new Map<unknown, number>()
+  const fonts = new Map<unknown, Font>()
   for (const fontId of fontIds) {
-    const font = await new Promise<{ fontMatrix?: number[] }>((resolve) => {
-      page.commonObjs.get(fontId, resolve)
+    const font = await new Promise<{ name?: string; fontMatrix?: number[] }>(
+      (resolve) => {
+        page.commonObjs.get(fontId, resolve)
+      },
+    )
+    fonts.set(fontId, {
+      // Type 3 fonts choose their own glyph units.
+      glyphScale: font.fontMatrix?.[0] ?? DEFAULT_FONT.glyphScale,
+      isDingbat: /wingdings|webdings|dingbats/i.test(font.name ?? ''),
     })
-    if (font.fontMatrix) scales.set(fontId, font.fontMatrix[0])
   }
-  return scales
+  return fonts
 }
 
 function toImportError(error: unknown): ImportError {
@@ -54,6 +64,8 @@ export async function readPdfPages(
     // pdf.js detaches the buffer that it is given.
     data: new Uint8Array(bytes),
     disableFontFace: true,
+    // Adds each font's name.
+    fontExtraProperties: true,
     useSystemFonts: false,
     useWorkerFetch: false,
     // Skips decoding images, which hold no text layer.
@@ -73,7 +85,7 @@ export async function readPdfPages(
     const fragments = extractFragments(
       operations,
       transform,
-      await loadGlyphScales(page, operations),
+      await loadFonts(page, operations),
     )
     return { fragments, width, height }
   }

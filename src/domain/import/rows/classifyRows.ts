@@ -138,6 +138,15 @@ function isSungSectionName(
   )
 }
 
+/** "# remark", "[remark]", "** remark **", "| / / / |", or a row with a web address. */
+function isNote(text: string): boolean {
+  return (
+    /^(?:#|\[[^[\]]*\]$|<[^<> ]* [^<>]*>$|\*\* [^*]*\*\*$)/.test(text) ||
+    /^[-+|/\\_.:*% ]+$/.test(text) ||
+    /https?:\/\//.test(text)
+  )
+}
+
 function classifyRow(
   { row, tokens, label }: ScannedRow,
   previous: ClassifiedRow | undefined,
@@ -204,10 +213,7 @@ function classifyRow(
   ) {
     return [{ kind: 'section', text: label.name }]
   }
-  const isHashComment = text[0] === '#' && !isBelowChords
-  const isBracketedNote =
-    !isBelowChords && /^(?:\[[^[\]]*\]|<[^<> ]* [^<>]*>)$/.test(text)
-  if (isHashComment || isBracketedNote || isInstructionRow(text))
+  if ((!isBelowChords && isNote(text)) || isInstructionRow(text))
     return [{ kind: 'comment', text }]
   return [{ kind: 'text', row }]
 }

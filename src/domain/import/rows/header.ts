@@ -1,4 +1,8 @@
-import { getMedian, TITLE_SIZE_RATIO } from '../layout/fragment'
+import {
+  getMedian,
+  SMALL_PRINT_RATIO,
+  TITLE_SIZE_RATIO,
+} from '../layout/fragment'
 import { MAX_LABEL_LENGTH } from '../limits'
 import type { SheetMetadata } from '../types'
 import type { ClassifiedRow } from './classifyRows'
@@ -6,7 +10,9 @@ import type { ClassifiedRow } from './classifyRows'
 const MINOR_WORD_PATTERN =
   /^(?:a|an|and|at|by|d[aeo]s?|for|from|in|la|of|on|or|the|to|with|chords|tabs?)$/
 const MAX_SHORT_TITLE_WORD_COUNT = 6
-const UNLISTED_FIELD_PATTERN = /^[\w -]{1,20}: \S/
+const UNLISTED_FIELD_PATTERN = /^[^\s:]{1,20}(?: [^\s:]{1,20}){0,2}: \S/
+/** An artist's name has no date, as an arranger's initials do. */
+const DATE_PATTERN = /\d\/\d\d/
 const BYLINE_PATTERN = /^(?:by|de|von|par) (?=[^a-z])(.+)$/i
 /** What follows "by" in "Stand by Me", "Stay by My Side" or "London by Night". */
 const NON_ARTIST_PATTERN = /^(?:(?:Me|You)\b.*|(?:My|Your) \S+|Day|Night)$/
@@ -31,7 +37,7 @@ export function cleanTitle(text: string): string {
   return text
     .replace(/^[#*=_ ]{1,8}|[*=_ ]{1,8}$/g, '')
     .replace(
-      / \(?(?:(?:guitar|ukulele|piano) )?(?:chords|tabs?)(?: (?:and|&) lyrics)?\)?(?: \(ver \d+\))?$/i,
+      / (?:[-–—] )?\(?(?:(?:guitar|ukulele|piano) )?(?:chords|tabs?|cifra|acordes|accordi|akkorde|аккорды)(?: (?:and|&) lyrics)?\)?(?: \(ver \d+\))?$/i,
       '',
     )
     .replace(/^["“]([^"“”]+)["”]$/, '$1')
@@ -55,7 +61,7 @@ export function splitTitle(text: string): SheetMetadata {
   const match =
     /^(["“].+["”]) by (.+)$/.exec(text) ??
     matchByline(text) ??
-    /^(.+?) [-–—] (.+)$/.exec(text)
+    /^(.+?) [-–—] (.+)$/.exec(cleanTitle(text))
   return match
     ? { title: cleanTitle(match[1]), artist: cleanTitle(match[2]) }
     : { title: cleanTitle(text) }
@@ -86,14 +92,46 @@ function getFontSize(row: ClassifiedRow): number {
   return row.kind === 'text' ? (row.row.geometry?.fontSize ?? 0) : 0
 }
 
-function isLargerThanLyrics(
-  row: ClassifiedRow,
-  rows: ClassifiedRow[],
-): boolean {
-  const lyricSize = getMedian(
-    rows.filter(({ kind }) => kind === 'text').map(getFontSize),
+/** Returns 0 for rows that are not from a page. */
+function getLyricFontSize(rows: ClassifiedRow[]): number {
+  return getMedian(rows.filter(({ kind }) => kind === 'text').map(getFontSize))
+}
+
+function isSmallPrint(row: ClassifiedRow, lyricFontSize: number): boolean {
+  return (
+    row.kind === 'text' && getFontSize(row) < SMALL_PRINT_RATIO * lyricFontSize
   )
-  return getFontSize(row) > TITLE_SIZE_RATIO * lyricSize
+}
+
+/** Unlike "Start note: G" or a sentence about the song. */
+function canBeArtist(text: string): boolean {
+  return (
+    !UNLISTED_FIELD_PATTERN.test(text) &&
+    !DATE_PATTERN.test(text) &&
+    (isTitleLike(text) || BYLINE_PATTERN.test(text))
+  )
+}
+
+/** A field that has no property in a song, beside other fields or on its own. */
+function isUnlistedField(rows: ClassifiedRow[], index: number): boolean {
+  if (!UNLISTED_FIELD_PATTERN.test(getText(rows[index]))) return false
+  const neighborKinds = [rows[index - 1]?.kind, rows[index + 1]?.kind]
+  return neighborKinds.includes('fields') || !neighborKinds.includes('text')
+}
+
+/** Small print that closes the sheet, such as the arranger's initials. */
+function isColophon(
+  rows: ClassifiedRow[],
+  index: number,
+  lyricFontSize: number,
+): boolean {
+  const previous: ClassifiedRow | undefined = rows[index - 1]
+  return (
+    index === rows.length - 1 &&
+    isSmallPrint(rows[index], lyricFontSize) &&
+    previous?.kind !== 'chords' &&
+    !(previous && isSmallPrint(previous, lyricFontSize))
+  )
 }
 
 /** Whether `rows` are a blank row and then a name on its own, as an artist below a title is. */
@@ -107,9 +145,14 @@ function isLoneName([blank, name, next]: ClassifiedRow[]): boolean {
 }
 
 /** The rows at the top that name the song: the title, the artist, and at most one more. */
-function findNameRows(rows: ClassifiedRow[]): ClassifiedRow[] {
+function findNameRows(
+  rows: ClassifiedRow[],
+  lyricFontSize: number,
+): ClassifiedRow[] {
   const start = rows.findIndex(
-    ({ kind }) => kind !== 'blank' && kind !== 'comment' && kind !== 'fields',
+    (row) =>
+      !['blank', 'comment', 'fields'].includes(row.kind) &&
+      !isSmallPrint(row, lyricFontSize),
   )
   const end = rows.findIndex(
     (row, index) => index > start && row.kind !== 'text',
@@ -132,8 +175,14 @@ function findNameRows(rows: ClassifiedRow[]): ClassifiedRow[] {
   ) {
     return [block[0], rows[end + 1]]
   }
-  if (rows[end].kind === 'fields' && !followsFields) return block.slice(0, 3)
-  if (isLargerThanLyrics(block[0], rows))
+  const precedesFields =
+    rows[end].kind === 'fields' ||
+    (rows[end].kind === 'blank' &&
+      rows[end + 1]?.kind === 'fields' &&
+      block.length <= 3 &&
+      isTitleLike(texts[0]))
+  if (precedesFields && !followsFields) return block.slice(0, 3)
+  if (getFontSize(block[0]) > TITLE_SIZE_RATIO * lyricFontSize)
     return block.slice(0, block.length > 3 ? 1 : 3)
   // Here the rows could as well be the first lyrics, so they must look like names.
   if (touchesChords || followsFields || block.length > 2) {
@@ -159,24 +208,27 @@ export function extractHeader(
   const hasTitle =
     statedMetadata.title !== undefined ||
     rows.some((row) => row.kind === 'fields' && row.fields.metadata.title)
-  const nameRows = hasTitle ? [] : findNameRows(rows)
-  const names = nameRows.slice(0, 2).map(getText)
+  const lyricFontSize = getLyricFontSize(rows)
+  const nameRows = hasTitle ? [] : findNameRows(rows, lyricFontSize)
+  const names = nameRows
+    .slice(0, 2)
+    .map(getText)
+    .filter((text, index) => index === 0 || canBeArtist(text))
+  const nameRowCount = names.length
   let metadata = statedMetadata
   let isInHeader = true
 
   const body = rows.flatMap((row, index): ClassifiedRow[] => {
     const nameIndex = nameRows.indexOf(row)
     if (nameIndex >= 0)
-      return nameIndex < 2 ? [] : [{ kind: 'comment', text: getText(row) }]
+      return nameIndex < nameRowCount
+        ? []
+        : [{ kind: 'comment', text: getText(row) }]
     if (holdsChords(row)) isInHeader = false
-    const isBesideField =
-      rows[index - 1]?.kind === 'fields' || rows[index + 1]?.kind === 'fields'
-    if (
-      isInHeader &&
-      isBesideField &&
-      UNLISTED_FIELD_PATTERN.test(getText(row))
-    )
-      return [{ kind: 'comment', text: getText(row) }]
+    const isNote = isInHeader
+      ? isUnlistedField(rows, index) || isSmallPrint(row, lyricFontSize)
+      : isColophon(rows, index, lyricFontSize)
+    if (isNote) return [{ kind: 'comment', text: getText(row) }]
     if (row.kind !== 'fields') return [row]
     const { metadata: fields, notes, otherParts } = row.fields
     const isRestated = (Object.keys(fields) as (keyof SheetMetadata)[]).some(
@@ -186,7 +238,11 @@ export function extractHeader(
     const hasOnlyNotes = Object.keys(fields).length === 0
     if (isRestated || hasOnlyNotes) return [{ kind: 'comment', text: row.text }]
     const takesName =
-      isInHeader && !hasTitle && names.length < 2 && otherParts.length > 0
+      isInHeader &&
+      !hasTitle &&
+      names.length < 2 &&
+      otherParts.length > 0 &&
+      canBeArtist(otherParts[0])
     if (takesName) names.push(otherParts[0])
     return [...otherParts.slice(takesName ? 1 : 0), ...notes].map((text) => ({
       kind: 'comment',

@@ -47,7 +47,14 @@ function readEnclosure(
   if (content.startsWith('*'))
     return { symbols: [], annotation: content.slice(1), text: spaces }
   const tokens = tokenize(content)
-  const chordRow = readChordRow(content, tokens, notation)
+  // Brackets mark a chord, so a stray "[Bm]" among "[Re]" and "[Sol]" is one too.
+  const chordRow =
+    readChordRow(content, tokens, notation) ??
+    readChordRow(content, tokens, {
+      system: notation.system === 'letters' ? 'solfege' : 'letters',
+      isGerman: false,
+      lowerCase: 'word',
+    })
   if (chordRow) {
     const symbols = chordRow.chords.map(({ symbol }) => symbol)
     return { symbols, annotation: chordRow.remark, text: `${content}  ` }

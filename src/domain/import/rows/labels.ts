@@ -8,17 +8,20 @@ const SECTION_NAMES = [
   'interlude|instrumental|solo|coda|ending|tag|hook|break(?:down)?|riff',
   'turnaround|vamp|middle (?:8|eight)|link|outtro|finale?',
   'verso|estrofa|estrofe|estribillo|coro|puente|refrão|ponte|interl[uú]dio',
-  'couplet|pont|strofa|ritornello|rit\\.|strophe|vers|refrein|refräng|refren',
+  'couplet|pont|strofa|ritornello|rit\\.?|inciso|intermezzo|strophe|vers|refrein|refräng|refren',
   'ref\\.?|zwischenspiel|vorspiel|zwrotka|sloka|refrén',
   '(?:primeira|segunda|terceira) parte|parte? (?:\\d|[a-d])',
-  'куплет|припев|вступление|проигрыш|бридж|кода|приспів',
+  'куплет|(?:пре-?|пред)?припев|вст(?:упление|\\.)?|проиг(?:рыш)?|бридж|кода',
+  'окончание|переход|соло|приспів|вступ|програш',
+  'פזמון|פתיחה|מעבר|סיום|مقدمة|لازمة|كورس',
   '前奏|間奏|间奏|主歌|副歌|尾奏|サビ|[ab]メロ|イントロ|후렴|간주|điệp khúc',
 ].join('|')
 const QUALIFIER =
-  '(?:(?:\\d(?:st|nd|rd|th|\\.|º|ª|°)?|first|second|third|last|final|guitar|piano|bass|sax|violin|fiddle|harmonica|banjo|drum|organ|flute|trumpet) )?'
+  '(?:(?:\\d(?:st|nd|rd|th|\\.|º|ª|°)?|first|second|third|last|final|main|opening|closing|guitar|piano|bass|sax|violin|fiddle|harmonica|banjo|drum|organ|flute|trumpet) )?'
 const NUMBER =
-  '(?: ?(?:\\d{1,2}[a-c]?(?: ?[&+,] ?\\d){0,4}|[ivx]{1,4}|one|two|three|four|five|(?<=verse |chorus )[a-c]))?'
-const REPEAT_COUNT = '(?:[x×] ?\\d{1,2}|\\d{1,2} ?[x×])'
+  '(?: ?(?:\\d{1,2}[a-c]?(?: ?[&+,/] ?\\d){0,4}|[ivx]{1,4}|one|two|three|four|five|(?<=verse |chorus )[a-c]))?'
+const REPEAT_COUNT =
+  '(?:[x×х] ?\\d{1,2}|\\d{1,2} ?(?:[x×х]|times|vezes|veces|volte|fois|mal|razy|krát|раза?))'
 const NOTE = `(?:(?: -)? ?(?:${REPEAT_COUNT}|\\([^()]{1,30}\\))|(?<=\\d) - .{1,30})?`
 const SECTION = `${QUALIFIER}(?:${SECTION_NAMES})${NUMBER}${NOTE}`
 
@@ -32,21 +35,22 @@ const BARE_LEADING_LABEL_PATTERN = new RegExp(
   `^\\s*(${QUALIFIER}(?:${SECTION_NAMES})(?: \\d)?)(?=\\s)`,
   'i',
 )
-const DECORATION_PATTERN = /^[-=*#_~<([{\s]+|[-=*#_~>\]}:：.\s]+$/g
-const SHORT_LABEL_PATTERN = /^(?:V\d|Ch|R|PC)[:.]$/i
+const DECORATION_PATTERN = /^[-=*#_~<([{\s]+|[-=*#_~>\]}:：.…\s]+$/g
+const SHORT_LABEL_PATTERN = /^(?:V\d|Ch|R\d?|PC)[:.]$/i
+const VERSE_NUMBER_PATTERN = /^\d{1,2}[.:)]$/
 
 const INSTRUCTION_WORDS = [
   SECTION_NAMES,
   REPEAT_COUNT,
   'repeat|rpt|bis|hold|stop|pause|tacet|ring|strum|strums|mute|muted|fill|fade',
-  'twice|times|bars?|slowly|softly|rit|rall|spoken|a ?cap+ella|key change|n\\.c\\.',
+  'twice|times|bars?|slowly|softly|arpeggio|tremolo|rit|rall|spoken|a ?cap+ella|key change|n\\.c\\.',
 ].join('|')
 const INSTRUCTION_PATTERN = new RegExp(
   `(?:^|[\\s(*])(?:${INSTRUCTION_WORDS})(?:$|[\\s).,:*])`,
   'i',
 )
 const REPEAT_INSTRUCTION_PATTERN = new RegExp(
-  `^(?:(?:repeat|rpt|repetir|repete) (?:the )?${SECTION}(?: .{1,24})?|(?:back to|to|${SECTION} (?:over|as|same as)) (?:the )?${SECTION}(?: chords)?|repeat(?: (?:and|to|&) fade| twice| ${REPEAT_COUNT})?|${REPEAT_COUNT}|fade out)$`,
+  `^(?:(?:repeat|rpt|repetir|repete) (?:the )?${SECTION}(?: .{1,24})?|(?:back to|to|${SECTION} (?:over|on|as|same as)) (?:the )?${SECTION}(?: chords)?|repeat(?: (?:and|to|&) fade| twice| ${REPEAT_COUNT})?|${REPEAT_COUNT}|fade out)$`,
   'i',
 )
 
@@ -68,6 +72,7 @@ export function readSectionName(text: string): string | null {
   if (text.length > MAX_SHORT_ROW_LENGTH || SENTENCE_PATTERN.test(text))
     return null
   if (SHORT_LABEL_PATTERN.test(text)) return text.slice(0, -1)
+  if (VERSE_NUMBER_PATTERN.test(text)) return text
   const name = removeDecoration(text)
   return SECTION_PATTERN.test(name.replace(/: /, ' ')) ? name : null
 }
@@ -105,9 +110,14 @@ export function readLeadingLabel(text: string): LeadingLabel | null {
   const match = punctuated ?? BARE_LEADING_LABEL_PATTERN.exec(text)
   if (!match) return null
   const name = (match[1] ?? match[2] ?? match[3]).trim()
+  // "/:" opens a repeat.
+  if (name === '/') return null
   return {
     name,
     rest: match[0].replace(/[^\t]/g, ' ') + text.slice(match[0].length),
-    isCertain: punctuated !== null && readSectionName(name) !== null,
+    isCertain:
+      punctuated !== null &&
+      (readSectionName(name) !== null ||
+        SHORT_LABEL_PATTERN.test(match[0].trim())),
   }
 }

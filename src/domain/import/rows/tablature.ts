@@ -19,6 +19,8 @@ const FRETS_PATTERN =
 const SPACED_FRETS_PATTERN =
   /^[([]?(?:(?:\d{1,2}|[xX]) ){3,5}(?:\d{1,2}|[xX])[)\]]?$/
 const STRING_NAMES_PATTERN = /^(?:e[ -]*a[ -]*d[ -]*g[ -]*[bh][ -]*e|GCEA)$/i
+/** A fret of a chord diagram drawn in text: "| | O |". */
+const DIAGRAM_PATTERN = /^[|Oo1-4](?: {1,12}[|Oo1-4]){3,}$/
 const STRUMMING_PATTERN = /^[DUdux↓↑\s|-]*[Uu↑][DUdux↓↑\s|-]*$/
 
 /** A line of dashes or the like, which only separates. */
@@ -75,6 +77,7 @@ export function isTablature(text: string): boolean {
   return (
     isFingeringRow(text.replace(/\|/g, ' ').trim()) ||
     STAFF_MARKS_PATTERN.test(text) ||
+    (text.includes('|') && DIAGRAM_PATTERN.test(text)) ||
     PALM_MUTE_PATTERN.test(text) ||
     COUNT_PATTERN.test(text) ||
     STRING_NAMES_PATTERN.test(text) ||

@@ -42,6 +42,11 @@ export function isLayoutDirective({ name }: Directive): boolean {
   return LAYOUT_NAME_PATTERN.test(name)
 }
 
+/** A template's field that was left empty, such as `{duration:}`. */
+export function isEmptyField({ name, value }: Directive): boolean {
+  return value === '' && CONTENT_NAME_PATTERN.test(name)
+}
+
 function readDirective(content: string): Directive | null {
   const trimmed = content.trim()
   const match = DIRECTIVE_PATTERN.exec(trimmed)

@@ -6,10 +6,12 @@ import type { Row, SheetMetadata, SheetSource } from '../types'
 import {
   type Directive,
   hasDirective,
+  isEmptyField,
   isLayoutDirective,
   readLabel,
   splitDirectives,
 } from './directives'
+import { isCodeFence, splitFrontMatter } from './markdown'
 
 interface SongState extends SheetSource {
   subtitle?: string
@@ -144,14 +146,14 @@ function applyDirective(song: SongState, directive: Directive): void {
     song.environment = null
     return
   }
-  if (isLayoutDirective(directive)) return
+  if (isLayoutDirective(directive) || isEmptyField(directive)) return
   if (name.startsWith('comment') || name === 'highlight') {
-    if (value) addComment(song, directive)
+    addComment(song, directive)
     return
   }
   const metadata = readMetadata(directive)
   if (metadata && !(name in song.metadata)) {
-    if (value) song.metadata = { ...song.metadata, ...metadata }
+    song.metadata = { ...song.metadata, ...metadata }
   } else if (name === 'subtitle' && song.subtitle === undefined) {
     song.subtitle = value
   } else {
@@ -196,13 +198,15 @@ export function readText(text: string): SheetSource[] {
   const isChordPro =
     hasDirective(text) ||
     (INLINE_CHORD_PATTERN.test(text) && !text.includes('[/ch]'))
-  const songs = [createSongState()]
   let recalledRowCount = 0
   const visibleText = text.replace(INVISIBLE_PATTERN, '')
   const joinedText = isChordPro
     ? visibleText.replace(CONTINUATION_PATTERN, ' ')
     : visibleText
-  for (const rawLine of splitLines(joinedText)) {
+  const { propertyRows, bodyLines } = splitFrontMatter(splitLines(joinedText))
+  const songs = [{ ...createSongState(), rows: propertyRows }]
+  for (const rawLine of bodyLines) {
+    if (isCodeFence(rawLine)) continue
     if (
       isChordPro &&
       rawLine.startsWith('#') &&
