@@ -1,5 +1,4 @@
-import { createSampleSource } from '../audio/pcm'
-import { countChunks, countCompleteChunks, extractChunk } from './chunks'
+import { countChunks, countCompleteChunks, getChunkView } from './chunks'
 
 test.each([
   [0.5, 1],
@@ -24,10 +23,10 @@ test.each([
 )
 
 test('the second chunk is 30 s long and overlaps the first by 2 s', () => {
-  const samples = new Float32Array(60 * 16_000)
-  samples[28 * 16_000] = 1
+  const samples = new Int16Array(60 * 16_000)
+  samples[28 * 16_000] = 32767
 
-  const chunk = extractChunk(createSampleSource([samples]), 1)
+  const chunk = getChunkView(samples, 1)
 
   expect([chunk.offsetSec, chunk.samples[0], chunk.samples.length]).toEqual([
     28,

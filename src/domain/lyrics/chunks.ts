@@ -1,4 +1,3 @@
-import { convertToInt16, type SampleSource } from '../audio/pcm'
 import { type AudioChunk, CHUNK_SAMPLE_RATE } from './recognizer'
 
 export const CHUNK_SEC = 30
@@ -22,30 +21,17 @@ export function countCompleteChunks(elapsedSec: number): number {
   return Math.max(0, Math.floor((elapsedSec - OVERLAP_SEC) / STRIDE_SEC))
 }
 
-function createChunk(
-  index: number,
-  readSamples: (startIndex: number, endIndex: number) => Int16Array,
-): AudioChunk {
-  const offsetSec = getChunkOffsetSec(index)
-  const samples = readSamples(
-    offsetSec * CHUNK_SAMPLE_RATE,
-    (offsetSec + CHUNK_SEC) * CHUNK_SAMPLE_RATE,
-  )
-  return { index, offsetSec, samples }
-}
-
-/** `audio` is the whole recording at `CHUNK_SAMPLE_RATE`. */
-export function extractChunk(audio: SampleSource, index: number): AudioChunk {
-  return createChunk(index, (startIndex, endIndex) =>
-    convertToInt16(audio.readSamples(startIndex, endIndex)),
-  )
-}
-
 /** Converts nothing: the chunk is a view of `samples`, the whole recording at `CHUNK_SAMPLE_RATE`. */
 export function getChunkView(samples: Int16Array, index: number): AudioChunk {
-  return createChunk(index, (startIndex, endIndex) =>
-    samples.subarray(startIndex, endIndex),
-  )
+  const offsetSec = getChunkOffsetSec(index)
+  return {
+    index,
+    offsetSec,
+    samples: samples.subarray(
+      offsetSec * CHUNK_SAMPLE_RATE,
+      (offsetSec + CHUNK_SEC) * CHUNK_SAMPLE_RATE,
+    ),
+  }
 }
 
 export function isChunkSilent({ samples }: AudioChunk): boolean {
