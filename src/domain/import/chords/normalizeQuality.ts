@@ -4,6 +4,7 @@ const QUALITY_WORD_PATTERN = /maj|min|dim|aug|sus|add|alt|moll/gi
 
 /** Applied in order. Each rewrites one way of writing a quality. */
 const REWRITES: [RegExp, string][] = [
+  [/^(7?)s([24])$/, '$1sus$2'],
   [/^[øØ]7?/, 'm7b5'],
   [/^[°º˚o]/, 'dim'],
   [/^(?:\+|5\+|\(5\+\)|\(?[#+]5\)?$)/, 'aug'],

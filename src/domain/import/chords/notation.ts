@@ -61,7 +61,7 @@ export function detectNotation(allSamples: NotationSample[]): Notation {
       /^(?:[A-H]m? )+H(?: |$)|^H(?: [A-H]m?)+$/.test(text.trim()),
     )
   const usesGermanFlats = tokens.some(({ text }) =>
-    /^(?:[AE]|[DG]e)s(?!us)/i.test(text),
+    /^(?:[AE]|[DG]e)s(?!us|[24])/i.test(text),
   )
   const usesDutchFlats = tokens.some(({ text }) => text.startsWith('Bes'))
 

@@ -24,7 +24,7 @@ export interface Spelling {
 export type Spellings = Record<NoteSystem, Spelling | null>
 
 const LETTER_NOTE =
-  '([AEae]s(?!us)|[CDGcdg]es|Bes|[ACDFGacdfg]is|[A-Ha-h][#b]?)'
+  '([AEae]s(?!us|[24])|[CDGcdg]es|Bes|[ACDFGacdfg]is|[A-Ha-h][#b]?)'
 const SOLFEGE_NOTE = '((?:do|dó|re|ré|mi|fa|fá|sol|la|lá|si)[#b]?)'
 const ROOT_PATTERNS: Record<NoteSystem, RegExp> = {
   letters: new RegExp(`^${LETTER_NOTE}`),
@@ -61,7 +61,7 @@ const NO_CHORD_PATTERN = /^n[./]?c\.?$/i
 const POSSIBLE_CHORD_PATTERN = /^[A-HLMNRSАВСЕНＡ-Ｇ]/i
 /** Rejects most words before the costlier rewriting of their ending. */
 const QUALITY_START_PATTERN =
-  /^(?:$|[^a-z]|m(?:$|[^a-z]|a[jd\d]|i|o|s|m)|di|du|au|ad|al|su|[ojb](?:$|[^a-z])|no\d)/i
+  /^(?:$|[^a-z]|m(?:$|[^a-z]|a[jd\d]|i|o|s|m)|di|du|au|ad|al|s[u24]|[ojb](?:$|[^a-z])|no\d)/i
 const MAX_SYMBOL_LENGTH = 24
 const NO_CHORD_SPELLING: Spelling = {
   root: NO_CHORD,

@@ -43,7 +43,9 @@ export function readChordElement(element: HtmlElement): string | null {
   const content = getTextContent(element)
   const symbol = content.trim()
   if (symbol === '') return attributes['data-chord'] ? null : ''
-  return isChordText(symbol) && !/^[\u00a0 ]{2}\s*\S/.test(content)
+  // Ruby text holds all the chords of its syllable.
+  const symbols = tag === 'rt' ? symbol.split(/\s+/) : [symbol]
+  return symbols.every(isChordText) && !/^[\u00a0 ]{2}\s*\S/.test(content)
     ? symbol
     : null
 }

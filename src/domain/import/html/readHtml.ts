@@ -5,8 +5,9 @@ import { classifyRows } from '../rows/classifyRows'
 import { readFieldRow } from '../rows/fields'
 import { cleanArtist, cleanTitle, splitTitle } from '../rows/header'
 import { readSectionName } from '../rows/labels'
+import { hasInlineTags, readTaggedRow } from '../text/chordTags'
 import { hasDirective } from '../text/directives'
-import { readTaggedRow, readText } from '../text/readText'
+import { readText } from '../text/readText'
 import type { Row, SheetMetadata, SheetSource } from '../types'
 import {
   getAncestry,
@@ -32,9 +33,9 @@ const UNTAGGED_CHORD_PATTERN =
 const MAX_SHEET_LINE_LENGTH = 2000
 const MAX_HEADER_LINE_COUNT = 40
 
-function toRow({ text, block }: HtmlLine): Row {
+function toRow({ text, block }: HtmlLine, isSheetInline: boolean): Row {
   const isHeading = /^h[2-6]$/.test(block.tag)
-  const row = readTaggedRow(text)
+  const row = readTaggedRow(text, isSheetInline)
   if (
     !isHeading &&
     !(LABEL_NAME_PATTERN.test(block.names) && block.children.length === 1)
@@ -46,6 +47,11 @@ function toRow({ text, block }: HtmlLine): Row {
     text: sectionName ?? row.text,
     kind: isHeading || sectionName ? 'section' : 'comment',
   }
+}
+
+function toRows(lines: HtmlLine[]): Row[] {
+  const isSheetInline = hasInlineTags(lines.map(({ text }) => text))
+  return lines.map((line) => toRow(line, isSheetInline))
 }
 
 function renderContentLines(
@@ -67,7 +73,7 @@ function findSheetLines(lines: HtmlLine[]): HtmlLine[] {
       (block.tag !== 'li' || /\S\s+\S/.test(text)),
   )
   assertWithinLimit(filledLines.length, 'htmlLineCount')
-  const { rows, sourceIndexes } = classifyRows(filledLines.map(toRow))
+  const { rows, sourceIndexes } = classifyRows(toRows(filledLines))
   const pairedLines = rows.flatMap((row, index) => {
     if (row.kind === 'inline' && row.chords.length > 0)
       return filledLines[sourceIndexes[index]]
@@ -162,7 +168,7 @@ function isArtistLine(
   { text, block }: HtmlLine,
   previous: HtmlLine | undefined,
 ): boolean {
-  if (/artist|subtitle/.test(block.names)) return true
+  if (/artist|subtitle|song-?author/.test(block.names)) return true
   const isByline = /^h[23]$/.test(block.tag) || /^\s*by\s/i.test(text)
   return (
     previous !== undefined &&
@@ -212,8 +218,21 @@ function readPageHeader(headerLines: HtmlLine[]): SheetMetadata {
 /** Reads "Title Chords by Artist | Site" or "Title - Artist - Site". */
 function readDocumentTitle({ elements }: HtmlDocument): SheetMetadata {
   const element = elements.find(({ tag }) => tag === 'title')
+  const siteName = elements.find(
+    ({ attributes }) => attributes.property === 'og:site_name',
+  )?.attributes.content
   const [text] = collapseSpaces(getTextContent(element ?? '')).split(/ [|@] /)
-  return text ? splitTitle(text.split(' - ').slice(0, 2).join(' - ')) : {}
+  const names = text.split(/ [-–] /).filter((name) => name !== siteName)
+  return names[0] ? splitTitle(names.slice(0, 2).join(' - ')) : {}
+}
+
+/** A heading that opens the sheet and names the song: it repeats `pageTitle`, or the page has none. */
+function findTitleHeading(rows: Row[], pageTitle?: string): Row | undefined {
+  const row = rows.find(({ text }) => text.trim() !== '')
+  if (row?.kind !== 'section') return undefined
+  const text = collapseSpaces(row.text)
+  const isTitle = pageTitle ? text === pageTitle : !readSectionName(text)
+  return isTitle ? row : undefined
 }
 
 function readLayout(
@@ -237,11 +256,16 @@ function readLayout(
 
   const source = hasDirective(sheetText)
     ? readText(sheetText)[0]
-    : { rows: lines.slice(start, end).map(toRow), metadata: {} }
+    : { rows: toRows(lines.slice(start, end)), metadata: {} }
+  const pageMetadata = { ...readDocumentTitle(document), ...header }
+  const heading = findTitleHeading(source.rows, pageMetadata.title)
   return {
-    rows: source.rows,
-    metadata: { title: header.title, ...source.metadata },
-    fallbackMetadata: { ...readDocumentTitle(document), ...header },
+    rows: source.rows.filter((row) => row !== heading),
+    metadata: {
+      title: header.title ?? (heading && collapseSpaces(heading.text)),
+      ...source.metadata,
+    },
+    fallbackMetadata: pageMetadata,
   }
 }
 
@@ -255,9 +279,11 @@ export function readHtml(html: string): SheetSource {
     readEmbeddedSheet(document, UNTAGGED_CHORD_PATTERN) ??
     readLayout(document, true) ?? {
       // Letters without lyrics are the page's index or its choice of keys.
-      rows: renderContentLines(document, false)
-        .filter(({ text }) => !text.trim().split(/\s+/).every(readSpellings))
-        .map(toRow),
+      rows: toRows(
+        renderContentLines(document, false).filter(
+          ({ text }) => !text.trim().split(/\s+/).every(readSpellings),
+        ),
+      ),
       metadata: readDocumentTitle(document),
     }
   )

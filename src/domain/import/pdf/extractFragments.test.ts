@@ -14,6 +14,7 @@ test.each([
   ['a ligature', '\ufb01', 'fi'],
   ['a Kangxi radical', '\u2f47', '\u65e5'],
   ['an Arabic letter shape', '\ufe91', '\u0628'],
+  ['a soft hyphen', '\u00ad', '-'],
   ['a modifier apostrophe', '\u02bc', '’'],
 ])('reads %s as the characters that were typed', (_, unicode, expected) => {
   expect(readGlyphs([{ unicode, width: 500 }])).toEqual([expected])

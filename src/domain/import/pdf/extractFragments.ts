@@ -39,6 +39,8 @@ const VOWEL_MARK_PATTERN =
   /^[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]+$/
 /** Kangxi radicals, ligatures and Arabic letter shapes, which share a glyph with ordinary letters. */
 const PRESENTATION_FORM_PATTERN = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/g
+/** Fonts share the hyphen's glyph with the soft hyphen, which is never drawn otherwise. */
+const SOFT_HYPHEN = '\u00ad'
 const MODIFIER_APOSTROPHE = '\u02bc'
 export const DEFAULT_FONT: Font = { glyphScale: 0.001, isDingbat: false }
 const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0]
@@ -50,6 +52,7 @@ function readGlyphText({ unicode }: Glyph): string {
   const text = unicode
     .replace(PRESENTATION_FORM_PATTERN, (form) => form.normalize('NFKC'))
     .replace(MODIFIER_APOSTROPHE, '’')
+    .replace(SOFT_HYPHEN, '-')
     .replace(UNPRINTED_PATTERN, '')
   return text.length > 1 && isRightToLeft(text) ? reverseText(text) : text
 }

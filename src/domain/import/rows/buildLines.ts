@@ -2,6 +2,7 @@ import type { DraftLine } from '../../sheet/draft'
 import type { RowChord } from '../chords/chordRow'
 import type { ClassifiedRow } from './classifyRows'
 import { findIndexesBelow } from './columns'
+import { isInstrumentalSection } from './labels'
 import { placeChords } from './placeChords'
 import { isFretsRow } from './tablature'
 
@@ -42,8 +43,7 @@ function removeDoubleSpacing(rows: ClassifiedRow[]): ClassifiedRow[] {
       .findIndex(({ kind }) => kind !== 'blank')
     const previous = rows[index - 1]
     const isInstrumental =
-      previous?.kind === 'section' &&
-      /intro|solo|instr|interl/i.test(previous.text)
+      previous?.kind === 'section' && isInstrumentalSection(previous.text)
     if (rows[index + 1 + gap]?.kind === 'text' && !isInstrumental)
       countByGap[gap] += 1
   })

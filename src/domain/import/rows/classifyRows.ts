@@ -9,7 +9,12 @@ import type { Notation } from '../chords/spelling'
 import type { Row } from '../types'
 import { type FieldRow, readFieldRow } from './fields'
 import type { InlineRow } from './inlineChords'
-import { isInstructionRow, type LeadingLabel, readSectionName } from './labels'
+import {
+  isInstructionRow,
+  isInstrumentalSection,
+  type LeadingLabel,
+  readSectionName,
+} from './labels'
 import {
   hasSungWords,
   type ScannedRow,
@@ -32,6 +37,14 @@ export type ClassifiedRow =
       remark: string
       canPair: boolean
     }
+
+/** "# remark", "[remark]", "** remark **" or "--- remark ---". */
+const SET_OFF_NOTE_PATTERN =
+  /^(?:#|\[[^[\]]*\]$|<[^<> ]* [^<>]*>$|\*\* [^*]*\*\*$|[-=]{3,80}[^-=]{1,80}[-=]{3,80}$)/
+const ADDRESS_PATTERN = /https?:\/\/|\w@[\w-]{1,40}\.\w/
+const INSTRUMENT_PATTERN = /\b(?:guitars?|bass|drums|piano|harmonica|chords)\b/i
+/** Bar lines and beats without a chord, as in "| / / / |". */
+const MARKS_PATTERN = /^[-+|/\\_.:*% ]+$/
 
 function createComments(texts: string[]): ClassifiedRow[] {
   return texts.filter(Boolean).map((text) => ({ kind: 'comment', text }))
@@ -138,12 +151,15 @@ function isSungSectionName(
   )
 }
 
-/** "# remark", "[remark]", "** remark **", "| / / / |", or a row with a web address. */
-function isNote(text: string): boolean {
+/** Text that is about the song, unless chords stand over it. */
+function isNote(text: string, previous: ClassifiedRow | undefined): boolean {
+  const opensInstrumental =
+    previous?.kind === 'section' && isInstrumentalSection(previous.text)
   return (
-    /^(?:#|\[[^[\]]*\]$|<[^<> ]* [^<>]*>$|\*\* [^*]*\*\*$)/.test(text) ||
-    /^[-+|/\\_.:*% ]+$/.test(text) ||
-    /https?:\/\//.test(text)
+    SET_OFF_NOTE_PATTERN.test(text) ||
+    ADDRESS_PATTERN.test(text) ||
+    ((opensInstrumental || (text[0] === '(' && text.endsWith(')'))) &&
+      INSTRUMENT_PATTERN.test(text))
   )
 }
 
@@ -213,7 +229,11 @@ function classifyRow(
   ) {
     return [{ kind: 'section', text: label.name }]
   }
-  if ((!isBelowChords && isNote(text)) || isInstructionRow(text))
+  if (
+    (!isBelowChords && isNote(text, previous)) ||
+    MARKS_PATTERN.test(text) ||
+    isInstructionRow(text)
+  )
     return [{ kind: 'comment', text }]
   return [{ kind: 'text', row }]
 }

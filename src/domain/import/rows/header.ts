@@ -1,16 +1,20 @@
-import {
-  getMedian,
-  SMALL_PRINT_RATIO,
-  TITLE_SIZE_RATIO,
-} from '../layout/fragment'
+import { TITLE_SIZE_RATIO } from '../layout/fragment'
 import { MAX_LABEL_LENGTH } from '../limits'
 import type { SheetMetadata } from '../types'
 import type { ClassifiedRow } from './classifyRows'
+import {
+  findNoteRows,
+  getFontSize,
+  getLyricFontSize,
+  getText,
+  holdsChords,
+  isSmallPrint,
+  UNLISTED_FIELD_PATTERN,
+} from './notes'
 
 const MINOR_WORD_PATTERN =
   /^(?:a|an|and|at|by|d[aeo]s?|for|from|in|la|of|on|or|the|to|with|chords|tabs?)$/
 const MAX_SHORT_TITLE_WORD_COUNT = 6
-const UNLISTED_FIELD_PATTERN = /^[^\s:]{1,20}(?: [^\s:]{1,20}){0,2}: \S/
 /** An artist's name has no date, as an arranger's initials do. */
 const DATE_PATTERN = /\d\/\d\d/
 const BYLINE_PATTERN = /^(?:by|de|von|par) (?=[^a-z])(.+)$/i
@@ -80,57 +84,12 @@ export function mergeMetadata(
   }
 }
 
-function holdsChords({ kind }: ClassifiedRow): boolean {
-  return kind === 'chords' || kind === 'inline'
-}
-
-function getText(row: ClassifiedRow): string {
-  return row.kind === 'text' ? row.row.text.trim().replace(/\s+/g, ' ') : ''
-}
-
-function getFontSize(row: ClassifiedRow): number {
-  return row.kind === 'text' ? (row.row.geometry?.fontSize ?? 0) : 0
-}
-
-/** Returns 0 for rows that are not from a page. */
-function getLyricFontSize(rows: ClassifiedRow[]): number {
-  return getMedian(rows.filter(({ kind }) => kind === 'text').map(getFontSize))
-}
-
-function isSmallPrint(row: ClassifiedRow, lyricFontSize: number): boolean {
-  return (
-    row.kind === 'text' && getFontSize(row) < SMALL_PRINT_RATIO * lyricFontSize
-  )
-}
-
 /** Unlike "Start note: G" or a sentence about the song. */
 function canBeArtist(text: string): boolean {
   return (
     !UNLISTED_FIELD_PATTERN.test(text) &&
     !DATE_PATTERN.test(text) &&
     (isTitleLike(text) || BYLINE_PATTERN.test(text))
-  )
-}
-
-/** A field that has no property in a song, beside other fields or on its own. */
-function isUnlistedField(rows: ClassifiedRow[], index: number): boolean {
-  if (!UNLISTED_FIELD_PATTERN.test(getText(rows[index]))) return false
-  const neighborKinds = [rows[index - 1]?.kind, rows[index + 1]?.kind]
-  return neighborKinds.includes('fields') || !neighborKinds.includes('text')
-}
-
-/** Small print that closes the sheet, such as the arranger's initials. */
-function isColophon(
-  rows: ClassifiedRow[],
-  index: number,
-  lyricFontSize: number,
-): boolean {
-  const previous: ClassifiedRow | undefined = rows[index - 1]
-  return (
-    index === rows.length - 1 &&
-    isSmallPrint(rows[index], lyricFontSize) &&
-    previous?.kind !== 'chords' &&
-    !(previous && isSmallPrint(previous, lyricFontSize))
   )
 }
 
@@ -215,20 +174,18 @@ export function extractHeader(
     .map(getText)
     .filter((text, index) => index === 0 || canBeArtist(text))
   const nameRowCount = names.length
+  const noteRows = findNoteRows(rows, lyricFontSize)
   let metadata = statedMetadata
   let isInHeader = true
 
-  const body = rows.flatMap((row, index): ClassifiedRow[] => {
+  const body = rows.flatMap((row): ClassifiedRow[] => {
     const nameIndex = nameRows.indexOf(row)
     if (nameIndex >= 0)
       return nameIndex < nameRowCount
         ? []
         : [{ kind: 'comment', text: getText(row) }]
     if (holdsChords(row)) isInHeader = false
-    const isNote = isInHeader
-      ? isUnlistedField(rows, index) || isSmallPrint(row, lyricFontSize)
-      : isColophon(rows, index, lyricFontSize)
-    if (isNote) return [{ kind: 'comment', text: getText(row) }]
+    if (noteRows.has(row)) return [{ kind: 'comment', text: getText(row) }]
     if (row.kind !== 'fields') return [row]
     const { metadata: fields, notes, otherParts } = row.fields
     const isRestated = (Object.keys(fields) as (keyof SheetMetadata)[]).some(

@@ -6,11 +6,11 @@ const SECTION_NAMES = [
   'intro(?:duction|dução|ducción|duzione)?|outro|verses?|chorus|refrain|bridge',
   '(?:pre|post|pré)[- ]?(?:chorus|refrain|refrão|coro|estribillo|verse)',
   'interlude|instrumental|solo|coda|ending|tag|hook|break(?:down)?|riff',
-  'turnaround|vamp|middle (?:8|eight)|link|outtro|finale?',
+  'turnaround|vamp|middle (?:8|eight)|link|guitar \\d|outtro|finale?',
   'verso|estrofa|estrofe|estribillo|coro|puente|refrão|ponte|interl[uú]dio',
   'couplet|pont|strofa|ritornello|rit\\.?|inciso|intermezzo|strophe|vers|refrein|refräng|refren',
   'ref\\.?|zwischenspiel|vorspiel|zwrotka|sloka|refrén',
-  '(?:primeira|segunda|terceira) parte|parte? (?:\\d|[a-d])',
+  '(?:primeira|segunda|terceira|quarta|\\dª) parte|parte? (?:\\d(?: de \\d)?|final|[a-d])',
   'куплет|(?:пре-?|пред)?припев|вст(?:упление|\\.)?|проиг(?:рыш)?|бридж|кода',
   'окончание|переход|соло|приспів|вступ|програш',
   'פזמון|פתיחה|מעבר|סיום|مقدمة|لازمة|كورس',
@@ -22,7 +22,7 @@ const NUMBER =
   '(?: ?(?:\\d{1,2}[a-c]?(?: ?[&+,/] ?\\d){0,4}|[ivx]{1,4}|one|two|three|four|five|(?<=verse |chorus )[a-c]))?'
 const REPEAT_COUNT =
   '(?:[x×х] ?\\d{1,2}|\\d{1,2} ?(?:[x×х]|times|vezes|veces|volte|fois|mal|razy|krát|раза?))'
-const NOTE = `(?:(?: -)? ?(?:${REPEAT_COUNT}|\\([^()]{1,30}\\))|(?<=\\d) - .{1,30})?`
+const NOTE = `(?:(?: -)? ?(?:${REPEAT_COUNT}|[({][^(){}]{1,30}[)}])|(?<=\\d) - .{1,30})?`
 const SECTION = `${QUALIFIER}(?:${SECTION_NAMES})${NUMBER}${NOTE}`
 
 const SECTION_PATTERN = new RegExp(
@@ -50,7 +50,7 @@ const INSTRUCTION_PATTERN = new RegExp(
   'i',
 )
 const REPEAT_INSTRUCTION_PATTERN = new RegExp(
-  `^(?:(?:repeat|rpt|repetir|repete) (?:the )?${SECTION}(?: .{1,24})?|(?:back to|to|${SECTION} (?:over|on|as|same as)) (?:the )?${SECTION}(?: chords)?|repeat(?: (?:and|to|&) fade| twice| ${REPEAT_COUNT})?|${REPEAT_COUNT}|fade out)$`,
+  `^(?:(?:repeat|rpt|repetir|repete|repite) (?:(?:the|o|a|el|la) )?${SECTION}(?: .{1,24})?|(?:back to|to|${SECTION} (?:over|on|as|same as)) (?:the )?${SECTION}(?: chords)?|repeat(?: (?:and|to|&) fade| twice| ${REPEAT_COUNT})?|${REPEAT_COUNT}|fade out|ad lib)$`,
   'i',
 )
 
@@ -59,12 +59,17 @@ export function isInstruction(text: string): boolean {
   return text.length <= MAX_LABEL_LENGTH && INSTRUCTION_PATTERN.test(text)
 }
 
+export function isInstrumentalSection(name: string): boolean {
+  return /intro|solo|instr|interl/i.test(name)
+}
+
 /** No label or instruction has a row of this many words; testing it first saves time. */
 const SENTENCE_PATTERN = /^(?:[A-Za-z'’,]+ ){6}/
 
 function removeDecoration(text: string): string {
   const inner = text.replace(DECORATION_PATTERN, '').replace(/\s+/g, ' ')
-  return inner.includes('(') ? inner : inner.replace(/\):?$/, '')
+  if (inner.includes('{')) return `${inner}}`
+  return inner.includes('(') ? inner : inner.replace(/:?\):?$/, '')
 }
 
 /** Reads a row that is only a known label: "Verse 2:", "CHORUS", "** Bridge **". */
@@ -77,16 +82,19 @@ export function readSectionName(text: string): string | null {
   return SECTION_PATTERN.test(name.replace(/: /, ' ')) ? name : null
 }
 
+const COUNTED_REMARK_PATTERN = /^[x×] ?\d{1,2} \([^()]*\)$/i
 const TECHNIQUE_LEGEND_PATTERN =
   /^\|? ?[hpbrsvx/\\~^] +(?:[-=:] +)?(?:hammer|pull|slide|bend|vibrato|mute|release|dead)/i
 
 /** Whether a whole row is an instruction: "Repeat chorus", "(fade out)". */
 export function isInstructionRow(text: string): boolean {
-  if (text.length > MAX_SHORT_ROW_LENGTH || SENTENCE_PATTERN.test(text))
+  if (text.length > MAX_LABEL_LENGTH || SENTENCE_PATTERN.test(text))
     return false
   const isEnclosed = /^\([^()]*\)$|^\*[^*]*\*$/.test(text)
   return (
-    REPEAT_INSTRUCTION_PATTERN.test(removeDecoration(text)) ||
+    (text.length <= MAX_SHORT_ROW_LENGTH &&
+      REPEAT_INSTRUCTION_PATTERN.test(removeDecoration(text))) ||
+    COUNTED_REMARK_PATTERN.test(text) ||
     TECHNIQUE_LEGEND_PATTERN.test(text) ||
     text === 'END' ||
     (isEnclosed &&

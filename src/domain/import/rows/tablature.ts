@@ -1,7 +1,7 @@
 import { readSpellings } from '../chords/spelling'
 import { MAX_LABEL_LENGTH } from '../limits'
 
-const RULE_PATTERN = /^(?:[-=_*~#─━–—] ?){3,}$/
+const RULE_PATTERN = /^(?:[-=_*~#:─━–—] ?){3,}$/
 const MIN_DASH_COUNT = 4
 const STRING_NAME_PATTERN = /^[A-H][#b]?/
 /** A string's name, a bar line, dashes and the first fret: "D|--5". */
@@ -15,7 +15,7 @@ const PALM_MUTE_PATTERN = /^P\.?M[-.|\s][-.|\sPM]*$/
 /** The count below a staff: "1 & 2 &". */
 const COUNT_PATTERN = /^1(?: +[ea])? *[&+][\s\d&+ea|]*$/
 const FRETS_PATTERN =
-  /^[([]?(?:[\dxXo]{4,6}|(?:(?:\d{1,2}|[xX])[-.,]){3,5}(?:\d{1,2}|[xX]))[)\]]?[,;]?$/
+  /^[([]?(?:[\dxXo]{4,6}|[xX][\dxX]{6,10}|(?:(?:\d{1,2}|[xX])[-.,]){3,5}(?:\d{1,2}|[xX]))[)\]]?[,;]?$/
 const SPACED_FRETS_PATTERN =
   /^[([]?(?:(?:\d{1,2}|[xX]) ){3,5}(?:\d{1,2}|[xX])[)\]]?$/
 const STRING_NAMES_PATTERN = /^(?:e[ -]*a[ -]*d[ -]*g[ -]*[bh][ -]*e|GCEA)$/i

@@ -1,8 +1,9 @@
 import { ENGLISH_NOTATION } from '../chords/notation'
 import { assertWithinLimit } from '../limits'
 import { readCapo, readFieldRow, readTempo } from '../rows/fields'
-import { isInstruction, readSectionName } from '../rows/labels'
+import { readSectionName } from '../rows/labels'
 import type { Row, SheetMetadata, SheetSource } from '../types'
+import { hasInlineTags, readTaggedRow } from './chordTags'
 import {
   type Directive,
   hasDirective,
@@ -57,24 +58,6 @@ function addRow(song: SongState, row: Row): void {
   song.rows.push(row)
   if (song.environment === 'chorus') song.lastChorus.push(row)
   if (!row.kind && row.text.trim() !== '') song.hasContent = true
-}
-
-/** Reads the `[ch]` and `[tab]` tags of chord sites, which take no column. */
-export function readTaggedRow(line: string): Row {
-  if (!/\[\/?(?:ch|tab)\]/i.test(line)) return { text: line }
-  const text = line.replace(/\[\/?tab\]/gi, '')
-  const untagged = text.replace(/\[\/?ch\]/gi, '')
-  if (untagged === text) return { text }
-  // Sites tag the chords of "Intro: G D (x2)" and "Key: G" too; those are not sung.
-  const rest = text
-    .replace(/\[ch\][^[]*\[\/ch\]/gi, ' ')
-    .replace(/^[^:]{0,40}:|\([^()]*\)|\[[^[\]]*\]/g, '')
-  const isAmongLyrics =
-    /\[\/ch\][A-Za-z]{2}|[a-z]\[ch\]/.test(text) ||
-    (/[a-z]{2} [a-z]{2,9} [a-z]/i.test(rest) && !isInstruction(rest))
-  return isAmongLyrics
-    ? { text: text.replace(/\[ch\]\[?/gi, '[').replace(/\]?\[\/ch\]/gi, ']') }
-    : { text: untagged, isTagged: true }
 }
 
 function openEnvironment(song: SongState, directive: Directive): void {
@@ -164,13 +147,13 @@ function applyDirective(song: SongState, directive: Directive): void {
   }
 }
 
-function addText(song: SongState, text: string): void {
+function addText(song: SongState, text: string, isSheetInline: boolean): void {
   if (VERBATIM_ENVIRONMENTS.includes(song.environment ?? '')) {
     addRow(song, { kind: 'tablature', text })
   } else if (song.environment === 'grid') {
     addRow(song, { text, isTagged: true })
   } else {
-    addRow(song, readTaggedRow(text))
+    addRow(song, readTaggedRow(text, isSheetInline))
   }
 }
 
@@ -204,6 +187,7 @@ export function readText(text: string): SheetSource[] {
     ? visibleText.replace(CONTINUATION_PATTERN, ' ')
     : visibleText
   const { propertyRows, bodyLines } = splitFrontMatter(splitLines(joinedText))
+  const isSheetInline = hasInlineTags(bodyLines)
   const songs = [{ ...createSongState(), rows: propertyRows }]
   for (const rawLine of bodyLines) {
     if (isCodeFence(rawLine)) continue
@@ -219,7 +203,7 @@ export function readText(text: string): SheetSource[] {
     for (const part of parts) {
       let song = songs[songs.length - 1]
       if (typeof part === 'string') {
-        addText(song, part)
+        addText(song, part, isSheetInline)
         continue
       }
       const isSecondTitle =
