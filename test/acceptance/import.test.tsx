@@ -69,7 +69,11 @@ describe('one sheet', () => {
     const pdf = writePdf(['# Roll On\nG   C\nRoll on river roll on', ''])
     await openFiles({ 'scan.pdf': pdf }, { services })
     expect(
-      await screen.findByText('scan.pdf (2/2)', {}, { timeout: 150_000 }),
+      await screen.findByText(
+        'scan.pdf, page 2 of 2',
+        {},
+        { timeout: 150_000 },
+      ),
     ).toBeOnTheScreen()
     expect(screen.getByText('Roll On')).toBeOnTheScreen()
   })

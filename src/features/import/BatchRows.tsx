@@ -88,6 +88,7 @@ export function FailureRow({ failure }: { failure: Failure }): ReactElement {
   const styles = useStyles()
   const { title, message } = useFailureText(failure)
   const { page } = failure
+  const name = shortenName(getInputName(failure.item)) || t('batch.unnamed')
   return (
     <View style={styles.row}>
       <View style={styles.leading}>
@@ -96,8 +97,13 @@ export function FailureRow({ failure }: { failure: Failure }): ReactElement {
       <View style={styles.body}>
         <View style={styles.text}>
           <AppText variant="rowTitle" numberOfLines={2}>
-            {shortenName(getInputName(failure.item)) || t('batch.unnamed')}
-            {page && ` (${page.pageIndex + 1}/${page.pageCount})`}
+            {page
+              ? t('batch.page', {
+                  name,
+                  pageNumber: page.pageIndex + 1,
+                  pageCount: page.pageCount,
+                })
+              : name}
           </AppText>
           <AppText variant="caption" color="textMuted">
             {`${title}. ${message}`}

@@ -48,7 +48,7 @@ export function PdfPageCapturer({
         <PdfPageView
           path={path}
           pageIndex={pageIndex}
-          onRendered={() => resolve(writeImage)}
+          onLoaded={() => resolve(writeImage)}
           onError={reject}
         />
       </View>

@@ -36,7 +36,7 @@ export interface Candidate {
 export interface Failure {
   id: string
   item: ImportItem
-  code: ImportErrorCode | 'storageFull'
+  code: ImportErrorCode | 'storageFull' | 'unreadablePage'
   /** Set when only this page of the item failed. */
   page?: PagePosition
 }
@@ -152,7 +152,7 @@ export function createImportSession(
     const failures = unreadPages.map((page): Failure => ({
       id: generateId(),
       item,
-      code: 'noTextInImage',
+      code: 'unreadablePage',
       page,
     }))
     return { candidates, failures }

@@ -37,8 +37,8 @@ function createFakePageFetcher() {
   return pageFetcher
 }
 
-function PdfPageView({ onRendered }) {
-  useEffect(() => void onRendered?.(), [onRendered])
+function PdfPageView({ onLoaded }) {
+  useEffect(() => void onLoaded?.(), [onLoaded])
   return null
 }
 

@@ -25,9 +25,9 @@ async function drawPage(
 export function createPdfPageView(
   fileSystem: FileSystem,
 ): ComponentType<PdfPageViewProps> {
-  return function PdfPageView({ path, pageIndex, onRendered, onError }) {
+  return function PdfPageView({ path, pageIndex, onLoaded, onError }) {
     const canvas = useRef<HTMLCanvasElement>(null)
-    const handleRendered = useEffectEvent(() => onRendered?.())
+    const handleLoaded = useEffectEvent(() => onLoaded?.())
     const handleError = useEffectEvent((error: unknown) => onError?.(error))
     useEffect(() => {
       let isCurrent = true
@@ -36,7 +36,7 @@ export function createPdfPageView(
         .then(async (bytes) => {
           if (!isCurrent || !canvas.current) return
           await drawPage(bytes, pageIndex, canvas.current)
-          handleRendered()
+          handleLoaded()
         })
         .catch((error) => handleError(error))
       return () => {

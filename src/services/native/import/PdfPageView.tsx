@@ -9,7 +9,7 @@ const FIT_WHOLE_PAGE = 2
 export function PdfPageView({
   path,
   pageIndex,
-  onRendered,
+  onLoaded,
   onError,
 }: PdfPageViewProps): ReactElement {
   return (
@@ -20,7 +20,7 @@ export function PdfPageView({
       fitPolicy={FIT_WHOLE_PAGE}
       spacing={0}
       trustAllCerts={false}
-      onLoadComplete={onRendered}
+      onLoadComplete={onLoaded}
       onError={onError}
       style={styles.page}
     />
