@@ -11,7 +11,10 @@ export function getFixturePath(fileName: string): string {
   return join(process.cwd(), 'test/fixtures/import', fileName)
 }
 
-export function createFile(name: string, content: string): FileContent {
+export function createFile(
+  name: string,
+  content: string | Uint8Array,
+): FileContent {
   return {
     name,
     mimeType: 'application/octet-stream',

@@ -5,6 +5,7 @@ import {
   createFile,
   getFixturePath,
 } from '../../import/chooseFiles'
+import { writePdf } from '../../import/writePdf'
 import { pressButton } from '../pressButton'
 import type { Scene } from '../scene'
 
@@ -117,6 +118,17 @@ export const scenes: Scene[] = [
       await page.keyboard.press('Escape')
       await page.getByText(/used up your free songs/).waitFor()
       await capture('import-several-limit-reached')
+    },
+  },
+  {
+    name: 'unread-page',
+    async run(page, capture) {
+      await openImportTab(page)
+      await chooseFiles(page, 'Open file', [
+        createFile('Hymns.pdf', writePdf([SHEET, ''])),
+      ])
+      await page.getByText('page 2 of 2').waitFor()
+      await capture('import-unread-page')
     },
   },
   {
