@@ -1,4 +1,4 @@
-"""The chord network. src/domain/analysis/chordNetwork.ts runs the same computation as a stream."""
+"""The chord network. src/domain/analysis/model/chordNetwork.ts is its streaming form."""
 
 import torch
 from torch import Tensor, nn
