@@ -41,6 +41,31 @@ function mixSamples(first: Float32Array, second: Float32Array) {
   return first.map((sample, index) => sample + second[index])
 }
 
+function joinSamples(first: Float32Array, second: Float32Array) {
+  const joined = new Float32Array(first.length + second.length)
+  joined.set(first)
+  joined.set(second, first.length)
+  return joined
+}
+
+function synthesizeHum(durationSec: number, mainsHz: number) {
+  const harmonics = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10]
+  return new Float32Array(durationSec * SAMPLE_RATE).map((_, index) => {
+    const angle = (2 * Math.PI * mainsHz * index) / SAMPLE_RATE
+    return harmonics.reduce(
+      (sum, harmonic) => sum + (0.01 * Math.sin(harmonic * angle)) / harmonic,
+      0,
+    )
+  })
+}
+
+/** Unpitched bursts, like steps or a dripping tap. */
+function synthesizeTaps(durationSec: number, intervalSec: number) {
+  return synthesizeNoise(durationSec, SAMPLE_RATE).map((sample, index) =>
+    (index / SAMPLE_RATE) % intervalSec < 0.02 ? sample : 0,
+  )
+}
+
 describe('final chords', () => {
   it.each([8000, 11025, 16000, 22050, 44100, 48000])(
     'are right at %i Hz',
@@ -93,6 +118,14 @@ describe('final chords', () => {
       () => mixSamples(synthesizeChords(), synthesizeNoise(8, SAMPLE_RATE)),
     ],
     [
+      'under mains hum',
+      () => mixSamples(synthesizeChords(), synthesizeHum(8, 60)),
+    ],
+    [
+      'preceded by mains hum',
+      () => joinSamples(synthesizeHum(10, 60), synthesizeChords()),
+    ],
+    [
       'under speech',
       () => mixSamples(synthesizeChords(), synthesizeSpeech(8, SAMPLE_RATE)),
     ],
@@ -114,6 +147,21 @@ describe('final chords', () => {
       Math.abs(chord.startSec - 2 * index),
     )
     expect(Math.max(...errorsSec)).toBeLessThan(0.06)
+  })
+
+  it('are not taken for hum when their root is a multiple of 50 Hz', () => {
+    expect(
+      detectSymbols(synthesizeChords({ chords: ['G'], tuningCents: 35 })),
+    ).toEqual(['G'])
+  })
+
+  it('begin with the music after speech', () => {
+    const samples = joinSamples(
+      synthesizeSpeech(20, SAMPLE_RATE),
+      synthesizeChords(),
+    )
+    const [{ startSec }] = analyzeSamples(samples).finish().chords
+    expect(Math.abs(startSec - 20)).toBeLessThan(0.3)
   })
 
   it('begin on beats', () => {
@@ -151,6 +199,8 @@ describe('audio with no music', () => {
     ['a constant offset', () => new Float32Array(10 * SAMPLE_RATE).fill(0.2)],
     ['white noise', () => synthesizeNoise(10, SAMPLE_RATE)],
     ['rumble', () => synthesizeNoise(10, SAMPLE_RATE, 0.98)],
+    ['50 Hz mains hum', () => synthesizeHum(10, 50)],
+    ['60 Hz mains hum', () => synthesizeHum(10, 60)],
     ['speech', () => synthesizeSpeech(15, SAMPLE_RATE)],
   ])('gives nothing for %s', (_, createSamples) => {
     const analyzer = analyzeSamples(createSamples())
@@ -180,6 +230,11 @@ describe('key, tempo and bars', () => {
       durationSec: 20,
     })
     expect(analyzeSamples(samples).finish().tempo).toBe(tempo)
+  })
+
+  it('ignores the rhythm of sounds before the music', () => {
+    const samples = joinSamples(synthesizeTaps(40, 0.7), synthesizeChords())
+    expect(analyzeSamples(samples).finish().tempo).toBe(120)
   })
 
   it.each([3, 4])('finds bars of %i beats', (beatsPerBar) => {
@@ -223,6 +278,34 @@ describe('live state', () => {
     ).getLiveState()
     expect(key).toBe('G')
     expect(Math.abs((tempo ?? 0) - 120)).toBeLessThanOrEqual(2)
+  })
+
+  it('has no tempo at the first chord after a long silence', () => {
+    const samples = joinSamples(
+      new Float32Array(20 * SAMPLE_RATE),
+      synthesizeChords({ durationSec: 1 }),
+    )
+    expect(analyzeSamples(samples).getLiveState()).toMatchObject({
+      chord: 'G',
+      tempo: null,
+    })
+  })
+
+  it('agrees with the final chords when the first strum is past a quarter-tone', () => {
+    const samples = joinSamples(
+      synthesizeChords({ tuningCents: 58, durationSec: 0.5 }),
+      synthesizeChords({ tuningCents: 50 }),
+    )
+    expect(getSymbols(analyzeSamples(samples).getLiveChords())).toEqual(CHORDS)
+  })
+
+  it('transposes the earlier chords when the tuning crosses a quarter-tone', () => {
+    const samples = joinSamples(
+      synthesizeChords({ tuningCents: -60 }),
+      synthesizeChords({ tuningCents: -30, durationSec: 24 }),
+    )
+    const symbols = getSymbols(analyzeSamples(samples).getLiveChords())
+    expect(new Set(symbols)).toEqual(new Set(CHORDS))
   })
 
   it('clears the chord when the music stops', () => {

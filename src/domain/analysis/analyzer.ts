@@ -7,7 +7,7 @@ import { ANALYSIS_SAMPLE_RATE } from './spectrogram'
 import type { AnalysisResult, Analyzer } from './types'
 
 const FIRST_LIVE_TEMPO_SEC = 6
-/** The estimate covers all audio so far, so it is renewed each time that grows by this ratio. */
+/** The estimate covers all music so far, so it is renewed each time that grows by this ratio. */
 const LIVE_TEMPO_RENEWAL_RATIO = 1.2
 
 function decodeRecording(
@@ -73,9 +73,10 @@ export function createAnalyzer(): Analyzer {
     },
     getLiveState() {
       const chord = liveChords.getChord()
-      if (chord && durationSec >= nextLiveTempoSec) {
+      const musicDurationSec = frontEnd.tempoEstimator.getMusicDurationSec()
+      if (chord && musicDurationSec >= nextLiveTempoSec) {
         liveTempo = Math.round(frontEnd.tempoEstimator.estimateTempo())
-        nextLiveTempoSec = durationSec * LIVE_TEMPO_RENEWAL_RATIO
+        nextLiveTempoSec = musicDurationSec * LIVE_TEMPO_RENEWAL_RATIO
       }
       return { chord, key: liveChords.getKey(), tempo: liveTempo }
     },

@@ -3,7 +3,8 @@ import { createZeros } from './model/linear'
 export interface Autocorrelation {
   /** Every value pushed so far, less a moving average. */
   readonly values: number[]
-  push: (value: number) => void
+  /** A value with `isIncluded` false keeps its index in `values`, and adds no products. */
+  push: (value: number, isIncluded?: boolean) => void
   /** The correlation at each lag in frames, normalized to 1 at lag 0. */
   getCoefficients: () => number[]
 }
@@ -37,11 +38,11 @@ export function createAutocorrelation(
 
   return {
     values,
-    push(value) {
+    push(value, isIncluded = true) {
       average +=
         (value - average) / Math.min(values.length + 1, averageFrameCount)
       values.push(value - average)
-      if (values.length % 4 === 0) accumulateBlock()
+      if (isIncluded && values.length % 4 === 0) accumulateBlock()
     },
     getCoefficients: () => sums.map((sum) => sum / (sums[0] || 1)),
   }

@@ -32,6 +32,10 @@ export function getTriadChord(triadClass: number): Chord {
   }
 }
 
+export function hasChord(triadProbabilities: number[]): boolean {
+  return triadProbabilities[NO_CHORD_CLASS] < 0.5
+}
+
 function applySoftmax(logits: number[]): number[] {
   const maximum = Math.max(...logits)
   const count = logits.length
@@ -43,7 +47,7 @@ function applySoftmax(logits: number[]): number[] {
   return logits
 }
 
-function getChannelMean(output: number[], channel: number): number {
+function getChannelMean(output: Float64Array, channel: number): number {
   let sum = 0
   for (let root = 0; root < 12; root++)
     sum += output[root * CHANNEL_COUNT + channel]
@@ -51,7 +55,7 @@ function getChannelMean(output: number[], channel: number): number {
 }
 
 /** The probability of each triad class in a network output. */
-export function readTriads(output: number[]): number[] {
+export function readTriads(output: Float64Array): number[] {
   const logits: number[] = []
   for (let root = 0; root < 12; root++) {
     for (let quality = 0; quality < SEVENTH_CHANNEL; quality++) {
@@ -62,19 +66,21 @@ export function readTriads(output: number[]): number[] {
   return applySoftmax(logits)
 }
 
-export function readEvidence(output: number[]): ChordEvidence {
+export function readEvidence(output: Float64Array): ChordEvidence {
   const sevenths: number[] = []
   const basses: number[] = []
   for (let row = 0; row < output.length; row += CHANNEL_COUNT) {
     const first = row + SEVENTH_CHANNEL
-    sevenths.push(...applySoftmax(output.slice(first, first + SEVENTH_COUNT)))
+    sevenths.push(
+      ...applySoftmax([output[first], output[first + 1], output[first + 2]]),
+    )
     basses.push(output[row + BASS_CHANNEL])
   }
   return { triads: readTriads(output), sevenths, basses: applySoftmax(basses) }
 }
 
 /** The probability that a new chord begins in this frame. */
-export function readChangeProbability(output: number[]): number {
+export function readChangeProbability(output: Float64Array): number {
   return 1 / (1 + Math.exp(-getChannelMean(output, CHANGE_CHANNEL)))
 }
 

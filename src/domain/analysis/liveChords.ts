@@ -1,10 +1,12 @@
 import { formatChord } from '@/domain/music/chord'
 import { inferKey } from '@/domain/music/inferKey'
+import { toPitchClass } from '@/domain/music/pitch'
 
 import { CLASS_COUNT, getTriadChord, NO_CHORD_CLASS } from './chordClasses'
 import { createZeros } from './model/linear'
 import { CHORD_FRAME_RATE } from './pitchFeatures'
 import { scoreTriads } from './triadScores'
+import { type FrameTuning, getSemitoneShift } from './tuning'
 import type { DetectedChord } from './types'
 import { advanceViterbi, findMaximumIndex } from './viterbi'
 
@@ -19,12 +21,14 @@ const MAX_KEY_CHORD_COUNT = 32
 
 interface LiveSpan {
   triadClass: number
+  /** From the network's triad to the one shown. Not 0 only near a quarter-tone. */
+  semitoneShift: number
   startFrame: number
   endFrame: number
 }
 
 export interface LiveChordTracker {
-  push: (triadProbabilities: number[]) => void
+  push: (triadProbabilities: number[], tuning: FrameTuning) => void
   getChord: () => string | null
   getKey: () => string | null
   getChords: () => DetectedChord[]
@@ -44,11 +48,29 @@ export function createLiveChordTracker(): LiveChordTracker {
   let leadingFrameCount = 0
   let frameCount = 0
   let key: string | null = null
+  let namingCents = 0
 
-  const spellTriad = (triadClass: number): string =>
-    formatChord(getTriadChord(triadClass), key)
+  function spellSpan({ triadClass, semitoneShift }: LiveSpan): string {
+    const triad = getTriadChord(triadClass)
+    const root = toPitchClass(triad.root + semitoneShift)
+    return formatChord({ ...triad, root }, key)
+  }
 
-  function showClass(triadClass: number): void {
+  function updateKey(): void {
+    if (spans.length < MIN_KEY_CHORD_COUNT) return
+    key = inferKey(spans.slice(-MAX_KEY_CHORD_COUNT).map(spellSpan))
+  }
+
+  /** Transposes the earlier chords when the tuning wraps, so that all have one reference pitch. */
+  function followTuning(cents: number): void {
+    const semitones = getSemitoneShift(namingCents, cents)
+    namingCents = cents
+    if (semitones === 0) return
+    for (const span of spans) span.semitoneShift += semitones
+    updateKey()
+  }
+
+  function showClass(triadClass: number, semitoneShift: number): void {
     shownClass = triadClass
     const previous = spans[spans.length - 1]
     const startFrame = Math.max(
@@ -57,18 +79,13 @@ export function createLiveChordTracker(): LiveChordTracker {
     )
     if (previous) previous.endFrame = Math.min(previous.endFrame, startFrame)
     if (triadClass === NO_CHORD_CLASS) return
-    spans.push({ triadClass, startFrame, endFrame: frameCount })
-    if (spans.length >= MIN_KEY_CHORD_COUNT) {
-      key = inferKey(
-        spans
-          .slice(-MAX_KEY_CHORD_COUNT)
-          .map((span) => spellTriad(span.triadClass)),
-      )
-    }
+    spans.push({ triadClass, semitoneShift, startFrame, endFrame: frameCount })
+    updateKey()
   }
 
   return {
-    push(triadProbabilities) {
+    push(triadProbabilities, tuning) {
+      followTuning(tuning.namingCents)
       const scores = scoreTriads(triadProbabilities, 1)
       advanceViterbi(totals, scores, LIVE_SWITCH_PENALTY).forEach(
         (predecessor, triadClass) => {
@@ -84,18 +101,21 @@ export function createLiveChordTracker(): LiveChordTracker {
           ? FIRST_CONFIRMATION_FRAME_COUNT
           : CONFIRMATION_FRAME_COUNT
       if (bestClass !== shownClass && leadingFrameCount >= requiredFrameCount)
-        showClass(bestClass)
+        showClass(
+          bestClass,
+          getSemitoneShift(tuning.analysisCents, namingCents),
+        )
       if (shownClass !== NO_CHORD_CLASS)
         spans[spans.length - 1].endFrame = frameCount
     },
     getChord: () =>
-      shownClass === NO_CHORD_CLASS ? null : spellTriad(shownClass),
+      shownClass === NO_CHORD_CLASS ? null : spellSpan(spans[spans.length - 1]),
     getKey: () => key,
     getChords: () =>
-      spans.map(({ triadClass, startFrame, endFrame }) => ({
-        startSec: startFrame / CHORD_FRAME_RATE,
-        endSec: endFrame / CHORD_FRAME_RATE,
-        chord: spellTriad(triadClass),
+      spans.map((span) => ({
+        startSec: span.startFrame / CHORD_FRAME_RATE,
+        endSec: span.endFrame / CHORD_FRAME_RATE,
+        chord: spellSpan(span),
         alternatives: [],
       })),
   }

@@ -1,5 +1,7 @@
+import { createHumDetector } from './mainsHum'
+import { findSpectralPeaks } from './spectralPeaks'
 import { ANALYSIS_SAMPLE_RATE, createSpectrogram } from './spectrogram'
-import { createTuningTracker } from './tuning'
+import { createTuningTracker, type FrameTuning } from './tuning'
 
 export const CHORD_FRAME_RATE = 10
 export const BINS_PER_SEMITONE = 3
@@ -50,20 +52,25 @@ function createFilterBank(tuningCents: number): TriangularFilter[] {
 
 /**
  * Emits the chord network's input: a log-frequency spectrum, aligned to the running tuning,
- * divided by a running peak level and compressed to about 0..1. `features` is reused.
+ * divided by a running peak level and compressed to about 0..1. Mains hum alone reads as silence.
+ * `features` is reused.
  */
 export function createPitchFeatureExtractor(
-  onFrame: (features: number[], tuningCents: number) => void,
+  onFrame: (features: Float64Array, tuning: FrameTuning) => void,
 ): PitchFeatureExtractor {
-  const tuningTracker = createTuningTracker(BIN_WIDTH_HZ)
+  const tuningTracker = createTuningTracker()
+  const humDetector = createHumDetector()
   const filterBanks = new Map<number, TriangularFilter[]>()
-  const features = new Array<number>(PITCH_BIN_COUNT).fill(0)
+  const features = new Float64Array(PITCH_BIN_COUNT)
   let level = MIN_LEVEL
 
-  function processSpectrum(magnitudes: number[]): void {
+  function processSpectrum(magnitudes: Float64Array): void {
+    const peaks = findSpectralPeaks(magnitudes, BIN_WIDTH_HZ)
+    const isHum = humDetector.update(peaks)
+    if (isHum) magnitudes.fill(0)
+    const tuning = tuningTracker.update(isHum ? [] : peaks)
     const tuningCents =
-      TUNING_STEP_CENTS *
-      Math.round(tuningTracker.update(magnitudes) / TUNING_STEP_CENTS)
+      TUNING_STEP_CENTS * Math.round(tuning.analysisCents / TUNING_STEP_CENTS)
     const filterBank =
       filterBanks.get(tuningCents) ?? createFilterBank(tuningCents)
     filterBanks.set(tuningCents, filterBank)
@@ -83,7 +90,7 @@ export function createPitchFeatureExtractor(
     for (let index = 0; index < PITCH_BIN_COUNT; index++) {
       features[index] = scale * Math.log1p(gain * features[index])
     }
-    onFrame(features, tuningCents)
+    onFrame(features, tuning)
   }
 
   const hopSize = ANALYSIS_SAMPLE_RATE / CHORD_FRAME_RATE

@@ -7,7 +7,15 @@ export interface Resampler {
 const ZERO_CROSSING_COUNT = 6
 /** Rate pairs that need more filter phases than this use the nearest earlier phase. */
 const MAX_PHASE_COUNT = 512
-const UNROLL_FACTOR = 4
+const TAP_GROUP_SIZE = 4
+
+/** Consecutive taps. Hermes reads a property faster than an element. */
+interface TapGroup {
+  tap0: number
+  tap1: number
+  tap2: number
+  tap3: number
+}
 
 function getGreatestCommonDivisor(a: number, b: number): number {
   return b === 0 ? a : getGreatestCommonDivisor(b, a % b)
@@ -29,22 +37,33 @@ function createKernel(
   return taps.map((tap) => tap / gain)
 }
 
+function groupTaps(taps: number[]): TapGroup[] {
+  return Array.from({ length: taps.length / TAP_GROUP_SIZE }, (_, group) => {
+    const [tap0, tap1, tap2, tap3] = taps.slice(
+      TAP_GROUP_SIZE * group,
+      TAP_GROUP_SIZE * (group + 1),
+    )
+    return { tap0, tap1, tap2, tap3 }
+  })
+}
+
 function applyKernel(
-  kernel: number[],
+  kernel: TapGroup[],
   input: Float32Array,
   start: number,
 ): number {
   let sum = 0
   for (
-    let tap = 0, index = start, count = kernel.length;
-    tap < count;
-    tap += 4, index += 4
+    let group = 0, index = start, count = kernel.length;
+    group < count;
+    group++, index += TAP_GROUP_SIZE
   ) {
+    const { tap0, tap1, tap2, tap3 } = kernel[group]
     sum +=
-      kernel[tap] * input[index] +
-      kernel[tap + 1] * input[index + 1] +
-      kernel[tap + 2] * input[index + 2] +
-      kernel[tap + 3] * input[index + 3]
+      tap0 * input[index] +
+      tap1 * input[index + 1] +
+      tap2 * input[index + 2] +
+      tap3 * input[index + 3]
   }
   return sum
 }
@@ -59,7 +78,31 @@ function concatenateBlocks(
   return joined
 }
 
-/** A half-band filter is symmetric and every other tap is zero, which makes it 3 times as fast. */
+/**
+ * A half-band filter is symmetric and every other tap is zero. The samples under its other taps
+ * shift through local variables, so that each output takes 2 array reads in place of 13.
+ */
+// prettier-ignore
+function applyHalfBandFilter(taps: number[], input: Float32Array, output: Float32Array): void {
+  const [tap0, tap1, tap3, tap5, tap7, tap9, tap11] = taps
+  // Each name gives the sample's distance from the center.
+  let before11 = input[0], before9 = input[2], before7 = input[4], before5 = input[6], before3 = input[8], before1 = input[10]
+  let after1 = input[12], after3 = input[14], after5 = input[16], after7 = input[18], after9 = input[20]
+  for (let index = 0, center = 11, count = output.length; index < count; index++, center += 2) {
+    const after11 = input[center + 11]
+    output[index] =
+      tap0 * input[center] +
+      tap1 * (before1 + after1) +
+      tap3 * (before3 + after3) +
+      tap5 * (before5 + after5) +
+      tap7 * (before7 + after7) +
+      tap9 * (before9 + after9) +
+      tap11 * (before11 + after11)
+    before11 = before9; before9 = before7; before7 = before5; before5 = before3; before3 = before1; before1 = after1
+    after1 = after3; after3 = after5; after5 = after7; after7 = after9; after9 = after11
+  }
+}
+
 function createHalvingResampler(): Resampler {
   const kernel = createKernel(4 * ZERO_CROSSING_COUNT, 0.5, 0)
   const radius = kernel.length / 2 - 1
@@ -69,24 +112,10 @@ function createHalvingResampler(): Resampler {
   let pending = new Float32Array(radius)
   return {
     process(samples) {
-      const [tap0, tap1, tap3, tap5, tap7, tap9, tap11] = taps
       const input = concatenateBlocks(pending, samples)
       const count = Math.max(0, Math.ceil(input.length / 2) - radius)
       const output = new Float32Array(count)
-      for (
-        let index = 0, center = radius;
-        index < count;
-        index++, center += 2
-      ) {
-        output[index] =
-          tap0 * input[center] +
-          tap1 * (input[center - 1] + input[center + 1]) +
-          tap3 * (input[center - 3] + input[center + 3]) +
-          tap5 * (input[center - 5] + input[center + 5]) +
-          tap7 * (input[center - 7] + input[center + 7]) +
-          tap9 * (input[center - 9] + input[center + 9]) +
-          tap11 * (input[center - 11] + input[center + 11])
-      }
+      if (count > 0) applyHalfBandFilter(taps, input, output)
       pending = input.slice(2 * count)
       return output
     },
@@ -107,10 +136,10 @@ function createPolyphaseResampler(
   const phaseCount = Math.min(unitsPerSample, MAX_PHASE_COUNT)
   const cutoff = Math.min(1, outputRate / inputRate)
   const tapCount =
-    UNROLL_FACTOR *
-    Math.ceil((2 * ZERO_CROSSING_COUNT) / cutoff / UNROLL_FACTOR)
+    TAP_GROUP_SIZE *
+    Math.ceil((2 * ZERO_CROSSING_COUNT) / cutoff / TAP_GROUP_SIZE)
   const kernels = Array.from({ length: phaseCount }, (_, phase) =>
-    createKernel(tapCount, cutoff, phase / phaseCount),
+    groupTaps(createKernel(tapCount, cutoff, phase / phaseCount)),
   )
   let pending = new Float32Array(tapCount / 2 - 1)
   let position = 0
@@ -122,12 +151,18 @@ function createPolyphaseResampler(
       const output = new Float32Array(
         Math.max(0, Math.ceil((endPosition - position) / step)),
       )
-      for (let index = 0; index < output.length; index++, position += step) {
+      for (
+        let index = 0, count = output.length;
+        index < count;
+        index++, position += step
+      ) {
         const remainder = position % unitsPerSample
-        const kernel =
-          kernels[Math.floor((remainder * phaseCount) / unitsPerSample)]
+        const phase =
+          phaseCount === unitsPerSample
+            ? remainder
+            : Math.floor((remainder * phaseCount) / unitsPerSample)
         output[index] = applyKernel(
-          kernel,
+          kernels[phase],
           input,
           (position - remainder) / unitsPerSample,
         )

@@ -1,4 +1,4 @@
-import FFT from 'fft.js'
+import { createMagnitudeSpectrum } from './magnitudeSpectrum'
 
 /** The rate, in Hz, at which all analysis runs. */
 export const ANALYSIS_SAMPLE_RATE = 8000
@@ -9,20 +9,11 @@ export interface Spectrogram {
 
 function applyWindow(
   samples: Float32Array,
-  window: number[],
-  output: number[],
+  window: Float64Array,
+  output: Float64Array,
 ): void {
   for (let index = 0, count = output.length; index < count; index++) {
     output[index] = samples[index] * window[index]
-  }
-}
-
-function computeMagnitudes(spectrum: number[], output: number[]): void {
-  const { sqrt } = Math
-  for (let bin = 0, count = output.length; bin < count; bin++) {
-    const real = spectrum[2 * bin]
-    const imaginary = spectrum[2 * bin + 1]
-    output[bin] = sqrt(real * real + imaginary * imaginary)
   }
 }
 
@@ -33,26 +24,23 @@ function computeMagnitudes(spectrum: number[], output: number[]): void {
 export function createSpectrogram(
   windowSize: number,
   hopSize: number,
-  onFrame: (magnitudes: number[]) => void,
+  onFrame: (magnitudes: Float64Array) => void,
 ): Spectrogram {
-  const fft = new FFT(windowSize)
-  const hannWindow = Array.from(
+  const computeMagnitudes = createMagnitudeSpectrum(windowSize)
+  const hannWindow = Float64Array.from(
     { length: windowSize },
     (_, index) =>
       (2 - 2 * Math.cos((2 * Math.PI * index) / windowSize)) / windowSize,
   )
   const buffer = new Float32Array(windowSize)
-  const windowed = new Array<number>(windowSize).fill(0)
-  const spectrum = new Array<number>(2 * windowSize).fill(0)
-  const magnitudes = new Array<number>(windowSize / 2).fill(0)
+  const windowed = new Float64Array(windowSize)
   let bufferedCount = windowSize / 2
 
   function emitFrame(): void {
     applyWindow(buffer, hannWindow, windowed)
-    fft.realTransform(spectrum, windowed)
+    const magnitudes = computeMagnitudes(windowed)
     // One NaN or infinite sample would otherwise persist in every running average.
-    if (!Number.isFinite(spectrum[0])) spectrum.fill(0)
-    computeMagnitudes(spectrum, magnitudes)
+    if (!Number.isFinite(magnitudes[0])) magnitudes.fill(0)
     onFrame(magnitudes)
   }
 

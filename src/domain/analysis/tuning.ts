@@ -1,26 +1,77 @@
+import type { SpectralPeak } from './spectralPeaks'
+
+/** Offsets from A = 440 Hz. They are equal, or near a quarter-tone may be 100 cents apart. */
+export interface FrameTuning {
+  /** Aligns the frame's features. It wraps rarely, because that disturbs the network. */
+  analysisCents: number
+  /** Names the live chords. It wraps more readily at first, so that it agrees with the final chords. */
+  namingCents: number
+}
+
 export interface TuningTracker {
-  /** Takes one magnitude spectrum and returns the tuning offset to analyze it with, in cents. */
-  update: (magnitudes: number[]) => number
+  /** Takes the peaks of the next frame. */
+  update: (peaks: SpectralPeak[]) => FrameTuning
   /** The offset of all audio so far from A = 440 Hz, in cents, wrapped to one semitone. */
   getOverallCents: () => number
 }
 
-const MIN_FREQUENCY_HZ = 130
-const MAX_FREQUENCY_HZ = 2000
-/** Guitars in tune read about 8 cents sharp and produced songs about 0, so the range centers between. */
+const MIN_FREQUENCY_HZ = 127
+/** GuitarSet reads about 9 cents sharp and produced songs 2 cents flat, so the range centers between. */
 const CENTER_CENTS = 3
 /** The offset may leave its range by this much before it wraps, so that a quarter-tone does not flip. */
 const WRAP_HYSTERESIS_CENTS = 6
-/** A peak counts when it exceeds the bins at the edges of its main lobe by this ratio. */
-const MIN_PEAK_RATIO = 2
+/**
+ * The hysteresis of `namingCents` grows until the evidence equals this many of its strongest frame.
+ * Otherwise the first notes, or the noise before them, would choose the semitone for the whole song.
+ */
+const SETTLING_FRAME_COUNT = 40
+
+/** The semitones to add to a chord that is named for tuning `fromCents`, to name it for `toCents`. */
+export function getSemitoneShift(fromCents: number, toCents: number): number {
+  return Math.round((fromCents - toCents) / 100)
+}
+
+/** Moves `cents` to the semitone of `previousCents`, unless that exceeds the range by `hysteresisCents`. */
+function unwrapCents(
+  cents: number,
+  previousCents: number,
+  hysteresisCents: number,
+): number {
+  const unwrappedCents = cents + 100 * getSemitoneShift(previousCents, cents)
+  return Math.abs(unwrappedCents - CENTER_CENTS) <= 50 + hysteresisCents
+    ? unwrappedCents
+    : cents
+}
 
 /** Tracks tuning as the circular mean of the spectral peaks' offsets from equal temperament. */
-export function createTuningTracker(binWidthHz: number): TuningTracker {
-  const firstBin = Math.round(MIN_FREQUENCY_HZ / binWidthHz)
-  const lastBin = Math.round(MAX_FREQUENCY_HZ / binWidthHz)
+export function createTuningTracker(): TuningTracker {
   let cosineSum = 0
   let sineSum = 0
-  let trackedCents = 0
+  let maxFrameStrength = 0
+  let tuning: FrameTuning = { analysisCents: 0, namingCents: 0 }
+
+  function addPeaks(peaks: SpectralPeak[]): void {
+    let cosine = 0
+    let sine = 0
+    for (let index = 0, count = peaks.length; index < count; index++) {
+      const { frequencyHz, magnitude } = peaks[index]
+      if (frequencyHz < MIN_FREQUENCY_HZ) continue
+      const angle = 24 * Math.PI * Math.log2(frequencyHz / 440)
+      const weight = Math.sqrt(magnitude)
+      cosine += weight * Math.cos(angle)
+      sine += weight * Math.sin(angle)
+    }
+    cosineSum += cosine
+    sineSum += sine
+    maxFrameStrength = Math.max(maxFrameStrength, Math.hypot(cosine, sine))
+  }
+
+  function getNamingHysteresisCents(): number {
+    const frameCount = Math.hypot(cosineSum, sineSum) / (maxFrameStrength || 1)
+    return (
+      WRAP_HYSTERESIS_CENTS * Math.min(1, frameCount / SETTLING_FRAME_COUNT)
+    )
+  }
 
   function getOverallCents(): number {
     const cents = (50 * Math.atan2(sineSum, cosineSum)) / Math.PI
@@ -29,33 +80,22 @@ export function createTuningTracker(binWidthHz: number): TuningTracker {
 
   return {
     getOverallCents,
-    update(magnitudes) {
-      for (let bin = firstBin; bin <= lastBin; bin++) {
-        const peak = magnitudes[bin]
-        const below = magnitudes[bin - 1]
-        const above = magnitudes[bin + 1]
-        if (peak <= below || peak < above) continue
-        if (
-          2 * peak <
-          MIN_PEAK_RATIO * (magnitudes[bin - 2] + magnitudes[bin + 2])
-        )
-          continue
-        // Exact for a stationary sinusoid under a Hann window.
-        const binOffset = (2 * (above - below)) / (below + 2 * peak + above)
-        const angle =
-          24 * Math.PI * Math.log2(((bin + binOffset) * binWidthHz) / 440)
-        const weight = Math.sqrt(peak)
-        cosineSum += weight * Math.cos(angle)
-        sineSum += weight * Math.sin(angle)
-      }
+    update(peaks) {
+      addPeaks(peaks)
       const cents = getOverallCents()
-      const unwrappedCents =
-        cents + 100 * Math.round((trackedCents - cents) / 100)
-      trackedCents =
-        Math.abs(unwrappedCents - CENTER_CENTS) <= 50 + WRAP_HYSTERESIS_CENTS
-          ? unwrappedCents
-          : cents
-      return trackedCents
+      tuning = {
+        analysisCents: unwrapCents(
+          cents,
+          tuning.analysisCents,
+          WRAP_HYSTERESIS_CENTS,
+        ),
+        namingCents: unwrapCents(
+          cents,
+          tuning.namingCents,
+          getNamingHysteresisCents(),
+        ),
+      }
+      return tuning
     },
   }
 }

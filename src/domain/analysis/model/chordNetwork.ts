@@ -6,14 +6,15 @@ import {
   SEMITONE_COUNT,
 } from '../pitchFeatures'
 import { CHORD_WEIGHTS } from './chordWeights.generated'
+import { createCircularConvolution } from './circularConvolution'
 import {
-  addLinear,
+  applyLinear,
   applyPointwise,
   applyRelu,
-  createZeros,
-  dequantizeLayer,
+  createLinear,
   type QuantizedLinear,
 } from './linear'
+import { addSparseLinear, applySparseRelu } from './sparseLinear'
 
 interface TemporalLayerWeights {
   kind: 'temporal'
@@ -43,16 +44,16 @@ export interface ChordNetworkWeights {
 }
 
 export interface FrameSink {
-  push: (frame: number[]) => void
+  push: (frame: Float64Array) => void
   /** Emits the frames that still wait for their lookahead. */
   flush: () => void
 }
 
 export interface ChordNetworkListener {
   /** Called during each push. */
-  onLiveOutput: (output: number[]) => void
+  onLiveOutput: (output: Float64Array) => void
   /** Called once per frame, in order, about 2 s later. */
-  onFinalOutput: (output: number[]) => void
+  onFinalOutput: (output: Float64Array) => void
 }
 
 function createTemporalLayer(
@@ -60,23 +61,21 @@ function createTemporalLayer(
   next: FrameSink,
 ): FrameSink {
   const { dilation, lookahead } = weights
-  const linear = dequantizeLayer(weights.linear)
-  const length = linear.biases.length
-  const padding = createZeros(12 * length)
-  const history = new Array<number[]>(2 * dilation).fill(padding)
-  const waitingFrames: number[][] = []
+  const linear = createLinear(weights.linear)
+  const channelCount = linear.biases.length
+  const padding = new Float64Array(12 * channelCount)
+  const history = Array.from({ length: 2 * dilation }, () =>
+    applySparseRelu(padding, channelCount),
+  )
+  const waitingFrames: Float64Array[] = []
 
-  function push(frame: number[]): void {
+  function push(frame: Float64Array): void {
     waitingFrames.push(frame)
-    history.push(applyRelu(frame))
+    history.push(applySparseRelu(frame, channelCount))
     if (waitingFrames.length > lookahead) {
-      const taps = [0, dilation, 2 * dilation].map((index) => ({
-        values: history[index],
-        offset: 0,
-        length,
-      }))
+      const inputs = [history[0], history[dilation], history[2 * dilation]]
       const [residual] = waitingFrames.splice(0, 1)
-      next.push(addLinear(linear, taps, length, residual.slice()))
+      next.push(addSparseLinear(linear, inputs, residual))
     }
     history.shift()
   }
@@ -95,27 +94,19 @@ function createPitchLayer(
   next: FrameSink,
 ): FrameSink {
   const { decay } = weights
-  const bottleneck = dequantizeLayer(weights.bottleneck)
-  const linear = dequantizeLayer(weights.linear)
-  const stride = bottleneck.biases.length
-  const length = 12 * stride
-  // Two octaves, so that the circular window of every pitch class is contiguous.
-  const values = createZeros(2 * length)
+  const bottleneck = createLinear(weights.bottleneck)
+  const addConvolution = createCircularConvolution(weights.linear)
+  const rectified = new Float64Array(12 * bottleneck.inputCount)
+  const narrow = new Float64Array(12 * bottleneck.biases.length)
+  const averages = new Float64Array(narrow.length)
   return {
     push(frame) {
-      const narrow = applyPointwise(bottleneck, applyRelu(frame))
-      for (let index = 0; index < length; index++) {
-        const average = decay * values[index] + (1 - decay) * narrow[index]
-        values[index] = values[index + length] = average
+      applyRelu(frame, rectified)
+      applyPointwise(bottleneck, rectified, narrow)
+      for (let index = 0, count = narrow.length; index < count; index++) {
+        averages[index] = decay * averages[index] + (1 - decay) * narrow[index]
       }
-      next.push(
-        addLinear(
-          linear,
-          [{ values, offset: 0, length }],
-          stride,
-          frame.slice(),
-        ),
-      )
+      next.push(addConvolution(averages, frame))
     },
     flush: next.flush,
   }
@@ -136,16 +127,18 @@ function createHalfRateStage(
   layers: LayerWeights[],
   next: FrameSink,
 ): FrameSink {
-  const waitingFrames: number[][] = []
+  const waitingFrames: Float64Array[] = []
   let frameCount = 0
   const stage = chainLayers(layers, {
     push(output) {
       const [even, odd] = waitingFrames.splice(0, 2)
       next.push(output)
-      if (odd)
-        next.push(
-          odd.map((value, index) => value + output[index] - even[index]),
-        )
+      if (!odd) return
+      const corrected = new Float64Array(odd.length)
+      for (let index = 0, count = odd.length; index < count; index++) {
+        corrected[index] = odd[index] + output[index] - even[index]
+      }
+      next.push(corrected)
     },
     flush: next.flush,
   })
@@ -160,13 +153,15 @@ function createHalfRateStage(
 
 function createHead(
   weights: QuantizedLinear,
-  onOutput: (output: number[]) => void,
+  onOutput: (output: Float64Array) => void,
   next?: FrameSink,
 ): FrameSink {
-  const linear = dequantizeLayer(weights)
+  const linear = createLinear(weights)
+  const zeros = new Float64Array(12 * linear.biases.length)
   return {
     push(frame) {
-      onOutput(applyPointwise(linear, applyRelu(frame)))
+      const input = applySparseRelu(frame, linear.inputCount)
+      onOutput(addSparseLinear(linear, [input], zeros))
       next?.push(frame)
     },
     flush: () => next?.flush(),
@@ -175,42 +170,32 @@ function createHead(
 
 /** Applies one filter bank to every semitone, then folds the octaves into channels. */
 function createInputLayer(next: FrameSink): FrameSink {
-  const notes = dequantizeLayer(CHORD_WEIGHTS.notes)
-  const fold = dequantizeLayer(CHORD_WEIGHTS.fold)
+  const notes = createLinear(CHORD_WEIGHTS.notes)
+  const fold = createLinear(CHORD_WEIGHTS.fold)
   const channelCount = notes.biases.length
-  const padded = createZeros(3 * PITCH_BIN_COUNT)
+  const padded = new Float64Array(3 * PITCH_BIN_COUNT)
   const noteTaps = CHORD_WEIGHTS.noteTaps.map(({ offset, length }) => ({
     values: padded,
     offset: PITCH_BIN_COUNT + offset,
     length,
   }))
+  const activations = new Float64Array(SEMITONE_COUNT * channelCount)
+  const octaveTaps = Array.from(
+    { length: SEMITONE_COUNT / 12 },
+    (_, octave) => ({
+      values: activations,
+      offset: 12 * octave * channelCount,
+      length: channelCount,
+    }),
+  )
   return {
     push(features) {
-      padded.splice(PITCH_BIN_COUNT, PITCH_BIN_COUNT, ...features)
-      const values = applyRelu(
-        addLinear(
-          notes,
-          noteTaps,
-          BINS_PER_SEMITONE,
-          createZeros(SEMITONE_COUNT * channelCount),
-        ),
-      )
-      const octaveTaps = Array.from(
-        { length: SEMITONE_COUNT / 12 },
-        (_, octave) => ({
-          values,
-          offset: 12 * octave * channelCount,
-          length: channelCount,
-        }),
-      )
-      next.push(
-        addLinear(
-          fold,
-          octaveTaps,
-          channelCount,
-          createZeros(12 * fold.biases.length),
-        ),
-      )
+      padded.set(features, PITCH_BIN_COUNT)
+      applyLinear(notes, noteTaps, BINS_PER_SEMITONE, activations)
+      applyRelu(activations, activations)
+      const frame = new Float64Array(12 * fold.biases.length)
+      applyLinear(fold, octaveTaps, channelCount, frame)
+      next.push(frame)
     },
     flush: next.flush,
   }
