@@ -31,3 +31,34 @@ test('takes the title from the opening heading of a page without one', () => {
   const html = '<h2>Roll On</h2><p>[G]Roll on</p><p>[C]Roll home</p>'
   expect(importDraft(html).title).toBe('Roll On')
 })
+
+test('reads chords in elements that only a style sheet marks', () => {
+  const html = '<p><i>G</i>Roll <i>C</i>on<br><i>D</i>Roll <i>G</i>home</p>'
+  expect(importDraft(html).lines.map(listSymbols)).toEqual([
+    ['G', 'C'],
+    ['D', 'G'],
+  ])
+})
+
+test('does not read initial capitals as chords', () => {
+  const html =
+    '<p><b>A</b>ll <b>B</b>y <b>C</b>old <b>D</b>ay <b>W</b>e <b>R</b>oll</p>'
+  expect(importDraft(html).lines.flatMap(listSymbols)).toEqual([])
+})
+
+test('drops the rows of links above and below the sheet', () => {
+  const menu = '<p><a href="/">Home</a> | <a href="/new">New songs</a></p>'
+  const song = '<p>[G]Roll on</p><p>[C]Roll home</p>'
+  expect(importDraft(menu + song + menu)).toEqual(importDraft(song))
+})
+
+test('keeps an address element as a comment', () => {
+  const html = '<p>[G]Roll on</p><p>[C]Roll home</p><address>Ann Lee</address>'
+  expect(importDraft(html).lines[2].kind).toBe('comment')
+})
+
+test('ignores zero-width spaces', () => {
+  expect(importDraft(SHEET.replace('\nD', '\n\u200bD'))).toEqual(
+    importDraft(SHEET),
+  )
+})

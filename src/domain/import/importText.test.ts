@@ -60,6 +60,9 @@ test.each([
   ['comment', 'Listen at https://songs.test/roll-on'],
   ['comment', '| / / / | / / / |'],
   ['tablature', '|  |  O  |'],
+  ['tablature', 'E |12-14/15h12|'],
+  ['tablature', '-0-  -2-  -x-'],
+  ['chords', '[G] [C] x 2'],
 ])('reads as a %s, not a lyric: %s', (kind, row) => {
   expect(importDraft(`G   C\nRoll on\n${row}`).lines[1].kind).toBe(kind)
 })
@@ -71,6 +74,12 @@ test.each([
   ['adjoining parentheses', '(D C)(G B7)', ['D', 'C', 'G', 'B7']],
   ['colons within a bar', '|Cm|Eb:G|', ['Cm', 'Eb', 'G']],
   ['counted beats', '3 4 C F D7', ['C', 'F', 'D7']],
+  ['no space between them', 'AmF  D7G', ['Am', 'F', 'D7', 'G']],
+  ['an attached remark', 'G(v)  E(let ring)', ['G', 'E']],
+  ['a remark in brackets', 'Am G [walk down the bass]', ['Am', 'G']],
+  ['an unknown symbol', 'D#m9n1 C#m', ['C#m']],
+  ['a count apart', '4    G', ['G']],
+  ['tags and a remark', '[ch]Am[/ch] single strum', ['Am']],
   ['s for sus', 'As4   Bm   E7s4', ['Asus4', 'Bm', 'E7sus4']],
   ['an added eleventh', 'C7M   D9(11)', ['Cmaj7', 'D9add11']],
   ['a letter among solfège', '[Re]Uno [Bm]due [Sol]tre', ['D', 'Bm', 'G']],
@@ -78,6 +87,20 @@ test.each([
   expect(importDraft(text).lines[0].chords.map(({ symbol }) => symbol)).toEqual(
     symbols,
   )
+})
+
+test('drops the bar lines after the last word of an inline row', () => {
+  expect(importDraft('[G]Roll [C] | [D] |').lines[0].words).toEqual([
+    { text: 'Roll' },
+  ])
+})
+
+test.each([
+  ['a backing vocal below a chord', 'D\nA (ooh ooh)'],
+  ['words after chords on one row', 'A  Bm    I have decided'],
+  ['two words after a tagged chord', '[ch]D[/ch] Oh yeah'],
+])('reads %s as a lyric', (_, text) => {
+  expect(listKinds(text)).toEqual(['lyric'])
 })
 
 test('ignores the fences of a Markdown code block', () => {

@@ -24,15 +24,17 @@ const CHORD_THAT_IS_A_WORD_PATTERN =
   /^(?:[a-h]|[ae][ms]|ab|ami|d[eiao]s|d[oó]|r[eé]|mi|f[aá]|sol|l[aá]|si|dom|sim|fam)[,.!]*$/i
 
 const BEAT_NUMBER_PATTERN = /^[1-8],?$/
+/** Shaped like a chord, though of no known quality: "D#m9n1". */
+const UNKNOWN_SYMBOL_PATTERN = /^[A-G](?:[a-z]{0,4}[#\d]|m?'$)/
 
-/** Tokens inside parentheses that hold a non-chord, such as "(A cappella)". */
+/** Tokens inside parentheses or brackets that hold a non-chord, such as "(A cappella)". */
 function findParenthesizedRemarks(tokens: Token[]): Set<Token> {
   const remarkTokens = new Set<Token>()
   let group: Token[] | null = null
   for (const token of tokens) {
-    if (token.text.startsWith('(')) group = []
+    if (token.text[0] === '(' || token.text[0] === '[') group = []
     group?.push(token)
-    if (!group || !token.text.endsWith(')')) continue
+    if (!group || !/[)\]]$/.test(token.text)) continue
     if (group.some(({ kind, spellings }) => kind === 'word' && !spellings)) {
       group.forEach((member) => remarkTokens.add(member))
     }
@@ -90,14 +92,18 @@ export function hasChordCandidate(tokens: Token[]): boolean {
     if (spellings) hasChord = true
     if (kind === 'word') score += spellings ? 2 : -1
   }
-  return hasChord && (score > -4 || tokens.some(({ text }) => text[0] === '('))
+  return (
+    hasChord &&
+    (score > -4 || tokens.some(({ text }) => '(['.includes(text[0])))
+  )
 }
 
-/** Returns null when the row is not a row of chords in `notation`. */
+/** Returns null when the row is not a row of chords in `notation`. With `isTagged`, any word beside the chords is a remark. */
 export function readChordRow(
   text: string,
   tokens: Token[],
   notation: Notation,
+  isTagged = false,
 ): ChordRow | null {
   const parenthesizedRemarks = findParenthesizedRemarks(tokens)
   const hasBars = tokens.some((token) => token.kind === 'bar')
@@ -135,11 +141,14 @@ export function readChordRow(
         .slice(chordTokens[position - 1].index, token.index)
         .search(/\s\s|\t| - /) >= 0,
   )
-  if (unknownTokens.length > 0) {
+  if (unknownTokens.length > 0 && !isTagged) {
     const isSetApart = areWordsSetApart(text, tokens, chordTokens)
     const isCount =
-      distinctiveCount > 0 &&
+      (distinctiveCount > 0 || isSetApart) &&
       unknownTokens.every((token) => BEAT_NUMBER_PATTERN.test(token.text))
+    const hasOnlySymbols = unknownTokens.every((token) =>
+      UNKNOWN_SYMBOL_PATTERN.test(token.text),
+    )
     const isRemark = isInstruction(joinTokens(unknownTokens))
       ? isSetApart || chords.length > 1
       : (isSetApart &&
@@ -147,7 +156,7 @@ export function readChordRow(
           unknownTokens.length <= chords.length + 1) ||
         (distinctiveCount > 0 &&
           chords.length + countBeatMarks(tokens) >= 3 * unknownTokens.length)
-    if (!isRemark && !isCount) return null
+    if (!isRemark && !isCount && !hasOnlySymbols) return null
   }
   const isPunctuatedWord =
     tokens.length === 1 &&

@@ -20,6 +20,10 @@ const REPEAT_PATTERN = /^[([]?(?:[x×*]\d{1,2}|\d{1,2}[x×])[)\]]?$/i
 const REPEAT_SUFFIX_PATTERN = /(\(?[x×]\d{1,2}\)?|\(\d{1,2}[x×]\))$/
 /** Between the parts of `(D)(G)` or `(C)Em`. */
 const GROUP_END_PATTERN = /(?<=\))(?=[(A-H])/
+/** Before the remark in `E(hold)`, or the fret position in `G(v)`. */
+const REMARK_START_PATTERN = /(?=\([A-Za-z]{1,20}\)?$)/
+/** Chords typed with no space between them: `AmF`, `D7G`. Capitals alone would be a word. */
+const RUN_PATTERN = /^(?![A-Gb]*$)(?:[A-G][#b]?m?7?){2,6}$/
 const SEPARATOR_PATTERN = /([-–—,.:>→~]+|\/{2,})/
 
 function createToken(
@@ -55,10 +59,16 @@ function isUnknownWord({ kind, spellings }: Token): boolean {
 /** Splits `|C|G/B|`, `C-D-G` or `Am(x2)`, but leaves any other word whole. */
 function splitCompound(text: string): Token[] {
   if (text.length > MAX_COMPOUND_LENGTH) return [createToken('word', text)]
-  if (!PUNCTUATION_PATTERN.test(text)) {
-    return [createToken('word', text, readSpellings(text))]
-  }
-  const whole = readPart(text)
+  const isPlainWord = !PUNCTUATION_PATTERN.test(text)
+  const whole = isPlainWord
+    ? createToken('word', text, readSpellings(text))
+    : readPart(text)
+  if (!isUnknownWord(whole)) return [whole]
+  if (RUN_PATTERN.test(text)) return text.split(/(?=[A-G])/).map(readPart)
+  if (isPlainWord) return [whole]
+  const [symbol, remark] = text.split(REMARK_START_PATTERN)
+  if (remark && readSpellings(symbol))
+    return [readPart(symbol), readPart(remark)]
   let tokens = [whole]
   for (const pattern of [
     BAR_PATTERN,

@@ -2,6 +2,7 @@ import { readSpellings } from '../chords/spelling'
 import {
   getChildElements,
   getTextContent,
+  type HtmlDocument,
   type HtmlElement,
   type HtmlNode,
 } from './parseHtml'
@@ -15,8 +16,53 @@ const SEGMENT_NAME_PATTERN = /column|segment|chunk/
 const STACKED_TAG_PATTERN = /^(?:b|i|em|span|strong)$/
 const STACKED_STYLE_PATTERN = /display: ?block|position: ?absolute/
 
+const INLINE_TAG_PATTERN = /^(?:[biu]|em|span|strong|font|code)$/
+const MIN_ATTACHED_CHORD_COUNT = 4
+const MIN_CHORD_SHARE = 0.8
+
 function isChordText(text: string): boolean {
   return readSpellings(text.replace(/^[([]|[)\]]$/g, '')) !== null
+}
+
+/**
+ * Names the elements that only an external style sheet marks as chords, as in
+ * `<i>G</i>Sing`: those of a tag and class that touch words and nearly always hold a chord.
+ */
+export function markStyledChords({ elements }: HtmlDocument): void {
+  const groups = new Map<string, HtmlElement[]>()
+  for (const { children } of elements) {
+    children.forEach((child, index) => {
+      const next = children[index + 1]
+      const isAttached =
+        typeof child !== 'string' &&
+        INLINE_TAG_PATTERN.test(child.tag) &&
+        typeof next === 'string' &&
+        /^[A-Za-z\u00c0-\u1fff]/.test(next)
+      if (!isAttached) return
+      const group = groups.get(getStyleKey(child)) ?? []
+      groups.set(getStyleKey(child), group)
+      group.push(child)
+    })
+  }
+  const chordKeys = new Set(
+    Array.from(groups.keys()).filter((key) => areChords(groups.get(key) ?? [])),
+  )
+  for (const element of elements)
+    if (chordKeys.has(getStyleKey(element))) element.names += ' chord'
+}
+
+function getStyleKey({ tag, attributes }: HtmlElement): string {
+  return `${tag}.${attributes.class ?? ''}`
+}
+
+function areChords(elements: HtmlElement[]): boolean {
+  const chordCount = elements.filter(
+    ({ children: [text] }) => typeof text === 'string' && isChordText(text),
+  ).length
+  return (
+    chordCount >= MIN_ATTACHED_CHORD_COUNT &&
+    chordCount >= MIN_CHORD_SHARE * elements.length
+  )
 }
 
 /** The symbol of an element that is one chord; '' for an empty slot; otherwise null. */

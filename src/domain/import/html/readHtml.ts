@@ -9,6 +9,7 @@ import { hasInlineTags, readTaggedRow } from '../text/chordTags'
 import { hasDirective } from '../text/directives'
 import { readText } from '../text/readText'
 import type { Row, SheetMetadata, SheetSource } from '../types'
+import { markStyledChords } from './chordElements'
 import {
   getAncestry,
   getTextContent,
@@ -36,6 +37,7 @@ const MAX_HEADER_LINE_COUNT = 40
 function toRow({ text, block }: HtmlLine, isSheetInline: boolean): Row {
   const isHeading = /^h[2-6]$/.test(block.tag)
   const row = readTaggedRow(text, isSheetInline)
+  if (block.tag === 'address') return { text: row.text, kind: 'comment' }
   if (
     !isHeading &&
     !(LABEL_NAME_PATTERN.test(block.names) && block.children.length === 1)
@@ -139,22 +141,41 @@ function findSheetRange(
   )
   const start = isInside.indexOf(true)
   const firstAnchorIndex = lines.indexOf(anchors[0])
-  // The title and artist may share the container with the sheet.
+  // The title, the artist and menus may share the container with the sheet.
   const headerEnd = lines.reduce(
     (end, line, index) =>
       index >= start &&
       index < firstAnchorIndex &&
-      isNameLine(line, lines[index - 1])
+      ((isInside[index] && isMenuLine(line)) ||
+        isNameLine(line, lines[index - 1]))
         ? index + 1
         : end,
     start,
   )
   const isLabelAbove =
     headerEnd > 0 && readSectionName(lines[headerEnd - 1].text.trim()) !== null
+  const lastAnchorIndex = lines.indexOf(anchors[anchors.length - 1])
+  const menuIndex = lines.findIndex(
+    (line, index) =>
+      index > lastAnchorIndex && isInside[index] && isMenuLine(line),
+  )
   return [
     isLabelAbove ? headerEnd - 1 : headerEnd,
-    isInside.lastIndexOf(true) + 1,
+    menuIndex < 0 ? isInside.lastIndexOf(true) + 1 : menuIndex,
   ]
+}
+
+/** A link to a chord's diagram or to the chorus is part of the sheet. */
+function isMenuLine({ text, isLink }: HtmlLine): boolean {
+  return (
+    isLink &&
+    !text.includes('[ch]') &&
+    !text
+      .split(/[\s|,-]+/)
+      .filter(Boolean)
+      .every(readSpellings) &&
+    !readSectionName(text.trim())
+  )
 }
 
 function isTitleLine({ block }: HtmlLine): boolean {
@@ -272,6 +293,7 @@ function readLayout(
 /** Finds the chord sheet among a page's navigation, adverts and comments. */
 export function readHtml(html: string): SheetSource {
   const document = parseHtml(html)
+  markStyledChords(document)
   return (
     readEmbeddedSheet(document, TAGGED_CHORD_PATTERN) ??
     readLayout(document, false) ??

@@ -1,3 +1,4 @@
+import { removeInvisible } from '../text/readText'
 import {
   LINE_NAME_PATTERN,
   readChordCells,
@@ -17,6 +18,8 @@ export interface HtmlLine {
   text: string
   /** The innermost block that holds the line. */
   block: HtmlElement
+  /** All of its words are in links, as a menu's are. */
+  isLink: boolean
 }
 
 const SKIPPED_TAGS = new Set(
@@ -25,7 +28,7 @@ const SKIPPED_TAGS = new Set(
   ),
 )
 const BLOCK_TAGS = new Set(
-  'html body main article section header div p pre textarea blockquote h1 h2 h3 h4 h5 h6 ul ol li dl dt dd table tbody tr form hr center figure'.split(
+  'html body main article section header div p pre textarea blockquote h1 h2 h3 h4 h5 h6 ul ol li dl dt dd table tbody tr form hr center figure address'.split(
     ' ',
   ),
 )
@@ -44,6 +47,10 @@ function isSkipped({ tag, names, attributes }: HtmlElement): boolean {
     'hidden' in attributes ||
     HIDDEN_STYLE_PATTERN.test(attributes.style ?? '')
   )
+}
+
+function countWords(text: string): number {
+  return text.split(/[\s|·•/-]+/).filter(Boolean).length
 }
 
 function findPreformattedNames({ elements }: HtmlDocument): Set<string> {
@@ -76,10 +83,14 @@ export function renderLines(
   const lines: HtmlLine[] = []
   let block = document.root
   let text = ''
+  let linkText = ''
 
   function endLine(isForced: boolean): void {
-    if (isForced || text.trim() !== '') lines.push({ text, block })
+    const isLink = linkText !== '' && countWords(linkText) >= countWords(text)
+    if (isForced || text.trim() !== '')
+      lines.push({ text: removeInvisible(text), block, isLink })
     text = ''
+    linkText = ''
   }
 
   function renderText(content: string, isPreformatted: boolean): void {
@@ -111,7 +122,7 @@ export function renderLines(
         text += `[${symbol}]`
       text += getTextContent(lyricCells[index] ?? '').replace(/\s+/g, ' ')
     }
-    lines.push({ text, block: lyricRow })
+    lines.push({ text, block: lyricRow, isLink: false })
     text = ''
   }
 
@@ -188,7 +199,10 @@ export function renderLines(
               ...children.filter((node) => !isChordNode(node)),
             ]
           : children
+      const start = text.length
       renderChildren(ordered, isPreformatted)
+      if (tag === 'a' && attributes.href && !isPreformatted)
+        linkText += ` ${text.slice(start)}`
       if (tag === 'td' && !/lyric/.test(names + element.parent?.names))
         text += ' '
       return

@@ -10,8 +10,9 @@ import type { Row } from '../types'
 import { type FieldRow, readFieldRow } from './fields'
 import type { InlineRow } from './inlineChords'
 import {
+  isInstruction,
   isInstructionRow,
-  isInstrumentalSection,
+  isSungPhrase,
   type LeadingLabel,
   readSectionName,
 } from './labels'
@@ -38,11 +39,10 @@ export type ClassifiedRow =
       canPair: boolean
     }
 
-/** "# remark", "[remark]", "** remark **" or "--- remark ---". */
+/** "# remark", "[remark]", "** remark **", "--- remark ---", a lone digit, or the "X" of a copied close button. */
 const SET_OFF_NOTE_PATTERN =
-  /^(?:#|\[[^[\]]*\]$|<[^<> ]* [^<>]*>$|\*\* [^*]*\*\*$|[-=]{3,80}[^-=]{1,80}[-=]{3,80}$)/
+  /^(?:#(?!\d)|[\dX]$|\[[^[\]]*\]$|<[^<> ]* [^<>]*>$|\*\* [^*]*\*\*$|[-=]{3,80}[^-=]{1,80}[-=]{3,80}$)/
 const ADDRESS_PATTERN = /https?:\/\/|\w@[\w-]{1,40}\.\w/
-const INSTRUMENT_PATTERN = /\b(?:guitars?|bass|drums|piano|harmonica|chords)\b/i
 /** Bar lines and beats without a chord, as in "| / / / |". */
 const MARKS_PATTERN = /^[-+|/\\_.:*% ]+$/
 
@@ -58,11 +58,31 @@ function createChords(
   return { kind: 'chords', row, chords, barCount, remark, canPair }
 }
 
+/** In "G  D    I have decided", the words after the chords are sung. */
+function createChordsOrLyric(row: Row, chordRow: ChordRow): ClassifiedRow {
+  const { chords, remark } = chordRow
+  const isSung =
+    /^[A-Z]\S* /.test(remark) &&
+    row.text.trimEnd().endsWith(remark) &&
+    isSungPhrase(remark)
+  if (!isSung) return createChords(row, chordRow, true)
+  return {
+    kind: 'inline',
+    text: remark,
+    chords: chords.map(({ symbol }) => ({ symbol, index: 0 })),
+  }
+}
+
 function readChords(
   text: string,
   { tokenize, notation }: SheetContext,
 ): ChordRow | null {
   return readChordRow(text, tokenize(text), notation)
+}
+
+/** Removes the bar lines between the chords that follow the last word. */
+function trimBars(lyric: string): string {
+  return lyric.includes('|') ? lyric.replace(/ \|[ |/]{0,80}$/, '') : lyric
 }
 
 function classifyInlineRow(
@@ -73,7 +93,7 @@ function classifyInlineRow(
   const comments = createComments(inline.annotations)
   const { lyric, chords, unbracketed } = inline
   if (hasSungWords(lyric, context.tokenize)) {
-    return [...comments, { kind: 'inline', text: lyric, chords }]
+    return [...comments, { kind: 'inline', text: trimBars(lyric), chords }]
   }
   const chordRow = readChords(unbracketed, context)
   return chordRow
@@ -111,7 +131,8 @@ function classifyLabeledRow(
   if (!label.isCertain) return null
   if (inline) return [section, ...classifyInlineRow(restRow, inline, context)]
   return hasSungWords(label.rest, tokenize) &&
-    !isInstructionRow(label.rest.trim())
+    !isInstructionRow(label.rest.trim()) &&
+    !isNote(label.rest.trim())
     ? [section, { kind: 'text', row: restRow }]
     : [section, ...createComments([label.rest.trim()])]
 }
@@ -129,11 +150,14 @@ function isSungRatherThanPlayed(
     chordRow.chordTokens.some((token) => !/^[A-H]m?$/.test(token.text))
   // As in "B-A-D".
   const isSpelledOut = chordRow.chords.length > 2 && !/\s/.test(text)
+  // As in "A (ooh ooh)".
+  const hasSungRemark =
+    /^[AE]m? ?[([]/.test(text) && !isInstruction(chordRow.remark)
   const isRefrain = system === 'solfege' && isOneRepeatedChord(chordRow)
   return (
     context.hasMarkedChords ||
     isRefrain ||
-    (isBelowChords && (hasSyllables || isSpelledOut))
+    (isBelowChords && (hasSyllables || isSpelledOut || hasSungRemark))
   )
 }
 
@@ -152,15 +176,8 @@ function isSungSectionName(
 }
 
 /** Text that is about the song, unless chords stand over it. */
-function isNote(text: string, previous: ClassifiedRow | undefined): boolean {
-  const opensInstrumental =
-    previous?.kind === 'section' && isInstrumentalSection(previous.text)
-  return (
-    SET_OFF_NOTE_PATTERN.test(text) ||
-    ADDRESS_PATTERN.test(text) ||
-    ((opensInstrumental || (text[0] === '(' && text.endsWith(')'))) &&
-      INSTRUMENT_PATTERN.test(text))
-  )
+function isNote(text: string): boolean {
+  return SET_OFF_NOTE_PATTERN.test(text) || ADDRESS_PATTERN.test(text)
 }
 
 function classifyRow(
@@ -212,13 +229,13 @@ function classifyRow(
 
   const chordRow =
     (row.isTagged || hasChordCandidate(tokens)) &&
-    readChordRow(row.text, tokens, notation)
+    readChordRow(row.text, tokens, notation, row.isTagged)
   if (
     chordRow &&
     (row.isTagged ||
       !isSungRatherThanPlayed(text, chordRow, isBelowChords, context))
   ) {
-    return [createChords(row, chordRow, true)]
+    return [createChordsOrLyric(row, chordRow)]
   }
   // One word and a colon is a label in any language, unless chords stand over it.
   const isOneWordLabel = !isBelowChords && /^\S+(?: \d)?[:：]$/.test(text)
@@ -230,7 +247,7 @@ function classifyRow(
     return [{ kind: 'section', text: label.name }]
   }
   if (
-    (!isBelowChords && isNote(text, previous)) ||
+    (!isBelowChords && isNote(text)) ||
     MARKS_PATTERN.test(text) ||
     isInstructionRow(text)
   )

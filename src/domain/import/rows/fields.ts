@@ -47,7 +47,10 @@ const CAPO_INSTRUCTION_PATTERN =
 const TEMPO_PATTERN =
   /^(?:(?:tempo|bpm)[ :：=-]*(?:[♩q] ?= ?|~|ca?\. ?)?|♩ ?= ?)(\d{2,3})(?:\.\d+)?(?: ?bpm)?$|^(\d{2,3}) ?bpm$/i
 const NOTE_PATTERN =
-  /^(?:(?:tuning|afina[cç](?:ão|ión)|stimmung|time|time signature|tempo|key|original key|capo|flow|album|year|author|composers?|(?:song)?writers?|words|music|lyrics|copyright|ccli|difficulty|strum(?:ming)?(?: pattern)?|pattern|rhythm|chords(?: used)?|acordes|notes?|source|genre|keywords|topic|duration|book|number|scripture|midi|publisher|e-?mail|from|date|subject|autor|compositor|composição|letra|m[uú]sica|paroles|musique|melodie|стихи|слова|музыка|строй|(?:[а-я]{1,20} )?(?:бой|перебор)) ?#?[:：]|chord (?:shapes|fingerings|diagrams):?$|chords used$|(?:standard|drop d|open [a-g]) tuning|tuning [a-g]|(?:tabbed|tabs?|transcribed|transcription|written|composed|arranged|chords|words|music|lyrics)(?:(?: and | & |\/)[a-z]{1,12})? by\b|words (?:and|&) music |(?:first|originally) (?:recorded|released|performed) by\b|©|\(c\) \d|copyright \d|ccli\b|https?:\/\/\S+$|www\.\S+$)/i
+  /^(?:(?:tuning|afina[cç](?:ão|ión)|stimmung|time|time signature|tempo|key|original key|capo|flow|album|year|author|composers?|(?:song)?writers?|words|music|lyrics|copyright|ccli|difficulty|strum(?:ming)?(?: pattern)?|pattern|rhythm|chords(?: used)?|acordes|notes?|source|genre|keywords|topic|duration|book|number|scripture|midi|publisher|e-?mail|from|date|subject|autor|compositor|composição|letra|m[uú]sica|paroles|musique|melodie|стихи|слова|музыка|строй|(?:[а-я]{1,20} )?(?:бой|перебор)) ?#?[:：]|chord (?:shapes|fingerings|diagrams):?$|chords used$|capo\w{0,6}(?: \S{1,12}){1,3}$|(?:standard|drop d|open [a-g]) tuning|tuning [a-g]|(?:tabbed|tabs?|transcribed|transcription|written|composed|arranged|chords|words|music|lyrics)(?:(?: and | & |\/)[a-z]{1,12})? by\b|words (?:and|&) music |(?:first|originally) (?:recorded|released|performed) by\b|©|\(c\) \d|copyright \d|ccli\b|https?:\/\/\S+$|www\.\S+$)/i
+/** "Written by the wind" names nobody. */
+const SUNG_CREDIT_PATTERN =
+  /^(?:Written|Recorded|Words|Music) by (?:the|an?|my|your) [^A-Z\d]{4,}$/
 const IGNORED_PATTERN = /^sounds in \S+$/i
 const FIELD_HINT_PATTERN =
   /[:：©♩]|^(?:title|artist|chord)|key|[ck]apo|cejilla|капо|tempo|bpm|tuning| by|ccli|copyright|www\.|\(c\)|^to[mn]/i
@@ -94,6 +97,11 @@ export function readKey(text: string, notation: Notation): string | null {
   return symbol && parseKey(symbol) ? symbol : null
 }
 
+/** Lower-case words that go on as a lyric does: "Capo on the dashboard, one more mile". */
+function isSentence(text: string): boolean {
+  return /^(?:[a-z]{1,20},? ){3}/.test(text) && !/\d|fret/.test(text)
+}
+
 function readField(text: string, notation: Notation): SheetMetadata | null {
   const title = TITLE_PATTERN.exec(text)?.[1]
   if (title) return { title }
@@ -104,7 +112,8 @@ function readField(text: string, notation: Notation): SheetMetadata | null {
   const capoField = CAPO_INSTRUCTION_PATTERN.exec(text)?.[1] ?? text
   const capoText = (CAPO_PATTERN.exec(capoField) ??
     CAPO_LAST_PATTERN.exec(text))?.[1]
-  const capo = capoText ? readCapo(capoText) : undefined
+  const capo =
+    capoText && !isSentence(capoText) ? readCapo(capoText) : undefined
   if (capo !== undefined) return { capo }
   const tempo = TEMPO_PATTERN.test(text) ? readTempo(text) : undefined
   return tempo === undefined ? null : { tempo }
@@ -117,8 +126,11 @@ export function readFieldRow(
 ): FieldRow | null {
   if (text.length > MAX_LABEL_LENGTH || !FIELD_HINT_PATTERN.test(text))
     return null
+  if (SUNG_CREDIT_PATTERN.test(text)) return null
   const row: FieldRow = { metadata: {}, notes: [], otherParts: [] }
-  const unwrapped = text.replace(/^[([*]+(.*[^)\]*])[)\]*]+$/, '$1')
+  const unwrapped = text
+    .replace(/^[#-] /, '')
+    .replace(/^[([*]+(.*[^)\]*])[)\]*]+$/, '$1')
   const parts =
     NOTE_PATTERN.test(unwrapped) &&
     /^(?:original|chords|strum)/i.test(unwrapped)

@@ -28,6 +28,7 @@ const SONG_ROWS = SONG.split('\n').map((text) => [12, text])
 test.each([
   ['an unlisted field among others', 'Key: G   Start note: D'],
   ['an unlisted field below the title', 'Original: A'],
+  ['a label', '\nIntro and Verse:'],
   ['a credit', 'words & music by Ann Lee'],
   ['a sentence', 'A dance song from the mills of the north\n\nKey: G'],
 ])('does not take %s for the artist', (_, header) => {
@@ -54,6 +55,30 @@ test.each(['Roll On - Cifra', 'Roll On - Chords', 'Roll On (Akkorde)'])(
     })
   },
 )
+
+test.each([
+  ['a Markdown heading', '# Roll On - Ann Lee'],
+  ['a Markdown heading and subheading', '# Roll On - Ann Lee\n## Verse'],
+  ['fields in remarks', '# title: Roll On\n# artist: Ann Lee'],
+  ['one row above a direction', 'Roll On - Ann Lee\nSlow waltz\nKey: G'],
+  ['two rows above a remark', 'Roll On\nAnn Lee\nplayed in 3/4 time'],
+  ['a credit', 'Roll On as performed by Ann Lee'],
+])('reads the title and artist from %s', (_, header) => {
+  expect(importDraft(`${header}\n\n${SONG}`)).toMatchObject({
+    title: 'Roll On',
+    artist: 'Ann Lee',
+  })
+})
+
+test('does not take a remark about the playing for the title', () => {
+  expect(importDraft(`lift a finger on the D chord\n\n${SONG}`).title).toBe('')
+})
+
+test('drops a row that only repeats the stated title', () => {
+  expect(importDraft(`Title: Roll On\n\nROLL ON\n\n${SONG}`)).toEqual(
+    importDraft(`Title: Roll On\n\n${SONG}`),
+  )
+})
 
 test('reads the fields of Markdown front matter', () => {
   expect(

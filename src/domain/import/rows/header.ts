@@ -11,6 +11,7 @@ import {
   isSmallPrint,
   UNLISTED_FIELD_PATTERN,
 } from './notes'
+import { isArrangement, isExplanation } from './remarks'
 
 const MINOR_WORD_PATTERN =
   /^(?:a|an|and|at|by|d[aeo]s?|for|from|in|la|of|on|or|the|to|with|chords|tabs?)$/
@@ -41,7 +42,7 @@ export function cleanTitle(text: string): string {
   return text
     .replace(/^[#*=_ ]{1,8}|[*=_ ]{1,8}$/g, '')
     .replace(
-      / (?:[-–—] )?\(?(?:(?:guitar|ukulele|piano) )?(?:chords|tabs?|cifra|acordes|accordi|akkorde|аккорды)(?: (?:and|&) lyrics)?\)?(?: \(ver \d+\))?$/i,
+      / (?:[-–—] )?\(?(?:(?:guitar|ukulele|piano) )?(?:(?:lyrics (?:and |& )?)?chords|lyrics|tabs?|cifra|acordes|accordi|akkorde|аккорды)(?: (?:and|&) lyrics)?\)?(?: \(ver \d+\))?$/i,
       '',
     )
     .replace(/^["“]([^"“”]+)["”]$/, '$1')
@@ -52,7 +53,9 @@ export function cleanArtist(text: string): string {
 }
 
 function matchByline(text: string): RegExpExecArray | null {
-  const match = /^(.+) by ([^a-z].*)$/.exec(text)
+  const match = /^(.+) by ([^a-z].*)$/.exec(
+    text.replace(/ (?:as )?(?:performed|recorded|sung) by /, ' by '),
+  )
   if (!match) return null
   const [, title, artist] = match
   // As in "Step by Step".
@@ -84,11 +87,14 @@ export function mergeMetadata(
   }
 }
 
-/** Unlike "Start note: G" or a sentence about the song. */
-function canBeArtist(text: string): boolean {
+/** Unlike "Start note: G" or a sentence about the song. Below "Title - Artist", only a plain name can. */
+function canBeArtist(text: string, title = ''): boolean {
+  if (splitTitle(title).artist && (text[0] === '(' || !isTitleCase(text)))
+    return BYLINE_PATTERN.test(text)
   return (
     !UNLISTED_FIELD_PATTERN.test(text) &&
     !DATE_PATTERN.test(text) &&
+    !text.endsWith(':') &&
     (isTitleLike(text) || BYLINE_PATTERN.test(text))
   )
 }
@@ -114,12 +120,14 @@ function findNameRows(
       !isSmallPrint(row, lyricFontSize),
   )
   const end = rows.findIndex(
-    (row, index) => index > start && row.kind !== 'text',
+    (row, index) =>
+      index > start && (row.kind !== 'text' || isExplanation(getText(row))),
   )
   if (rows[start]?.kind !== 'text' || end < 0) return []
   const block = rows.slice(start, end)
   const texts = block.map(getText)
   if (texts[0].length > MAX_LABEL_LENGTH) return []
+  if (!isTitleCase(texts[0]) && isExplanation(cleanTitle(texts[0]))) return []
 
   const hasChords = rows.some(holdsChords)
   const followsFields = rows
@@ -147,13 +155,45 @@ function findNameRows(
   if (touchesChords || followsFields || block.length > 2) {
     return block.length <= 3 &&
       texts.every(isTitleCase) &&
-      /\S{3}/.test(texts[0])
+      /\S{3}/.test(texts[0]) &&
+      !(followsFields && UNLISTED_FIELD_PATTERN.test(texts[0]))
       ? block
       : []
   }
   return block.length === 1 || (hasChords && texts.every(isTitleLike))
     ? block
     : []
+}
+
+function findTitleField(rows: ClassifiedRow[]): string | undefined {
+  for (const row of rows)
+    if (row.kind === 'fields' && row.fields.metadata.title)
+      return row.fields.metadata.title
+  return undefined
+}
+
+/** The first text, when it only repeats `title`. A lyric would run on into the next row. */
+function findRepeatedTitle(
+  rows: ClassifiedRow[],
+  title: string,
+): ClassifiedRow | undefined {
+  const index = rows.findIndex(
+    (row) => row.kind === 'text' || row.kind === 'section' || holdsChords(row),
+  )
+  const isAlone = ['blank', 'fields', 'section'].includes(rows[index + 1]?.kind)
+  const isTitle =
+    splitTitle(getText(rows[index])).title?.toLowerCase() ===
+    title.toLowerCase()
+  return rows[index]?.kind === 'text' && isAlone && isTitle
+    ? rows[index]
+    : undefined
+}
+
+/** "Solo over verse:" heads what follows it. */
+function createNote(text: string): ClassifiedRow {
+  return text.endsWith(':') && isArrangement(text)
+    ? { kind: 'section', text: text.slice(0, -1) }
+    : { kind: 'comment', text }
 }
 
 /**
@@ -164,28 +204,29 @@ export function extractHeader(
   rows: ClassifiedRow[],
   statedMetadata: SheetMetadata,
 ): { metadata: SheetMetadata; body: ClassifiedRow[] } {
-  const hasTitle =
-    statedMetadata.title !== undefined ||
-    rows.some((row) => row.kind === 'fields' && row.fields.metadata.title)
+  const statedTitle = statedMetadata.title ?? findTitleField(rows)
+  const hasTitle = statedTitle !== undefined
+  const repeatedTitle = hasTitle && findRepeatedTitle(rows, statedTitle)
   const lyricFontSize = getLyricFontSize(rows)
   const nameRows = hasTitle ? [] : findNameRows(rows, lyricFontSize)
   const names = nameRows
     .slice(0, 2)
     .map(getText)
-    .filter((text, index) => index === 0 || canBeArtist(text))
+    .filter((text, index, [title]) => index === 0 || canBeArtist(text, title))
   const nameRowCount = names.length
   const noteRows = findNoteRows(rows, lyricFontSize)
   let metadata = statedMetadata
   let isInHeader = true
 
   const body = rows.flatMap((row): ClassifiedRow[] => {
+    if (row === repeatedTitle) return []
     const nameIndex = nameRows.indexOf(row)
     if (nameIndex >= 0)
       return nameIndex < nameRowCount
         ? []
         : [{ kind: 'comment', text: getText(row) }]
     if (holdsChords(row)) isInHeader = false
-    if (noteRows.has(row)) return [{ kind: 'comment', text: getText(row) }]
+    if (noteRows.has(row)) return [createNote(getText(row))]
     if (row.kind !== 'fields') return [row]
     const { metadata: fields, notes, otherParts } = row.fields
     const isRestated = (Object.keys(fields) as (keyof SheetMetadata)[]).some(
@@ -199,7 +240,9 @@ export function extractHeader(
       !hasTitle &&
       names.length < 2 &&
       otherParts.length > 0 &&
-      canBeArtist(otherParts[0])
+      // A name opens the row; later parts belong to the field before them.
+      row.text.indexOf(otherParts[0]) <= 1 &&
+      canBeArtist(otherParts[0], names[0])
     if (takesName) names.push(otherParts[0])
     return [...otherParts.slice(takesName ? 1 : 0), ...notes].map((text) => ({
       kind: 'comment',

@@ -54,9 +54,24 @@ const REPEAT_INSTRUCTION_PATTERN = new RegExp(
   'i',
 )
 
+/** Marks backing vocals such as "(Hold on to me)" or "(Fade away)". */
+const SUNG_PHRASE_PATTERN =
+  /\b(?:I|me|my|we|us|our|you|your|s?he|oo?h|yeah|baby|away|(?:hold|stop|ring|times) (?:on|it|the))\b|n['’]t (?:stop|fade|hold|break)/i
+/** An instrument as a cue names it: "(drums only)", but not "(Hear the drums)". */
+const INSTRUMENT_PATTERN =
+  /(?<!the |that |this )\b(?:guitars?|bass|drums|piano|harmonica|chords|instruments)\b/i
+
+export function isSungPhrase(text: string): boolean {
+  return SUNG_PHRASE_PATTERN.test(text)
+}
+
 /** Whether a remark tells the player what to do, as "let ring" or "x2" does. */
 export function isInstruction(text: string): boolean {
-  return text.length <= MAX_LABEL_LENGTH && INSTRUCTION_PATTERN.test(text)
+  return (
+    text.length <= MAX_LABEL_LENGTH &&
+    INSTRUCTION_PATTERN.test(text) &&
+    !isSungPhrase(text)
+  )
 }
 
 export function isInstrumentalSection(name: string): boolean {
@@ -90,7 +105,7 @@ const TECHNIQUE_LEGEND_PATTERN =
 export function isInstructionRow(text: string): boolean {
   if (text.length > MAX_LABEL_LENGTH || SENTENCE_PATTERN.test(text))
     return false
-  const isEnclosed = /^\([^()]*\)$|^\*[^*]*\*$/.test(text)
+  const isEnclosed = /^_?\([^()]*\)_?$|^\*[^*]*\*$/.test(text)
   return (
     (text.length <= MAX_SHORT_ROW_LENGTH &&
       REPEAT_INSTRUCTION_PATTERN.test(removeDecoration(text))) ||
@@ -98,8 +113,8 @@ export function isInstructionRow(text: string): boolean {
     TECHNIQUE_LEGEND_PATTERN.test(text) ||
     text === 'END' ||
     (isEnclosed &&
-      isInstruction(text) &&
-      !/\b(?:hold|stop|ring|times) (?:me|on|it|the)\b/i.test(text))
+      (isInstruction(text) ||
+        (INSTRUMENT_PATTERN.test(text) && !isSungPhrase(text))))
   )
 }
 

@@ -1,11 +1,17 @@
 import { getMedian, SMALL_PRINT_RATIO } from '../layout/fragment'
 import type { ClassifiedRow } from './classifyRows'
+import { isArrangement, isExplanation } from './remarks'
 
 export const UNLISTED_FIELD_PATTERN = /^[^\s:]{1,20}(?: [^\s:]{1,20}){0,2}: \S/
 /** Nothing is sung before these sections. */
-const OPENING_SECTION_PATTERN = /^(?:intro|vers[eo]? ?1$|вступ)/i
-const PLAYING_TERM_PATTERN =
-  /\b(?:chords|tabs?|tabbed|capo|frets?|tuning|tuned|strum\w{0,4}|riff|intro|transcri\w{3,5})\b/
+const OPENING_SECTION_PATTERN = /^(?:intro|vers[eo]?(?: ?1)?$|вступ)/i
+/** "She said: wait for me" has a sentence where a field has its value. */
+const SPEECH_PATTERN = /: (?:["“]|(?:I|[a-z'’]{1,20}),? [a-z'’]{1,20},? [a-z])/
+/** Rare in lyrics, though too weak to decide on alone. */
+const PROSE_HINT_PATTERN =
+  /[\d(]|\b(?:chords?|tabs?|song|version|guitar|capo|tuning)\b/i
+/** Wrapped prose fills its rows, and most lyrics do not. */
+const MIN_PROSE_ROW_LENGTH = 60
 
 export function holdsChords({ kind }: ClassifiedRow): boolean {
   return kind === 'chords' || kind === 'inline'
@@ -35,27 +41,79 @@ export function isSmallPrint(
 
 /** A field that has no property in a song, beside other fields or on its own. */
 function isUnlistedField(rows: ClassifiedRow[], index: number): boolean {
-  const isField = (row: ClassifiedRow | undefined): boolean =>
-    row?.kind === 'fields' || UNLISTED_FIELD_PATTERN.test(getText(row))
+  const text = getText(rows[index])
+  if (!UNLISTED_FIELD_PATTERN.test(text)) return false
   const neighbors = [rows[index - 1], rows[index + 1]]
+  if (neighbors.some((row) => row?.kind === 'fields')) return true
   return (
-    isField(rows[index]) &&
-    (neighbors.some(isField) || neighbors.every((row) => getText(row) === ''))
+    !SPEECH_PATTERN.test(text) &&
+    (neighbors.some((row) => UNLISTED_FIELD_PATTERN.test(getText(row))) ||
+      neighbors.every((row) => getText(row) === ''))
   )
 }
 
-/** The paragraphs that explain how to play. */
-function findExplanations(rows: ClassifiedRow[]): ClassifiedRow[] {
-  const paragraphs: ClassifiedRow[][] = [[]]
-  for (const row of rows) {
-    if (row.kind === 'text') paragraphs[paragraphs.length - 1].push(row)
-    else paragraphs.push([])
-  }
+function canPair(row: ClassifiedRow | undefined): boolean {
+  return row?.kind === 'chords' && row.canPair
+}
+
+/** Whether the row at `index` has chords with lyrics, in it or below it. */
+function isSung(rows: ClassifiedRow[], index: number): boolean {
+  return (
+    rows[index].kind === 'inline' ||
+    (canPair(rows[index]) && rows[index + 1]?.kind === 'text')
+  )
+}
+
+/** The runs of text rows that have no chords above them. */
+function splitParagraphs(rows: ClassifiedRow[]): ClassifiedRow[][] {
+  const paragraphs: ClassifiedRow[][] = []
+  let paragraph: ClassifiedRow[] = []
+  rows.forEach((row, index) => {
+    if (row.kind === 'text' && !canPair(rows[index - 1])) {
+      if (paragraph.length === 0) paragraphs.push(paragraph)
+      paragraph.push(row)
+    } else if (paragraph.length > 0) paragraph = []
+  })
   return paragraphs
-    .filter((paragraph) =>
-      paragraph.some((row) => PLAYING_TERM_PATTERN.test(getText(row))),
+}
+
+function isStanza(texts: string[]): boolean {
+  return (
+    texts.length > 1 &&
+    texts.every(
+      (text) =>
+        text.length < MIN_PROSE_ROW_LENGTH && !PROSE_HINT_PATTERN.test(text),
     )
+  )
+}
+
+/** The text above a sheet's first label, when that is an intro or first verse. */
+function findForeword(rows: ClassifiedRow[]): ClassifiedRow[] {
+  const end = rows.findIndex(
+    (_, index) => rows[index].kind === 'section' || isSung(rows, index),
+  )
+  const label: ClassifiedRow | undefined = rows[end]
+  if (label?.kind !== 'section' || !OPENING_SECTION_PATTERN.test(label.text))
+    return []
+  return splitParagraphs(rows.slice(0, end))
+    .filter((paragraph) => !isStanza(paragraph.map(getText)))
     .flat()
+}
+
+/** A remark takes its paragraph along before the song and in wrapped prose, but not in a stanza. */
+function findRemarks(rows: ClassifiedRow[]): ClassifiedRow[] {
+  const songStart = rows.findIndex((_, index) => isSung(rows, index))
+  const preamble = new Set(rows.slice(0, Math.max(0, songStart)))
+  return splitParagraphs(rows).flatMap((paragraph) => {
+    const texts = paragraph.map(getText)
+    const isProse =
+      preamble.has(paragraph[0]) ||
+      texts.slice(0, -1).every(({ length }) => length >= MIN_PROSE_ROW_LENGTH)
+    if (isProse && texts.some(isExplanation)) return paragraph
+    return paragraph.filter(
+      (_, index) => isExplanation(texts[index]) || isArrangement(texts[index]),
+    )
+  })
 }
 
 /** Small print that closes the sheet, such as the arranger's initials. */
@@ -69,29 +127,17 @@ function findColophon(
     : rows.slice(-1).filter((row) => isSmallPrint(row, lyricFontSize))
 }
 
-function isSungWithChords(rows: ClassifiedRow[], index: number): boolean {
-  const row = rows[index]
-  return (
-    row.kind === 'inline' ||
-    (row.kind === 'chords' && row.canPair && rows[index + 1]?.kind === 'text')
-  )
-}
-
-/** The rows of text before and after the song that are about it, and not its lyrics. */
+/** The rows of text that are about the song, and not its lyrics. */
 export function findNoteRows(
   rows: ClassifiedRow[],
   lyricFontSize: number,
 ): Set<ClassifiedRow> {
-  const songStart = rows.findIndex((_, index) => isSungWithChords(rows, index))
-  const preamble = songStart < 0 ? [] : rows.slice(0, songStart)
-  const openingIndex = preamble.findIndex(
-    (row) => row.kind === 'section' && OPENING_SECTION_PATTERN.test(row.text),
-  )
   const firstChordIndex = rows.findIndex(holdsChords)
   const header = firstChordIndex < 0 ? rows : rows.slice(0, firstChordIndex)
   const noteRows = [
-    ...preamble.slice(0, Math.max(0, openingIndex)),
-    ...findExplanations(preamble),
+    ...(firstChordIndex < 0
+      ? []
+      : [...findForeword(rows), ...findRemarks(rows)]),
     ...header.filter(
       (row, index) =>
         isUnlistedField(rows, index) || isSmallPrint(row, lyricFontSize),

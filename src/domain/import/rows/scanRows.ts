@@ -55,7 +55,7 @@ function isPlainlyLyric(text: string): boolean {
 
 export function hasSungWords(lyric: string, tokenize: Tokenizer): boolean {
   if (/^\s*[A-Za-z]{2}/.test(lyric)) return true
-  const unsung = lyric.replace(/\([^()]{1,40}\)/g, (remark) =>
+  const unsung = lyric.replace(/\([^()]{1,40}\)|\bx \d\b/g, (remark) =>
     isInstruction(remark) ? '' : remark,
   )
   return tokenize(unsung).some(({ kind }) => kind === 'word')

@@ -5,7 +5,8 @@ const RULE_PATTERN = /^(?:[-=_*~#:─━–—] ?){3,}$/
 const MIN_DASH_COUNT = 4
 const STRING_NAME_PATTERN = /^[A-H][#b]?/
 /** A string's name, a bar line, dashes and the first fret: "D|--5". */
-const STRING_START_PATTERN = /^(?:[A-Ha-h][#b]? {0,2})?[|:]{1,2}-+[(<]?\d/
+const STRING_START_PATTERN =
+  /^(?:[A-Ha-h][#b]? {0,2})?(?:[|:]{1,2}-+[(<]?\d|\|\d{1,2}-\d)/
 /** A string that is not played: "E:------", or more dashes than would hold a chord. */
 const EMPTY_STRING_PATTERN = /^[A-Ha-h][#b]? {0,2}(?::-{4,}:?|-{12,})$/
 /** Beat marks and string ends above or below a staff. */
@@ -13,7 +14,7 @@ const STAFF_MARKS_PATTERN = /^[|v^][\s|v^'.]*$/
 /** Palm muting above or below a staff: "P.M.----|". */
 const PALM_MUTE_PATTERN = /^P\.?M[-.|\s][-.|\sPM]*$/
 /** The count below a staff: "1 & 2 &". */
-const COUNT_PATTERN = /^1(?: +[ea])? *[&+][\s\d&+ea|]*$/
+const COUNT_PATTERN = /^1(?: +[ea.])? *[&+][\s\d&+ea.|]*$/
 const FRETS_PATTERN =
   /^[([]?(?:[\dxXo]{4,6}|[xX][\dxX]{6,10}|(?:(?:\d{1,2}|[xX])[-.,]){3,5}(?:\d{1,2}|[xX]))[)\]]?[,;]?$/
 const SPACED_FRETS_PATTERN =
@@ -36,7 +37,7 @@ function countMatches(text: string, pattern: RegExp): number {
 function isStringRow(text: string): boolean {
   if (STRING_START_PATTERN.test(text) || EMPTY_STRING_PATTERN.test(text))
     return true
-  if (!/[-–—]{2}|—|\d-\d{1,2}-\d/.test(text)) return false
+  if (!/[-–—]{2}|—|\d-\d{1,2}-\d|- +-[\dx]/.test(text)) return false
   const staff = text.replace(STRING_NAME_PATTERN, '')
   const hasFrets = /[-–—|(/\\][\dx]/.test(staff)
   if (!hasFrets && (!staff.includes('|') || /[A-G]/.test(staff))) return false

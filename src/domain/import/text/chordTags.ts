@@ -6,8 +6,9 @@ const WORD_PATTERN = /[A-Za-z\u00c0-\u1fff]{2}|[\u3040-\ud7af]/
 /** Sites tag the chords of "Intro: G D (x2)" and "Key: G" too; those are not sung. */
 function getUntaggedText(line: string): string {
   return line
+    .replace(/^[^:[]{0,40}:/, '')
     .replace(/\[ch\][^[]*\[\/ch\]|\[\/?tab\]/gi, ' ')
-    .replace(/^[^:]{0,40}:|\([^()]*\)|\[[^[\]]*\]/g, '')
+    .replace(/\([^()]*\)|\[[^[\]]*\]/g, '')
 }
 
 function hasWordsBesideTags(line: string): boolean {
@@ -15,9 +16,11 @@ function hasWordsBesideTags(line: string): boolean {
   return WORD_PATTERN.test(text) && !isInstruction(text)
 }
 
+/** A remark beside chords has a word or two, in lower case or set apart. */
 function hasSentenceBesideTags(line: string): boolean {
   return (
-    /[a-z]{2} [a-z]{2,9} [a-z]/i.test(getUntaggedText(line)) &&
+    (/\[\/ch\] [A-Z][a-z]/.test(line) ||
+      /[a-z]{2} [a-z]{2,9} [a-z]/i.test(getUntaggedText(line))) &&
     hasWordsBesideTags(line)
   )
 }

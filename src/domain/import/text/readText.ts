@@ -12,7 +12,12 @@ import {
   readLabel,
   splitDirectives,
 } from './directives'
-import { isCodeFence, splitFrontMatter } from './markdown'
+import {
+  hasMarkdownHeadings,
+  isCodeFence,
+  readHeading,
+  splitFrontMatter,
+} from './markdown'
 
 interface SongState extends SheetSource {
   subtitle?: string
@@ -34,6 +39,10 @@ const INLINE_CHORD_PATTERN = /\[[A-G](?:[#bm\d/][^\s[\]]{0,8})?\][^\s[]/
 /** A backslash at the end of a line continues it on the next, indented one. */
 const CONTINUATION_PATTERN = / \\\r?\n[ \t]+/g
 const VERBATIM_ENVIRONMENTS = ['tab', 'abc', 'ly', 'svg']
+
+export function removeInvisible(text: string): string {
+  return text.replace(INVISIBLE_PATTERN, '')
+}
 
 export function splitLines(text: string): string[] {
   return text.replace(OTHER_LINE_BREAK_PATTERN, '\n').split('\n')
@@ -178,28 +187,28 @@ function removeMarkup(line: string): string {
 
 /** Reads plain text, ChordPro, OnSong or `[ch]` markup as one source per song. */
 export function readText(text: string): SheetSource[] {
+  const hasDirectives = hasDirective(text)
+  const isMarkdown = !hasDirectives && hasMarkdownHeadings(text)
   const isChordPro =
-    hasDirective(text) ||
+    hasDirectives ||
     (INLINE_CHORD_PATTERN.test(text) && !text.includes('[/ch]'))
   let recalledRowCount = 0
-  const visibleText = text.replace(INVISIBLE_PATTERN, '')
+  const visibleText = removeInvisible(text)
   const joinedText = isChordPro
     ? visibleText.replace(CONTINUATION_PATTERN, ' ')
     : visibleText
   const { propertyRows, bodyLines } = splitFrontMatter(splitLines(joinedText))
   const isSheetInline = hasInlineTags(bodyLines)
+  const splitParts = (line: string): (Directive | string)[] =>
+    isChordPro ? splitDirectives(removeMarkup(line)) : [line]
   const songs = [{ ...createSongState(), rows: propertyRows }]
   for (const rawLine of bodyLines) {
     if (isCodeFence(rawLine)) continue
-    if (
-      isChordPro &&
-      rawLine.startsWith('#') &&
-      songs[songs.length - 1].environment !== 'tab'
-    )
-      continue
-    const parts = isChordPro
-      ? splitDirectives(removeMarkup(rawLine))
-      : [rawLine]
+    const isHashLine =
+      rawLine.startsWith('#') && songs[songs.length - 1].environment !== 'tab'
+    if (isHashLine && isChordPro && !isMarkdown) continue
+    const parts =
+      isHashLine && isMarkdown ? readHeading(rawLine) : splitParts(rawLine)
     for (const part of parts) {
       let song = songs[songs.length - 1]
       if (typeof part === 'string') {
