@@ -6,6 +6,10 @@ export interface Fragment {
   edges: number[]
   baseline: number
   fontSize: number
+  /** Unknown in a photo. */
+  fontName?: string
+  /** The page draws its spaces, and has none before this fragment in its row. */
+  isUnspaced?: boolean
 }
 
 export interface Page {
@@ -25,6 +29,14 @@ export function getLeft({ edges }: Fragment): number {
 
 export function getRight({ edges }: Fragment): number {
   return edges[edges.length - 1]
+}
+
+export function getCenter(fragment: Fragment): number {
+  return (getLeft(fragment) + getRight(fragment)) / 2
+}
+
+export function shiftFragment(fragment: Fragment, distance: number): Fragment {
+  return { ...fragment, edges: fragment.edges.map((x) => x + distance) }
 }
 
 export function reverseText(text: string): string {

@@ -1,4 +1,5 @@
 import { readSpellings } from '../chords/spelling'
+import { createTokenizer } from '../chords/tokenize'
 import { readSectionName } from '../rows/labels'
 import type { Row, RowGeometry } from '../types'
 import { type Fragment, getLeft, getMedian, getRight } from './fragment'
@@ -13,6 +14,7 @@ export interface PageRow extends Row {
 const SAME_ROW_DISTANCE = 0.5
 const SPACE_WIDTH = 0.13
 const WIDE_GAP_WIDTH = 0.9
+const INLINE_CHORD_PATTERN = /[[(][A-H][#b♯♭]?m?7?[\])]/
 
 /** Without the asterisk by which a songbook marks a fingering of its own. */
 export function getWords({ text }: PageRow): string[] {
@@ -23,6 +25,16 @@ export function isChordNameRow(row: PageRow): boolean {
   return getWords(row).every(readSpellings)
 }
 
+/** Unlike `isChordNameRow`, this allows bar lines, strum marks and a remark. */
+export function isChordRow({ text }: PageRow): boolean {
+  const words = createTokenizer()(text).filter(({ kind }) => kind === 'word')
+  return words.filter(({ spellings }) => spellings).length > words.length / 2
+}
+
+export function hasChords(row: PageRow): boolean {
+  return INLINE_CHORD_PATTERN.test(row.text) || isChordRow(row)
+}
+
 export function isLyricRow({ text }: PageRow): boolean {
   const words = text
     .split(' ')
@@ -30,7 +42,11 @@ export function isLyricRow({ text }: PageRow): boolean {
   return words.length > 1 && !text.includes(':') && !readSectionName(text)
 }
 
-function joinFragments(fragments: Fragment[]): PageRow {
+export function toComment(row: PageRow): PageRow {
+  return { ...row, kind: 'comment' }
+}
+
+export function joinFragments(fragments: Fragment[]): PageRow {
   fragments.sort((first, second) => getLeft(first) - getLeft(second))
   const fontSize = getMedian(fragments.map((fragment) => fragment.fontSize))
   const edges: number[] = []

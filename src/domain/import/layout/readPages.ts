@@ -1,11 +1,19 @@
 import { assertWithinLimit } from '../limits'
-import { readSectionName } from '../rows/labels'
 import type { Row, SheetSource } from '../types'
-import { getMedian, type Page, TITLE_SIZE_RATIO } from './fragment'
-import { isChordNameRow, type PageRow } from './groupRows'
-import { removeDiagrams } from './removeDiagrams'
+import type { Page } from './fragment'
+import type { PageRow } from './groupRows'
+import { joinSyllables } from './joinSyllables'
+import { liftMarginLabels } from './liftMarginLabels'
+import { markRemarks } from './markRemarks'
+import {
+  removeDiagrams,
+  removeFingeredDiagrams,
+  removeSideDiagrams,
+} from './removeDiagrams'
 import { removeMargins } from './removeMargins'
 import { splitColumnsInReadingOrder, toLogicalOrder } from './rightToLeft'
+import { separateSideNotes } from './separateSideNotes'
+import { splitSongs } from './splitSongs'
 
 const PARAGRAPH_SPACING_RATIO = 1.45
 
@@ -30,45 +38,25 @@ function insertBlankRows(blocks: PageRow[][]): Row[] {
   )
 }
 
-/** Measured per page, since a scanned page is in pixels and the others in points. */
-function getBodyFontSize(blocks: PageRow[][]): number {
-  return getMedian(
-    blocks
-      .flat()
-      .filter((row) => !isChordNameRow(row))
-      .flatMap((row) => row.fragments.map(({ fontSize }) => fontSize)),
-  )
-}
-
-/** In a songbook, a page that opens in the type of the first title opens a song. */
-function groupBySong(blocksByPage: PageRow[][][]): PageRow[][][] {
-  const songs: PageRow[][][] = []
-  for (const blocks of blocksByPage.filter(
-    (pageBlocks) => pageBlocks[0]?.length > 0,
-  )) {
-    const song = songs[songs.length - 1]
-    const [firstRow] = blocks[0]
-    const title = song?.[0][0]
-    const { fontSize } = firstRow.geometry
-    const isNewSong =
-      !title ||
-      (fontSize > TITLE_SIZE_RATIO * getBodyFontSize(blocks) &&
-        !readSectionName(firstRow.text) &&
-        !firstRow.text.startsWith(title.text) &&
-        fontSize > 0.95 * title.geometry.fontSize)
-    if (isNewSong) songs.push(blocks)
-    else song.push(...blocks)
-  }
-  return songs
-}
-
 /** Turns positioned text, from a PDF or a photo, into rows in reading order. */
 export function readPages(pages: Page[]): SheetSource[] {
   for (const { fragments } of pages)
     assertWithinLimit(fragments.length, 'pageFragmentCount')
-  const blocksByPage = removeMargins(pages).map(splitColumnsInReadingOrder)
-  return groupBySong(blocksByPage).map((blocks) => ({
-    rows: insertBlankRows(removeDiagrams(blocks).map(toLogicalOrder)),
+  const blocksByPage = removeMargins(
+    pages.map((page) => ({
+      ...page,
+      fragments: removeFingeredDiagrams(removeSideDiagrams(page.fragments)),
+    })),
+  ).map(splitColumnsInReadingOrder)
+  const hasExactSizes = pages.every(({ height }) => height !== null)
+  return splitSongs(blocksByPage, hasExactSizes).map((blocks) => ({
+    rows: insertBlankRows(
+      markRemarks(
+        removeDiagrams(blocks).map(liftMarginLabels).map(separateSideNotes),
+      )
+        .map(joinSyllables)
+        .map(toLogicalOrder),
+    ),
     metadata: {},
   }))
 }

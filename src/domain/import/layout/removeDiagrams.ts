@@ -1,9 +1,18 @@
-import { getLeft, getRight } from './fragment'
-import { getWords, isChordNameRow, isLyricRow, type PageRow } from './groupRows'
+import { readSpellings } from '../chords/spelling'
+import { type Fragment, getCenter, getLeft, getRight } from './fragment'
+import {
+  getWords,
+  groupRows,
+  isChordNameRow,
+  isLyricRow,
+  type PageRow,
+} from './groupRows'
 
 /** Distances in font sizes. */
 const MIN_DIAGRAM_WIDTH = 3
 const MIN_DIAGRAM_HEIGHT = 2.5
+const MAX_MARK_SIZE = 0.7
+const MIN_SIDE_DIAGRAM_COUNT = 3
 const DIAGRAM_MARK_PATTERN =
   /^(?:[\dxXoO×○●•]{1,6}|\d{0,2}(?:fr|Fr)\.?\d{0,2}|[IVX]{1,4})$/
 
@@ -21,12 +30,7 @@ function isEvenlySpaced({ fragments, geometry }: PageRow): boolean {
         Math.abs(step - steps[0]) < geometry.fontSize,
     )
   }
-  return (
-    isEven(fragments.map(getLeft)) ||
-    isEven(
-      fragments.map((fragment) => (getLeft(fragment) + getRight(fragment)) / 2),
-    )
-  )
+  return isEven(fragments.map(getLeft)) || isEven(fragments.map(getCenter))
 }
 
 /**
@@ -78,4 +82,63 @@ export function removeDiagrams(blocks: PageRow[][]): PageRow[][] {
   return blocks.map((block) =>
     block.filter((row) => !candidates.includes(row) && !isMarkRow(row)),
   )
+}
+
+/** Removes the names of diagrams that are stacked at even distances to the right of the lyrics. */
+export function removeSideDiagrams(fragments: Fragment[]): Fragment[] {
+  const allNames = fragments.filter(({ text }) => readSpellings(text))
+  const x = allNames.reduce((max, name) => Math.max(max, getCenter(name)), 0)
+  const names = allNames
+    .filter((name) => x - getCenter(name) < name.fontSize)
+    .sort((first, second) => first.baseline - second.baseline)
+  if (names.length < MIN_SIDE_DIAGRAM_COUNT) return fragments
+
+  const [first, second] = names
+  const step = second.baseline - first.baseline
+  const isStack =
+    step > (MIN_DIAGRAM_HEIGHT + 1) * first.fontSize &&
+    new Set(names.map(({ text }) => text)).size === names.length &&
+    names.every(
+      ({ baseline, fontSize }, index) =>
+        Math.abs(baseline - first.baseline - index * step) < fontSize,
+    )
+  if (!isStack) return fragments
+
+  const left = x - MIN_DIAGRAM_WIDTH * first.fontSize
+  const bottom = names[names.length - 1].baseline
+  const nameSet = new Set(names)
+  const sideFragments = new Set(
+    fragments.filter(
+      (fragment) =>
+        getRight(fragment) > left &&
+        fragment.baseline >= first.baseline &&
+        fragment.baseline <= bottom,
+    ),
+  )
+  const isClearOfLyrics = [...sideFragments].every(
+    (fragment) =>
+      nameSet.has(fragment) || DIAGRAM_MARK_PATTERN.test(fragment.text),
+  )
+  return isClearOfLyrics
+    ? fragments.filter((fragment) => !sideFragments.has(fragment))
+    : fragments
+}
+
+/** Removes each row of chords that has only tiny finger numbers below it, and the numbers. */
+export function removeFingeredDiagrams(fragments: Fragment[]): Fragment[] {
+  const keptRows: PageRow[] = []
+  let nameRow: PageRow | null = null
+  for (const row of groupRows(fragments)) {
+    if (
+      nameRow &&
+      isMarkRow(row) &&
+      row.geometry.fontSize < MAX_MARK_SIZE * nameRow.geometry.fontSize
+    ) {
+      if (keptRows[keptRows.length - 1] === nameRow) keptRows.pop()
+    } else {
+      keptRows.push(row)
+      nameRow = isChordNameRow(row) && isEvenlySpaced(row) ? row : null
+    }
+  }
+  return keptRows.flatMap((row) => row.fragments)
 }

@@ -9,6 +9,7 @@ import { groupRows, isChordNameRow, type PageRow } from './groupRows'
 /** Fractions of the page height. */
 const MARGIN_HEIGHT = 0.1
 const OUTER_MARGIN_HEIGHT = 0.04
+const PAGE_NUMBER_MARGIN_HEIGHT = 0.2
 /** In font sizes. */
 const MIN_FOOTNOTE_DISTANCE = 3
 const PAGE_FURNITURE_PATTERN =
@@ -18,18 +19,27 @@ function getSignature({ text, baseline }: PageRow): string {
   return `${Math.round(baseline / 3)} ${text.replace(/\d+/g, '0')}`
 }
 
+function isAtEdge({ baseline }: PageRow, height: number): boolean {
+  return Math.min(baseline, height - baseline) < OUTER_MARGIN_HEIGHT * height
+}
+
 /** The rows near the top or bottom edge that stand apart from the page's body. */
 function findMarginRows(rows: PageRow[], height: number | null): PageRow[] {
   if (height === null) return rows.slice(-1)
   const isDetached = (row: PageRow, neighbor: PageRow | undefined): boolean =>
     !neighbor ||
+    (isAtEdge(row, height) && PAGE_FURNITURE_PATTERN.test(row.text)) ||
     Math.abs(row.baseline - neighbor.baseline) > 1.7 * row.geometry.fontSize
+  // LaTeX's margins are wide, so its page numbers stand far from the edge.
+  const getMarginHeight = ({ text }: PageRow): number =>
+    (/^\d{1,3}$/.test(text) ? PAGE_NUMBER_MARGIN_HEIGHT : MARGIN_HEIGHT) *
+    height
   const topRows = rows
     .slice(0, 2)
-    .filter((row) => row.baseline < MARGIN_HEIGHT * height)
+    .filter((row) => row.baseline < getMarginHeight(row))
   const bottomRows = rows
     .slice(-3)
-    .filter((row) => row.baseline > (1 - MARGIN_HEIGHT) * height)
+    .filter((row) => row.baseline > height - getMarginHeight(row))
   while (
     topRows.length > 0 &&
     !isDetached(topRows[topRows.length - 1], rows[topRows.length])
@@ -76,14 +86,12 @@ export function removeMargins(pages: Page[]): Fragment[][] {
         row === rows[0] &&
         row.geometry.fontSize === largestFontSize
       const isRepeated = (countBySignature.get(getSignature(row)) ?? 0) > 1
-      const isAtEdge =
-        height !== null &&
-        row.geometry.fontSize < largestFontSize &&
-        Math.abs(row.baseline / height - 0.5) > 0.5 - OUTER_MARGIN_HEIGHT
       return (
         PAGE_FURNITURE_PATTERN.test(row.text) ||
         (height !== null && isFootnote(row, rows)) ||
-        isAtEdge ||
+        (height !== null &&
+          row.geometry.fontSize < largestFontSize &&
+          isAtEdge(row, height)) ||
         (isRepeated && !isTitle)
       )
     })

@@ -1,4 +1,10 @@
-import { type Fragment, getLeft, getMedian, getRight } from './fragment'
+import {
+  type Fragment,
+  getLeft,
+  getMedian,
+  getRight,
+  shiftFragment,
+} from './fragment'
 import {
   groupRows,
   isChordNameRow,
@@ -9,6 +15,7 @@ import {
 /** Distances in font sizes. */
 const MIN_GUTTER_WIDTH = 1
 const MIN_COLUMN_WIDTH = 6
+const MAX_HANGING_WIDTH = 2.5
 const MAX_CANDIDATE_COUNT = 12
 
 /** A column has lyrics of its own, unlike labels or remarks in a margin. */
@@ -67,6 +74,17 @@ function findCandidateEdges(rows: PageRow[], fontSize: number): number[] {
     .map(({ x }) => x)
 }
 
+/** Moves a column's edge to the left of the verse numbers that hang in the gutter. */
+function includeVerseNumbers(edge: number, fragments: Fragment[]): number {
+  return fragments
+    .filter(
+      (fragment) =>
+        /^\d\d?[.)]$/.test(fragment.text) &&
+        getLeft(fragment) > edge - MAX_HANGING_WIDTH * fragment.fontSize,
+    )
+    .reduce((x, fragment) => Math.min(x, getLeft(fragment)), edge)
+}
+
 /** The longest run of rows in which nothing is printed between the two x values. */
 function findClearRun(
   rows: PageRow[],
@@ -97,7 +115,8 @@ function findClearRun(
 export function splitColumns(fragments: Fragment[]): PageRow[][] {
   const rows = groupRows(fragments)
   const fontSize = getMedian(fragments.map((fragment) => fragment.fontSize))
-  for (const edge of findCandidateEdges(rows, fontSize)) {
+  for (const candidateEdge of findCandidateEdges(rows, fontSize)) {
+    const edge = includeVerseNumbers(candidateEdge, fragments)
     const gutterRight = edge - 0.1 * fontSize
     const [start, end] = findClearRun(
       rows,
@@ -115,10 +134,7 @@ export function splitColumns(fragments: Fragment[]): PageRow[][] {
       // Moved onto the left column, in case chords end that one and their lyric opens this one.
       inside
         .filter((fragment) => getLeft(fragment) >= gutterRight)
-        .map((fragment) => ({
-          ...fragment,
-          edges: fragment.edges.map((x) => x - edge + leftEdge),
-        })),
+        .map((fragment) => shiftFragment(fragment, leftEdge - edge)),
     ]
     if (areColumns(groupRows(sides[0]), groupRows(sides[1]))) {
       return [

@@ -1,6 +1,10 @@
 import { extractFragments } from './extractFragments'
+import { createGlyphReader } from './glyphText'
 
-function readGlyphs(glyphs, fonts = new Map()) {
+function readGlyphs(glyphs, name = 'Times') {
+  const fonts = new Map([
+    ['font', { name, glyphScale: 0.001, readGlyph: createGlyphReader(name) }],
+  ])
   const operations = [
     { name: 'setFont', operands: ['font', 12] },
     { name: 'showText', operands: [glyphs] },
@@ -38,7 +42,44 @@ test('keeps a displaced vowel mark in its word', () => {
   ).toEqual(['\u05d1\u05b8\u05d0'])
 })
 
-test('drops the pictures of a dingbat font', () => {
-  const fonts = new Map([['font', { glyphScale: 0.001, isDingbat: true }]])
-  expect(readGlyphs([{ unicode: 'i', width: 500 }], fonts)).toEqual([])
+test.each(['Wingdings', 'Emmentaler-20', 'Maestro', 'Leland'])(
+  'drops the symbols of %s',
+  (fontName) => {
+    expect(readGlyphs([{ unicode: 'i', width: 500 }], fontName)).toEqual([])
+  },
+)
+
+test.each([
+  ['CMMI9', '[', '♭'],
+  ['CMMI10', ']', '♯'],
+  ['LelandText', '\ued60', '♭'],
+  ['CMR10', '[', '['],
+])('reads a glyph of %s, %s, as %s', (fontName, unicode, expected) => {
+  expect(readGlyphs([{ unicode, width: 500 }], fontName)).toEqual([expected])
+})
+
+test.each([
+  ['¨', 'o', 'ö'],
+  ['´', 'ı', 'í'],
+  ['ˇ', 'c', 'č'],
+])(
+  'merges the accent %s with the %s drawn below it',
+  (accent, letter, expected) => {
+    expect(
+      readGlyphs([
+        { unicode: accent, width: 500 },
+        500,
+        { unicode: letter, width: 500 },
+      ]),
+    ).toEqual([expected])
+  },
+)
+
+test('keeps an accent that stands beside a letter as an apostrophe', () => {
+  expect(
+    readGlyphs([
+      { unicode: '´', width: 500 },
+      { unicode: 's', width: 500 },
+    ]),
+  ).toEqual(['´s'])
 })

@@ -1,5 +1,6 @@
-import { isRightToLeft } from '../../sheet/textDirection'
-import { type Fragment, reverseText } from '../layout/fragment'
+import type { Fragment } from '../layout/fragment'
+import { createGlyphReader } from './glyphText'
+import { joinGlyphs, type PlacedGlyph } from './joinGlyphs'
 
 /** `[a, b, c, d, e, f]`, as in the PDF specification. */
 export type Matrix = number[]
@@ -16,10 +17,10 @@ interface Glyph {
 }
 
 export interface Font {
+  name: string
   /** Text units per glyph unit. */
   glyphScale: number
-  /** Its glyphs are pictures, such as strum arrows, stored under the codes of letters. */
-  isDingbat: boolean
+  readGlyph: (unicode: string) => string
 }
 
 interface GraphicsState {
@@ -32,30 +33,15 @@ interface GraphicsState {
   leading: number
 }
 
-/** A glyph that maps to no character arrives as a control character, and a symbol font's as a private one. */
-const UNPRINTED_PATTERN = /[\s\p{Cc}\uf020-\uf0ff]/gu
 /** Hebrew and Arabic vowel marks, which are drawn before their letter. */
 const VOWEL_MARK_PATTERN =
   /^[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]+$/
-/** Kangxi radicals, ligatures and Arabic letter shapes, which share a glyph with ordinary letters. */
-const PRESENTATION_FORM_PATTERN = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/g
-/** Fonts share the hyphen's glyph with the soft hyphen, which is never drawn otherwise. */
-const SOFT_HYPHEN = '\u00ad'
-const MODIFIER_APOSTROPHE = '\u02bc'
-export const DEFAULT_FONT: Font = { glyphScale: 0.001, isDingbat: false }
-const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0]
-/** In font sizes: glyphs further apart than this are not one fragment. */
-const MAX_GLYPH_DISTANCE = 0.13
-
-/** The characters as they were typed, so that a search finds them, from left to right. */
-function readGlyphText({ unicode }: Glyph): string {
-  const text = unicode
-    .replace(PRESENTATION_FORM_PATTERN, (form) => form.normalize('NFKC'))
-    .replace(MODIFIER_APOSTROPHE, '’')
-    .replace(SOFT_HYPHEN, '-')
-    .replace(UNPRINTED_PATTERN, '')
-  return text.length > 1 && isRightToLeft(text) ? reverseText(text) : text
+export const DEFAULT_FONT: Font = {
+  name: '',
+  glyphScale: 0.001,
+  readGlyph: createGlyphReader(''),
 }
+const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0]
 
 function multiplyMatrices(outer: Matrix, inner: ArrayLike<number>): Matrix {
   const [a, b, c, d, e, f] = outer
@@ -83,7 +69,7 @@ export function extractFragments(
   pageTransform: Matrix,
   fonts: Map<unknown, Font>,
 ): Fragment[] {
-  const fragments: Fragment[] = []
+  const placedGlyphs: PlacedGlyph[] = []
   const savedStates: GraphicsState[] = []
   let state: GraphicsState = {
     transform: pageTransform,
@@ -97,30 +83,6 @@ export function extractFragments(
   let lineMatrix = IDENTITY
   let advance = 0
   let pendingMarks = ''
-
-  function addGlyph(
-    text: string,
-    left: number,
-    right: number,
-    baseline: number,
-    fontSize: number,
-  ): void {
-    const previous = fragments[fragments.length - 1]
-    const isContinuation =
-      previous !== undefined &&
-      Math.abs(baseline - previous.baseline) < 0.5 * previous.fontSize &&
-      Math.abs(left - previous.edges[previous.text.length]) <
-        MAX_GLYPH_DISTANCE * fontSize
-    const fragment = isContinuation
-      ? previous
-      : { text: '', edges: [left], baseline, fontSize }
-    if (!isContinuation) fragments.push(fragment)
-    fragment.edges[fragment.text.length] = left
-    fragment.text += text
-    for (let count = 1; count <= text.length; count += 1) {
-      fragment.edges.push(left + ((right - left) * count) / text.length)
-    }
-  }
 
   function showText(glyphs: (Glyph | number)[]): void {
     const [scaleX, skewY, , scaleY, x, y] = multiplyMatrices(
@@ -136,18 +98,20 @@ export function extractFragments(
         continue
       }
       const width = glyph.width * font.glyphScale * fontSize * horizontalScale
-      const text = font.isDingbat ? '' : readGlyphText(glyph)
+      const text = font.readGlyph(glyph.unicode)
       if (VOWEL_MARK_PATTERN.test(text)) {
         pendingMarks += text
       } else if (isUpright && text !== '') {
-        addGlyph(
-          pendingMarks + text,
-          x + advance * scaleX,
-          x + (advance + width) * scaleX,
-          y,
-          Math.abs(fontSize * scaleY),
-        )
-        pendingMarks = ''
+        const marks = text === ' ' ? '' : pendingMarks
+        placedGlyphs.push({
+          text: marks + text,
+          left: x + advance * scaleX,
+          right: x + (advance + width) * scaleX,
+          baseline: y,
+          fontSize: Math.abs(fontSize * scaleY),
+          fontName: font.name,
+        })
+        pendingMarks = pendingMarks.slice(marks.length)
       }
       advance +=
         width +
@@ -217,5 +181,5 @@ export function extractFragments(
         showText(operands[0] as (Glyph | number)[])
     }
   }
-  return fragments
+  return joinGlyphs(placedGlyphs)
 }

@@ -8,6 +8,7 @@ import {
   type Font,
   type Operation,
 } from './extractFragments'
+import { createGlyphReader } from './glyphText'
 
 export interface PdfPage extends Page {
   width: number
@@ -30,10 +31,13 @@ async function loadFonts(
         page.commonObjs.get(fontId, resolve)
       },
     )
+    // A subset's name has a prefix, as in `ABCDEF+Arial`.
+    const name = (font.name ?? '').replace(/^[A-Z]{6}\+/, '')
     fonts.set(fontId, {
+      name,
       // Type 3 fonts choose their own glyph units.
       glyphScale: font.fontMatrix?.[0] ?? DEFAULT_FONT.glyphScale,
-      isDingbat: /wingdings|webdings|dingbats/i.test(font.name ?? ''),
+      readGlyph: createGlyphReader(name),
     })
   }
   return fonts

@@ -1,0 +1,42 @@
+import { readSectionName } from '../rows/labels'
+import { getLeft, getRight } from './fragment'
+import { isChordRow, joinFragments, type PageRow } from './groupRows'
+
+/** In font sizes. */
+const MAX_CHORD_DISTANCE = 1.6
+
+/** How many of the row's fragments are a section name that ends left of `x`. */
+function countLabelFragments({ text, fragments }: PageRow, x: number): number {
+  const [label] = text.split('   ')
+  const count = label.split(' ').length
+  const isLabel =
+    /^\D/.test(label) &&
+    readSectionName(label) !== null &&
+    getRight(fragments[count - 1]) < x
+  return isLabel ? count : 0
+}
+
+/** Moves a section name in the left margin above the chords of the line that it stands beside. */
+export function liftMarginLabels(rows: PageRow[]): PageRow[] {
+  const lifted: PageRow[] = []
+  rows.forEach((row, index) => {
+    const chordRow: PageRow | undefined = rows[index - 1]
+    const isBelowChords =
+      chordRow !== undefined &&
+      isChordRow(chordRow) &&
+      row.baseline - chordRow.baseline <
+        MAX_CHORD_DISTANCE * row.geometry.fontSize
+    const count = isBelowChords
+      ? countLabelFragments(row, getLeft(chordRow.fragments[0]))
+      : 0
+    if (count === 0) {
+      lifted.push(row)
+      return
+    }
+    const label = joinFragments(row.fragments.slice(0, count))
+    lifted.splice(-1, 0, { ...label, baseline: chordRow.baseline })
+    if (count < row.fragments.length)
+      lifted.push(joinFragments(row.fragments.slice(count)))
+  })
+  return lifted
+}
