@@ -199,10 +199,9 @@ export function renderLines(
               ...children.filter((node) => !isChordNode(node)),
             ]
           : children
-      const start = text.length
       renderChildren(ordered, isPreformatted)
       if (tag === 'a' && attributes.href && !isPreformatted)
-        linkText += ` ${text.slice(start)}`
+        linkText += ` ${getTextContent(element)}`
       if (tag === 'td' && !/lyric/.test(names + element.parent?.names))
         text += ' '
       return
