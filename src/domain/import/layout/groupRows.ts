@@ -14,6 +14,7 @@ export interface PageRow extends Row {
 const SAME_ROW_DISTANCE = 0.5
 const SPACE_WIDTH = 0.13
 const WIDE_GAP_WIDTH = 0.9
+const MAX_CHORD_DISTANCE = 1.6
 const INLINE_CHORD_PATTERN = /[[(][A-H][#b♯♭]?m?7?[\])]/
 
 /** Without the asterisk by which a songbook marks a fingering of its own. */
@@ -29,6 +30,18 @@ export function isChordNameRow(row: PageRow): boolean {
 export function isChordRow({ text }: PageRow): boolean {
   const words = createTokenizer()(text).filter(({ kind }) => kind === 'word')
   return words.filter(({ spellings }) => spellings).length > words.length / 2
+}
+
+export function isBelowChords(
+  row: PageRow,
+  previous: PageRow | undefined,
+): boolean {
+  return (
+    previous !== undefined &&
+    Math.abs(row.baseline - previous.baseline) <
+      MAX_CHORD_DISTANCE * row.geometry.fontSize &&
+    isChordRow(previous)
+  )
 }
 
 export function hasChords(row: PageRow): boolean {

@@ -1,9 +1,6 @@
 import { readSectionName } from '../rows/labels'
 import { getLeft, getRight } from './fragment'
-import { isChordRow, joinFragments, type PageRow } from './groupRows'
-
-/** In font sizes. */
-const MAX_CHORD_DISTANCE = 1.6
+import { isBelowChords, joinFragments, type PageRow } from './groupRows'
 
 /** How many of the row's fragments are a section name that ends left of `x`. */
 function countLabelFragments({ text, fragments }: PageRow, x: number): number {
@@ -21,12 +18,7 @@ export function liftMarginLabels(rows: PageRow[]): PageRow[] {
   const lifted: PageRow[] = []
   rows.forEach((row, index) => {
     const chordRow: PageRow | undefined = rows[index - 1]
-    const isBelowChords =
-      chordRow !== undefined &&
-      isChordRow(chordRow) &&
-      row.baseline - chordRow.baseline <
-        MAX_CHORD_DISTANCE * row.geometry.fontSize
-    const count = isBelowChords
+    const count = isBelowChords(row, chordRow)
       ? countLabelFragments(row, getLeft(chordRow.fragments[0]))
       : 0
     if (count === 0) {

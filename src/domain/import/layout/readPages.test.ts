@@ -65,6 +65,24 @@ describe('a songbook', () => {
     ).toEqual(['First'])
   })
 
+  test('starts no song at a numbered verse in large type', () => {
+    const rows = [
+      ...createSong('First'),
+      ...createSong('Chorus'),
+      ...createSong('2. Over the water'),
+    ]
+    expect(readFirstRows(createPage(rows))).toEqual(['First'])
+  })
+
+  test('starts no song at a lyric as large as the title', () => {
+    const rows = [
+      ...createSong('First'),
+      'G    C',
+      ...createSong('Over the water'),
+    ]
+    expect(readFirstRows(createPage(rows))).toEqual(['First'])
+  })
+
   test('finds titles that are smaller than the cover', () => {
     const cover = createPage([createHeading('Campfire', 40)])
     expect(
@@ -77,6 +95,34 @@ describe('a songbook', () => {
       ['# Campfire', 'First', ...EXPECTED_VERSE],
       ['Second', ...EXPECTED_VERSE],
     ])
+  })
+
+  test('starts a song at each page that opens in the bold type of the first', () => {
+    const pages = ['First', 'Second'].map((text) =>
+      createPage([{ text, fontName: 'Bold' }, ...VERSE]),
+    )
+    expect(readFirstRows(...pages)).toEqual(['First', 'Second'])
+  })
+
+  test('starts no song at a page that opens inside a bold chorus', () => {
+    const createBold = (text) => ({ text, fontName: 'Bold' })
+    const pages = [
+      createPage([createBold('First'), ...VERSE]),
+      createPage([
+        createBold('Over the water'),
+        createBold('Under the moon'),
+        ...VERSE,
+      ]),
+    ]
+    expect(readFirstRows(...pages)).toEqual(['First'])
+  })
+
+  test('starts a song at each bold numbered title', () => {
+    const rows = ['7. First', '8. Second'].flatMap((text) => [
+      { text, fontName: 'Bold' },
+      ...VERSE,
+    ])
+    expect(readFirstRows(createPage(rows))).toEqual(['First', 'Second'])
   })
 
   test('drops the table of contents', () => {
@@ -164,6 +210,12 @@ describe('diagrams', () => {
   test('drops names that have finger numbers below them', () => {
     const diagrams = ['Em       A7', { text: '1 2      2 3', fontSize: 5 }]
     expect(readRows([...VERSE, ...diagrams])).toEqual(EXPECTED_VERSE)
+  })
+
+  test('drops names that have dots below them', () => {
+    expect(readRows(['Em       A7', '×◦•      ◦••', ...VERSE])).toEqual(
+      EXPECTED_VERSE,
+    )
   })
 
   test('drops names that are stacked beside the lyrics', () => {

@@ -14,7 +14,7 @@ const MIN_DIAGRAM_HEIGHT = 2.5
 const MAX_MARK_SIZE = 0.7
 const MIN_SIDE_DIAGRAM_COUNT = 3
 const DIAGRAM_MARK_PATTERN =
-  /^(?:[\dxXoO×○●•]{1,6}|\d{0,2}(?:fr|Fr)\.?\d{0,2}|[IVX]{1,4})$/
+  /^(?:[\dxXoO×○●•◦]{1,7}|\d{0,2}(?:fr|Fr)\.?\d{0,2}|[IVX]{1,4})$/
 
 /** Finger numbers, fret numbers and the marks of open and muted strings. */
 function isMarkRow(row: PageRow): boolean {
@@ -124,16 +124,21 @@ export function removeSideDiagrams(fragments: Fragment[]): Fragment[] {
     : fragments
 }
 
-/** Removes each row of chords that has only tiny finger numbers below it, and the numbers. */
+/** Full-size numbers below chords can count beats, so they are no fingering. */
+function isFingeringRow(row: PageRow, nameRow: PageRow): boolean {
+  return (
+    isMarkRow(row) &&
+    (/[○●•◦]/.test(row.text) ||
+      row.geometry.fontSize < MAX_MARK_SIZE * nameRow.geometry.fontSize)
+  )
+}
+
+/** Removes each row of chords that has a fingering below it, and the fingering. */
 export function removeFingeredDiagrams(fragments: Fragment[]): Fragment[] {
   const keptRows: PageRow[] = []
   let nameRow: PageRow | null = null
   for (const row of groupRows(fragments)) {
-    if (
-      nameRow &&
-      isMarkRow(row) &&
-      row.geometry.fontSize < MAX_MARK_SIZE * nameRow.geometry.fontSize
-    ) {
+    if (nameRow && isFingeringRow(row, nameRow)) {
       if (keptRows[keptRows.length - 1] === nameRow) keptRows.pop()
     } else {
       keptRows.push(row)

@@ -16,7 +16,9 @@ import {
 const MIN_GUTTER_WIDTH = 1
 const MIN_COLUMN_WIDTH = 6
 const MAX_HANGING_WIDTH = 2.5
+const MIN_NUMBERED_GUTTER_WIDTH = 0.25
 const MAX_CANDIDATE_COUNT = 12
+const VERSE_NUMBER_PATTERN = /^\d\d?[.):]$/
 
 /** A column has lyrics of its own, unlike labels or remarks in a margin. */
 function isColumn(rows: PageRow[]): boolean {
@@ -74,15 +76,22 @@ function findCandidateEdges(rows: PageRow[], fontSize: number): number[] {
     .map(({ x }) => x)
 }
 
-/** Moves a column's edge to the left of the verse numbers that hang in the gutter. */
-function includeVerseNumbers(edge: number, fragments: Fragment[]): number {
-  return fragments
-    .filter(
-      (fragment) =>
-        /^\d\d?[.)]$/.test(fragment.text) &&
-        getLeft(fragment) > edge - MAX_HANGING_WIDTH * fragment.fontSize,
-    )
-    .reduce((x, fragment) => Math.min(x, getLeft(fragment)), edge)
+/** A column's edge and the gutter's width, which is narrower where verse numbers hang in it. */
+function measureGutter(
+  x: number,
+  fragments: Fragment[],
+  fontSize: number,
+): { edge: number; width: number } {
+  const numberEdges = fragments
+    .filter(({ text }) => VERSE_NUMBER_PATTERN.test(text))
+    .map(getLeft)
+    .filter((left) => left <= x && left > x - MAX_HANGING_WIDTH * fontSize)
+  return numberEdges.length > 0
+    ? {
+        edge: Math.min(...numberEdges),
+        width: MIN_NUMBERED_GUTTER_WIDTH * fontSize,
+      }
+    : { edge: x, width: MIN_GUTTER_WIDTH * fontSize }
 }
 
 /** The longest run of rows in which nothing is printed between the two x values. */
@@ -115,18 +124,14 @@ function findClearRun(
 export function splitColumns(fragments: Fragment[]): PageRow[][] {
   const rows = groupRows(fragments)
   const fontSize = getMedian(fragments.map((fragment) => fragment.fontSize))
-  for (const candidateEdge of findCandidateEdges(rows, fontSize)) {
-    const edge = includeVerseNumbers(candidateEdge, fragments)
+  for (const x of findCandidateEdges(rows, fontSize)) {
+    const { edge, width } = measureGutter(x, fragments, fontSize)
     const gutterRight = edge - 0.1 * fontSize
-    const [start, end] = findClearRun(
-      rows,
-      edge - MIN_GUTTER_WIDTH * fontSize,
-      gutterRight,
-    )
+    const [start, end] = findClearRun(rows, edge - width, gutterRight)
     if (end - start < rows.length / 2) continue
     const inside = rows.slice(start, end).flatMap((row) => row.fragments)
     const leftEdge = inside.reduce(
-      (x, fragment) => Math.min(x, getLeft(fragment)),
+      (left, fragment) => Math.min(left, getLeft(fragment)),
       edge,
     )
     const sides = [

@@ -25,6 +25,14 @@ test('keeps a superscript in its word', () => {
   expect(joinGlyphs(glyphs).map(({ text }) => text)).toEqual(['19th'])
 })
 
+test('keeps a raised sharp with the letter that it stands off', () => {
+  const glyphs = [
+    ...placeGlyphs('F'),
+    ...placeGlyphs('#', { left: 8, baseline: 96, fontSize: 7 }),
+  ]
+  expect(joinGlyphs(glyphs).map(({ text }) => text)).toEqual(['F#'])
+})
+
 test('marks a gap without a space on a page that draws spaces', () => {
   expect(listUnspaced('we row to the har_bour')).toEqual(['bour'])
 })

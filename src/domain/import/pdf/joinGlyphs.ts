@@ -13,6 +13,8 @@ export interface PlacedGlyph {
 
 /** Distances in font sizes: glyphs further apart are not one fragment. */
 const MAX_GLYPH_DISTANCE = 0.13
+/** A raised accidental stands off an italic letter. */
+const MAX_ACCIDENTAL_DISTANCE = 0.35
 const MAX_BASELINE_SHIFT = 0.6
 /** A page with more unspaced words, such as one from TeX, leaves gaps in place of spaces. */
 const MAX_UNSPACED_RATIO = 0.3
@@ -44,12 +46,16 @@ function isContinuation(
   glyph: PlacedGlyph,
   fragment: Fragment | undefined,
 ): boolean {
+  if (!fragment) return false
+  const isAccidental =
+    '#♯♭'.includes(glyph.text) && glyph.fontSize < fragment.fontSize
+  const maxDistance = isAccidental
+    ? MAX_ACCIDENTAL_DISTANCE
+    : MAX_GLYPH_DISTANCE
   return (
-    fragment !== undefined &&
     Math.abs(glyph.baseline - fragment.baseline) <
       MAX_BASELINE_SHIFT * fragment.fontSize &&
-    Math.abs(glyph.left - getRight(fragment)) <
-      MAX_GLYPH_DISTANCE * glyph.fontSize
+    Math.abs(glyph.left - getRight(fragment)) < maxDistance * glyph.fontSize
   )
 }
 
