@@ -15,7 +15,8 @@ const SAME_ROW_DISTANCE = 0.5
 const SPACE_WIDTH = 0.13
 const WIDE_GAP_WIDTH = 0.9
 const MAX_CHORD_DISTANCE = 1.6
-const INLINE_CHORD_PATTERN = /[[(][A-H][#b♯♭]?m?7?[\])]/
+/** Unlike the key that ends a title, as in "Low Tide (G)". */
+const INLINE_CHORD_PATTERN = /[[(][A-H][#b♯♭]?m?7?[\])]./
 
 /** Without the asterisk by which a songbook marks a fingering of its own. */
 export function getWords({ text }: PageRow): string[] {

@@ -164,6 +164,12 @@ describe('margins', () => {
     )
   })
 
+  test('drops a numbered footer in the type of the lyrics', () => {
+    expect(
+      readRows([...VERSE, { text: '2    Low Tide', baseline: 785 }]),
+    ).toEqual(EXPECTED_VERSE)
+  })
+
   test("drops a browser's header that stands close above the song", () => {
     const page = createPage(['4/26/25   Low Tide', ...VERSE], 22)
     expect(readSongs(page)).toEqual([EXPECTED_VERSE])
@@ -258,4 +264,11 @@ describe('a gap below a wide chord', () => {
   test('stays when it holds a space', () => {
     expect(readLyric(false)).toBe('har bour')
   })
+})
+
+test('sets a centred title apart from the chords directly below it', () => {
+  const [{ rows }] = readPages([
+    createPage([`${' '.repeat(30)}Low tide`, ...VERSE]),
+  ])
+  expect(rows.slice(0, 2).map(describeRow)).toEqual(['Low tide', ''])
 })

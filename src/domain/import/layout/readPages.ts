@@ -1,7 +1,7 @@
 import { assertWithinLimit } from '../limits'
 import type { Row, SheetSource } from '../types'
 import type { Page } from './fragment'
-import type { PageRow } from './groupRows'
+import { isChordRow, type PageRow } from './groupRows'
 import { joinSyllables } from './joinSyllables'
 import { liftMarginLabels } from './liftMarginLabels'
 import { markRemarks } from './markRemarks'
@@ -16,6 +16,19 @@ import { separateSideNotes } from './separateSideNotes'
 import { splitSongs } from './splitSongs'
 
 const PARAGRAPH_SPACING_RATIO = 1.45
+/** In font sizes. */
+const MIN_TITLE_INDENT = 8
+
+/** A title in the type of the lyrics can stand directly above the first chords. */
+function opensWithCenteredTitle([title, chords, lyric]: PageRow[]): boolean {
+  return (
+    lyric !== undefined &&
+    !isChordRow(title) &&
+    isChordRow(chords) &&
+    title.geometry.edges[0] - lyric.geometry.edges[0] >
+      MIN_TITLE_INDENT * title.geometry.fontSize
+  )
+}
 
 /** Adds a blank row wherever the rows stand further apart than usual. */
 function insertBlankRows(blocks: PageRow[][]): Row[] {
@@ -33,7 +46,9 @@ function insertBlankRows(blocks: PageRow[][]): Row[] {
       const isParagraphStart =
         distance >
         PARAGRAPH_SPACING_RATIO * Math.max(lineDistance, row.geometry.fontSize)
-      return isParagraphStart ? [{ text: '' }, row] : row
+      return isParagraphStart || (index === 1 && opensWithCenteredTitle(block))
+        ? [{ text: '' }, row]
+        : row
     }),
   )
 }
@@ -42,12 +57,11 @@ function insertBlankRows(blocks: PageRow[][]): Row[] {
 export function readPages(pages: Page[]): SheetSource[] {
   for (const { fragments } of pages)
     assertWithinLimit(fragments.length, 'pageFragmentCount')
-  const blocksByPage = removeMargins(
-    pages.map((page) => ({
-      ...page,
-      fragments: removeFingeredDiagrams(removeSideDiagrams(page.fragments)),
-    })),
-  ).map(splitColumnsInReadingOrder)
+  const blocksByPage = removeMargins(pages)
+    .map(removeSideDiagrams)
+    .map((fragments) =>
+      splitColumnsInReadingOrder(fragments).map(removeFingeredDiagrams),
+    )
   const hasExactSizes = pages.every(({ height }) => height !== null)
   return splitSongs(blocksByPage, hasExactSizes).map((blocks) => ({
     rows: insertBlankRows(

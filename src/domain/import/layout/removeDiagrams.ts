@@ -1,12 +1,6 @@
 import { readSpellings } from '../chords/spelling'
 import { type Fragment, getCenter, getLeft, getRight } from './fragment'
-import {
-  getWords,
-  groupRows,
-  isChordNameRow,
-  isLyricRow,
-  type PageRow,
-} from './groupRows'
+import { getWords, isChordNameRow, isLyricRow, type PageRow } from './groupRows'
 
 /** Distances in font sizes. */
 const MIN_DIAGRAM_WIDTH = 3
@@ -129,21 +123,22 @@ function isFingeringRow(row: PageRow, nameRow: PageRow): boolean {
   return (
     isMarkRow(row) &&
     (/[○●•◦]/.test(row.text) ||
-      row.geometry.fontSize < MAX_MARK_SIZE * nameRow.geometry.fontSize)
+      (isEvenlySpaced(nameRow) &&
+        row.geometry.fontSize < MAX_MARK_SIZE * nameRow.geometry.fontSize))
   )
 }
 
 /** Removes each row of chords that has a fingering below it, and the fingering. */
-export function removeFingeredDiagrams(fragments: Fragment[]): Fragment[] {
+export function removeFingeredDiagrams(rows: PageRow[]): PageRow[] {
   const keptRows: PageRow[] = []
   let nameRow: PageRow | null = null
-  for (const row of groupRows(fragments)) {
+  for (const row of rows) {
     if (nameRow && isFingeringRow(row, nameRow)) {
       if (keptRows[keptRows.length - 1] === nameRow) keptRows.pop()
     } else {
       keptRows.push(row)
-      nameRow = isChordNameRow(row) && isEvenlySpaced(row) ? row : null
+      nameRow = isChordNameRow(row) ? row : null
     }
   }
-  return keptRows.flatMap((row) => row.fragments)
+  return keptRows
 }

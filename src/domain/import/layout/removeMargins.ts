@@ -14,6 +14,8 @@ const PAGE_NUMBER_MARGIN_HEIGHT = 0.2
 const MIN_FOOTNOTE_DISTANCE = 3
 const PAGE_FURNITURE_PATTERN =
   /(?:^|\s)(?:page|seite|p[aá]gina|p\.) ?\d+|(?:^|\s\s)\d+ ?(?:\/|of) ?\d+$|^[-– ]{0,3}\d{1,3}[-– ]{0,3}$| [-–|·] \d{1,3}$|https?:\/\/|file:\/\/|www\.|\d\/\d\d?\/\d\d/i
+/** The page number and then the title, as ChordPro prints them. */
+const NUMBERED_FOOTER_PATTERN = /^\d{1,3} {3}/
 
 function getSignature({ text, baseline }: PageRow): string {
   return `${Math.round(baseline / 3)} ${text.replace(/\d+/g, '0')}`
@@ -90,7 +92,8 @@ export function removeMargins(pages: Page[]): Fragment[][] {
         PAGE_FURNITURE_PATTERN.test(row.text) ||
         (height !== null && isFootnote(row, rows)) ||
         (height !== null &&
-          row.geometry.fontSize < largestFontSize &&
+          (row.geometry.fontSize < largestFontSize ||
+            (row !== rows[0] && NUMBERED_FOOTER_PATTERN.test(row.text))) &&
           isAtEdge(row, height)) ||
         (isRepeated && !isTitle)
       )

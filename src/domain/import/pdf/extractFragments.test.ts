@@ -3,7 +3,15 @@ import { createGlyphReader } from './glyphText'
 
 function readGlyphs(glyphs, name = 'Times') {
   const fonts = new Map([
-    ['font', { name, glyphScale: 0.001, readGlyph: createGlyphReader(name) }],
+    [
+      'font',
+      {
+        name,
+        isType3: name === 'Type3',
+        glyphScale: 0.001,
+        readGlyph: createGlyphReader(name),
+      },
+    ],
   ])
   const operations = [
     { name: 'setFont', operands: ['font', 12] },
@@ -82,4 +90,24 @@ test('keeps an accent that stands beside a letter as an apostrophe', () => {
       { unicode: 's', width: 500 },
     ]),
   ).toEqual(['´s'])
+})
+
+test.each([
+  [0x1c, 'fi'],
+  [0xbb, 'ż'],
+  [0xff, 'ß'],
+  [0xe9, 'é'],
+])("reads code %d of TeX's bitmap fonts as %s", (code, expected) => {
+  const glyph = {
+    unicode: String.fromCharCode(code),
+    originalCharCode: code,
+    width: 500,
+  }
+  expect(readGlyphs([glyph], 'Type3')).toEqual([expected])
+})
+
+test('keeps the character to which a Type 3 font maps a glyph', () => {
+  expect(
+    readGlyphs([{ unicode: '»', originalCharCode: 0x1c, width: 500 }], 'Type3'),
+  ).toEqual(['»'])
 })

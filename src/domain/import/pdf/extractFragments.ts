@@ -1,5 +1,5 @@
 import type { Fragment } from '../layout/fragment'
-import { createGlyphReader } from './glyphText'
+import { createGlyphReader, decodeT1 } from './glyphText'
 import { joinGlyphs, type PlacedGlyph } from './joinGlyphs'
 
 /** `[a, b, c, d, e, f]`, as in the PDF specification. */
@@ -12,12 +12,14 @@ export interface Operation {
 
 interface Glyph {
   unicode: string
+  originalCharCode: number
   width: number
   isSpace: boolean
 }
 
 export interface Font {
   name: string
+  isType3: boolean
   /** Text units per glyph unit. */
   glyphScale: number
   readGlyph: (unicode: string) => string
@@ -38,10 +40,16 @@ const VOWEL_MARK_PATTERN =
   /^[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670]+$/
 export const DEFAULT_FONT: Font = {
   name: '',
+  isType3: false,
   glyphScale: 0.001,
   readGlyph: createGlyphReader(''),
 }
 const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0]
+
+function readText({ unicode, originalCharCode }: Glyph, font: Font): string {
+  const isUnmapped = font.isType3 && unicode.charCodeAt(0) === originalCharCode
+  return (isUnmapped && decodeT1(originalCharCode)) || font.readGlyph(unicode)
+}
 
 function multiplyMatrices(outer: Matrix, inner: ArrayLike<number>): Matrix {
   const [a, b, c, d, e, f] = outer
@@ -98,7 +106,7 @@ export function extractFragments(
         continue
       }
       const width = glyph.width * font.glyphScale * fontSize * horizontalScale
-      const text = font.readGlyph(glyph.unicode)
+      const text = readText(glyph, font)
       if (VOWEL_MARK_PATTERN.test(text)) {
         pendingMarks += text
       } else if (isUpright && text !== '') {

@@ -18,6 +18,27 @@ const PRESENTATION_FORM_PATTERN = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/g
 /** Fonts share the hyphen's glyph with the soft hyphen, which is never drawn otherwise. */
 const SOFT_HYPHEN = '\u00ad'
 const MODIFIER_APOSTROPHE = '\u02bc'
+/** TeX's T1 encoding, from code 0x10 and from code 0x80, where it differs from Latin-1. */
+const T1_PUNCTUATION = [
+  '“',
+  '”',
+  '„',
+  '«',
+  '»',
+  '–',
+  '—',
+  '',
+  '',
+  'ı',
+  'ȷ',
+  'ff',
+  'fi',
+  'fl',
+  'ffi',
+  'ffl',
+]
+const T1_LETTERS =
+  'ĂĄĆČĎĚĘĞĹĽŁŃŇŊŐŔŘŚŠŞŤŢŰŮŸŹŽŻĲİđ§ăąćčďěęğĺľłńňŋőŕřśšşťţűůÿźžżĳ¡¿£'
 const COMBINING_MARKS: Record<string, string> = {
   '`': '\u0300',
   '´': '\u0301',
@@ -63,4 +84,11 @@ export function createGlyphReader(
 export function composeAccent(accent: string, letter: string): string | null {
   const mark: string | undefined = COMBINING_MARKS[accent]
   return mark ? (letter.replace('ı', 'i') + mark).normalize('NFC') : null
+}
+
+/** TeX's bitmap fonts map no glyph to a character, so pdf.js takes each code for a code point. */
+export function decodeT1(code: number): string | undefined {
+  return code === 0xff
+    ? 'ß'
+    : (T1_PUNCTUATION[code - 0x10] ?? T1_LETTERS[code - 0x80])
 }

@@ -26,15 +26,18 @@ async function loadFonts(
   )
   const fonts = new Map<unknown, Font>()
   for (const fontId of fontIds) {
-    const font = await new Promise<{ name?: string; fontMatrix?: number[] }>(
-      (resolve) => {
-        page.commonObjs.get(fontId, resolve)
-      },
-    )
+    const font = await new Promise<{
+      name?: string
+      isType3Font?: boolean
+      fontMatrix?: number[]
+    }>((resolve) => {
+      page.commonObjs.get(fontId, resolve)
+    })
     // A subset's name has a prefix, as in `ABCDEF+Arial`.
     const name = (font.name ?? '').replace(/^[A-Z]{6}\+/, '')
     fonts.set(fontId, {
       name,
+      isType3: font.isType3Font === true,
       // Type 3 fonts choose their own glyph units.
       glyphScale: font.fontMatrix?.[0] ?? DEFAULT_FONT.glyphScale,
       readGlyph: createGlyphReader(name),
