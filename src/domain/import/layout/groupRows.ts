@@ -27,10 +27,19 @@ export function isChordNameRow(row: PageRow): boolean {
   return getWords(row).every(readSpellings)
 }
 
-/** Unlike `isChordNameRow`, this allows bar lines, strum marks and a remark. */
-export function isChordRow({ text }: PageRow): boolean {
+/** Several layout steps ask about each row, which is tokenized only once. */
+const chordRowCache = new WeakMap<PageRow, boolean>()
+
+function hasMostlyChords(text: string): boolean {
   const words = createTokenizer()(text).filter(({ kind }) => kind === 'word')
   return words.filter(({ spellings }) => spellings).length > words.length / 2
+}
+
+/** Unlike `isChordNameRow`, this allows bar lines, strum marks and a remark. */
+export function isChordRow(row: PageRow): boolean {
+  const result = chordRowCache.get(row) ?? hasMostlyChords(row.text)
+  chordRowCache.set(row, result)
+  return result
 }
 
 export function isBelowChords(

@@ -144,19 +144,24 @@ function findTitlesBySize(
   })
 }
 
-function getFontKey({ fontName, fontSize }: Fragment): string {
-  return `${fontName} ${Math.round(fontSize)}`
+function haveSameFont(first: Fragment, second: Fragment): boolean {
+  return (
+    first.fontName === second.fontName &&
+    Math.round(first.fontSize) === Math.round(second.fontSize)
+  )
 }
 
 /** The rows in the font of the first, such as bold, if each opens a page or all are numbered. */
 function findTitlesByFont(rowsByPage: PageRow[][]): PageRow[] {
   const firstRows = new Set(rowsByPage.map(([row]) => row))
-  const fontKey = getFontKey(rowsByPage[0][0].fragments[0])
+  const [firstFragment] = rowsByPage[0][0].fragments
   const rows = rowsByPage
     .flat()
     .filter(
       (row) =>
-        row.fragments.every((fragment) => getFontKey(fragment) === fontKey) &&
+        row.fragments.every((fragment) =>
+          haveSameFont(fragment, firstFragment),
+        ) &&
         !isChordRow(row) &&
         !readSectionName(row.text),
     )
