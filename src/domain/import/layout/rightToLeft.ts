@@ -72,8 +72,9 @@ function mirrorRow(row: PageRow, runPattern: RegExp): PageRow {
 
 /** As `splitColumns`, but a right-to-left page begins with its right column. */
 export function splitColumnsInReadingOrder(fragments: Fragment[]): PageRow[][] {
-  if (!isMostlyRightToLeft(groupRows(fragments))) return splitColumns(fragments)
-  return splitColumns(fragments.map(mirrorFragment)).map((block) =>
+  const rows = groupRows(fragments)
+  if (!isMostlyRightToLeft(rows)) return splitColumns(rows)
+  return splitColumns(groupRows(fragments.map(mirrorFragment))).map((block) =>
     groupRows(block.flatMap((row) => row.fragments).map(mirrorFragment)),
   )
 }

@@ -121,8 +121,8 @@ function findClearRun(
  * Returns the page's blocks in reading order: what spans the columns above
  * them, each column, then what spans them below.
  */
-export function splitColumns(fragments: Fragment[]): PageRow[][] {
-  const rows = groupRows(fragments)
+export function splitColumns(rows: PageRow[]): PageRow[][] {
+  const fragments = rows.flatMap((row) => row.fragments)
   const fontSize = getMedian(fragments.map((fragment) => fragment.fontSize))
   for (const x of findCandidateEdges(rows, fontSize)) {
     const { edge, width } = measureGutter(x, fragments, fontSize)
@@ -140,8 +140,8 @@ export function splitColumns(fragments: Fragment[]): PageRow[][] {
       inside
         .filter((fragment) => getLeft(fragment) >= gutterRight)
         .map((fragment) => shiftFragment(fragment, leftEdge - edge)),
-    ]
-    if (areColumns(groupRows(sides[0]), groupRows(sides[1]))) {
+    ].map(groupRows)
+    if (areColumns(sides[0], sides[1])) {
       return [
         rows.slice(0, start),
         ...sides.flatMap(splitColumns),
