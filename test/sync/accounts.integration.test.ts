@@ -2,16 +2,15 @@
 import { randomUUID } from 'node:crypto'
 import { countWaitingChanges } from '@/database/syncOutbox'
 import { loadSyncState, updateSyncState } from '@/database/syncState'
-import { startServer } from '../../dev/startServer'
 import { SimulatedDevice } from '../../dev/sync/simulatedDevice'
 import {
   addSong,
-  createSyncedDevices,
   getStatus,
   installDevice,
   loadDocument,
   recordRequests,
   setTitle,
+  setUpSyncedDevices,
   setWord,
   syncDevices,
 } from './syncedDevices'
@@ -21,13 +20,8 @@ let phone
 let tablet
 let document
 
-beforeAll(async () => {
-  server = await startServer()
-}, 300_000)
-afterAll(() => server?.stop())
-
-beforeEach(async () => {
-  ;({ phone, tablet, document } = await createSyncedDevices(server))
+setUpSyncedDevices((fixture) => {
+  ;({ server, phone, tablet, document } = fixture)
 })
 
 describe('accounts', () => {

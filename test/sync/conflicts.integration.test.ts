@@ -2,32 +2,25 @@
 import { changeWord } from '@/domain/editing/words'
 import { createSongSession } from '@/features/editing/songSession'
 import { generateId } from '@/services/generateId'
-import { startServer } from '../../dev/startServer'
 import {
-  createSyncedDevices,
   editFirstLine,
   loadDocument,
   loadWords,
   removeSong,
   removeWord,
   setTitle,
+  setUpSyncedDevices,
   setWord,
   SONG_ID,
   syncDevices,
 } from './syncedDevices'
 
-let server
 let phone
 let tablet
 let document
 
-beforeAll(async () => {
-  server = await startServer()
-}, 300_000)
-afterAll(() => server?.stop())
-
-beforeEach(async () => {
-  ;({ phone, tablet, document } = await createSyncedDevices(server))
+setUpSyncedDevices((fixture) => {
+  ;({ phone, tablet, document } = fixture)
 })
 
 describe('conflicts', () => {

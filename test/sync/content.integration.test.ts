@@ -6,32 +6,27 @@ import {
 import { deleteFolder, listFolders, saveFolder } from '@/database/folders'
 import { insertRecording, loadRecording } from '@/database/recordings'
 import { updateSong } from '@/database/songs'
-import { startServer } from '../../dev/startServer'
 import {
   addSong,
-  createSyncedDevices,
   getStatus,
   loadDocument,
   loadWords,
   recordRequests,
+  setUpSyncedDevices,
   setWord,
   SONG_ID,
   syncDevices,
 } from './syncedDevices'
 
-let server
 let phone
 let tablet
 let document
 
-beforeAll(async () => {
+beforeAll(() => {
   process.env.ACCOUNT_QUOTA_MIB = '2'
-  server = await startServer()
-}, 300_000)
-afterAll(() => server?.stop())
-
-beforeEach(async () => {
-  ;({ phone, tablet, document } = await createSyncedDevices(server))
+})
+setUpSyncedDevices((fixture) => {
+  ;({ phone, tablet, document } = fixture)
 })
 
 describe('content', () => {

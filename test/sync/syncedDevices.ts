@@ -7,6 +7,7 @@ import {
   updateSong,
 } from '@/database/songs'
 import { buildSong } from '../../dev/samples/buildSong'
+import { startServer } from '../../dev/startServer'
 import { SimulatedDevice } from '../../dev/sync/simulatedDevice'
 
 /** The ID of the song that `createSyncedDevices` saves, and that the functions below edit. */
@@ -31,7 +32,7 @@ export async function addSong(device, text, overrides) {
 }
 
 /** Two devices of a new account, which both hold `document`. */
-export async function createSyncedDevices(server) {
+async function createSyncedDevices(server) {
   const login = randomUUID()
   const phone = await installDevice(server, 'phone', login)
   const tablet = await installDevice(server, 'tablet', login)
@@ -45,6 +46,18 @@ export async function createSyncedDevices(server) {
   )
   await syncDevices(phone, tablet)
   return { phone, tablet, document }
+}
+
+/** Runs a server for the test file, and passes it and new synced devices to `onReady` before each test. */
+export function setUpSyncedDevices(onReady) {
+  let server
+  beforeAll(async () => {
+    server = await startServer()
+  }, 300_000)
+  afterAll(() => server?.stop())
+  beforeEach(async () => {
+    onReady({ server, ...(await createSyncedDevices(server)) })
+  })
 }
 
 export const loadDocument = (device, id = SONG_ID) =>
