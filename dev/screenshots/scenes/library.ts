@@ -60,6 +60,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'unreadable-song',
+    setup: { seed: sampleLibrary },
+    async run(page, capture) {
+      await page.getByText('Amazing Grace').waitFor()
+      await setSwitches(page, { database: 'broken' })
+      await page.getByRole('button', { name: 'More for Amazing Grace' }).click()
+      await page.getByRole('button', { name: 'Export', exact: true }).click()
+      await page.getByRole('alertdialog').waitFor()
+      await capture('library-unreadable-song')
+    },
+  },
+  {
     name: 'folders',
     setup: { seed: sampleLibrary },
     async run(page, capture) {
